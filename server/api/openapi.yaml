@@ -13,6 +13,12 @@ tags:
     x-displayName: account
   - name: auth
     x-displayName: auth
+  - name: billing
+    x-displayName: billing
+  - name: location
+    x-displayName: location
+  - name: preference
+    x-displayName: preference
 paths:
   /healthz:
     get:
@@ -65,6 +71,18 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/User'
+        default:
+          $ref: '#/components/responses/Failure'
+    delete:
+      operationId: deleteMe
+      tags:
+        - account
+      summary: Delete the account and everything that it owns.
+      security:
+        - bearerAuth: []
+      responses:
+        '204':
+          description: The account is deleted.
         default:
           $ref: '#/components/responses/Failure'
   /auth/register:
@@ -153,6 +171,318 @@ paths:
           description: The session is revoked.
         default:
           $ref: '#/components/responses/Failure'
+  /auth/google:
+    post:
+      operationId: signInWithGoogle
+      tags:
+        - auth
+      summary: Sign in with a Google ID token, creating the account if there is none.
+      description: >-
+        When the email already has a password account, this fails with
+        `password_required` (409); repeat it with `password` to link the two
+        (`fields.password` reports a wrong one). Also fails with
+        `invalid_google_token` (401) or `google_unavailable` (403 when not
+        configured, 503).
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GoogleCredentials'
+      responses:
+        '200':
+          description: The new session.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+        default:
+          $ref: '#/components/responses/Failure'
+  /auth/password-reset:
+    post:
+      operationId: requestPasswordReset
+      tags:
+        - auth
+      summary: >-
+        Mail a six-digit code that lasts 15 minutes. Unknown addresses succeed
+        too.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordResetRequest'
+      responses:
+        '204':
+          description: The request is accepted.
+        default:
+          $ref: '#/components/responses/Failure'
+  /auth/password-reset/confirm:
+    post:
+      operationId: resetPassword
+      tags:
+        - auth
+      summary: Set a new password with a mailed code, revoke every session and sign in.
+      description: >-
+        `fields.code` reports a wrong, used or expired code. A code allows five
+        attempts.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordReset'
+      responses:
+        '200':
+          description: The new session.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+        default:
+          $ref: '#/components/responses/Failure'
+  /auth/password:
+    put:
+      operationId: changePassword
+      tags:
+        - auth
+      summary: Change the password and revoke every other session.
+      description: >-
+        `fields.currentPassword` reports a wrong password. A user without a
+        password sets one through a password reset.
+      security:
+        - bearerAuth: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordChange'
+      responses:
+        '204':
+          description: The password is changed.
+        default:
+          $ref: '#/components/responses/Failure'
+  /billing/plans:
+    get:
+      operationId: getPlans
+      tags:
+        - billing
+      summary: Get the limits of each plan.
+      security:
+        - bearerAuth: []
+      responses:
+        '200':
+          description: The limits.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PlanCatalog'
+        default:
+          $ref: '#/components/responses/Failure'
+  /billing/receipts:
+    post:
+      operationId: redeemReceipt
+      tags:
+        - billing
+      summary: >-
+        Grant Pro until the expiry of a store receipt, after a purchase or a
+        restore.
+      description: >-
+        Repeating a receipt changes nothing. Fails with `invalid_receipt` or
+        `receipt_expired` (400), `receipt_in_use` (409) when another account has
+        redeemed it, or `billing_unavailable` (403).
+      security:
+        - bearerAuth: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReceiptBody'
+      responses:
+        '200':
+          description: The user with their new plan.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+        default:
+          $ref: '#/components/responses/Failure'
+  /locations:
+    get:
+      operationId: listLocations
+      tags:
+        - location
+      summary: List the user's saved locations in their order.
+      security:
+        - bearerAuth: []
+      responses:
+        '200':
+          description: The locations.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Location'
+        default:
+          $ref: '#/components/responses/Failure'
+    post:
+      operationId: createLocation
+      tags:
+        - location
+      summary: >-
+        Save a location at the end of the list. Fails with `plan_limit` when the
+        list is full.
+      security:
+        - bearerAuth: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/Place'
+      responses:
+        '201':
+          description: The saved location.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Location'
+        default:
+          $ref: '#/components/responses/Failure'
+  /locations/order:
+    put:
+      operationId: reorderLocations
+      tags:
+        - location
+      summary: Put the saved locations in the given order.
+      description: >-
+        Unknown ids are ignored and omitted locations follow the listed ones, so
+        a list that another device has changed can still be reordered.
+      security:
+        - bearerAuth: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LocationOrder'
+      responses:
+        '200':
+          description: The locations in their new order.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Location'
+        default:
+          $ref: '#/components/responses/Failure'
+  /locations/{id}:
+    patch:
+      operationId: updateLocation
+      tags:
+        - location
+      summary: Change the given fields of a saved location.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LocationUpdate'
+      responses:
+        '200':
+          description: The updated location.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Location'
+        default:
+          $ref: '#/components/responses/Failure'
+    delete:
+      operationId: deleteLocation
+      tags:
+        - location
+      summary: Delete a saved location. Its shoots are kept.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204':
+          description: The location is deleted.
+        default:
+          $ref: '#/components/responses/Failure'
+  /preferences:
+    get:
+      operationId: getPreferences
+      tags:
+        - preference
+      summary: Get the user's scoring preferences and the preset of each shoot type.
+      security:
+        - bearerAuth: []
+      responses:
+        '200':
+          description: The preferences.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UserPreferences'
+        default:
+          $ref: '#/components/responses/Failure'
+    patch:
+      operationId: updatePreferences
+      tags:
+        - preference
+      summary: Change the shoot type or the given values.
+      description: >-
+        `shootType` loads its preset, and `values` then overrides it. Every
+        value but `weights` needs Pro. A Free user may repeat their stored or
+        effective value, which changes nothing; any other value fails with
+        `pro_required`.
+      security:
+        - bearerAuth: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PreferencesUpdate'
+      responses:
+        '200':
+          description: The updated preferences.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UserPreferences'
+        default:
+          $ref: '#/components/responses/Failure'
+  /preferences/reset:
+    post:
+      operationId: resetPreferences
+      tags:
+        - preference
+      summary: Restore the preset of the user's shoot type.
+      security:
+        - bearerAuth: []
+      responses:
+        '200':
+          description: The restored preferences.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UserPreferences'
+        default:
+          $ref: '#/components/responses/Failure'
 components:
   schemas:
     Health:
@@ -211,6 +541,7 @@ components:
         - units
         - theme
         - onboarded
+        - hasPassword
         - createdAt
       properties:
         id:
@@ -236,6 +567,9 @@ components:
           $ref: '#/components/schemas/ThemeName'
         onboarded:
           type: boolean
+        hasPassword:
+          type: boolean
+          description: False when the user signs in only with Google.
         createdAt:
           type: string
           format: date-time
@@ -330,6 +664,345 @@ components:
           type: string
         user:
           $ref: '#/components/schemas/User'
+    GoogleCredentials:
+      type: object
+      required:
+        - idToken
+      properties:
+        idToken:
+          type: string
+          maxLength: 8192
+        password:
+          type: string
+          maxLength: 1024
+        units:
+          $ref: '#/components/schemas/Units'
+    PasswordResetRequest:
+      type: object
+      required:
+        - email
+      properties:
+        email:
+          type: string
+          maxLength: 320
+    PasswordReset:
+      type: object
+      required:
+        - email
+        - code
+        - newPassword
+      properties:
+        email:
+          type: string
+          maxLength: 320
+        code:
+          type: string
+          maxLength: 32
+        newPassword:
+          type: string
+          maxLength: 1024
+    PasswordChange:
+      type: object
+      required:
+        - currentPassword
+        - newPassword
+      properties:
+        currentPassword:
+          type: string
+          maxLength: 1024
+        newPassword:
+          type: string
+          maxLength: 1024
+    PlanCatalog:
+      type: object
+      required:
+        - free
+        - pro
+      properties:
+        free:
+          $ref: '#/components/schemas/PlanLimits'
+        pro:
+          $ref: '#/components/schemas/PlanLimits'
+    ReceiptBody:
+      type: object
+      required:
+        - receipt
+      properties:
+        receipt:
+          type: string
+          minLength: 1
+          maxLength: 32768
+    Location:
+      type: object
+      required:
+        - id
+        - name
+        - lat
+        - lon
+        - timezone
+        - order
+        - createdAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        lat:
+          type: number
+          format: double
+        lon:
+          type: number
+          format: double
+        timezone:
+          type: string
+        order:
+          type: integer
+        createdAt:
+          type: string
+          format: date-time
+    LocationUpdate:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        lat:
+          type: number
+          format: double
+          minimum: -90
+          maximum: 90
+        lon:
+          type: number
+          format: double
+          minimum: -180
+          maximum: 180
+        timezone:
+          type: string
+          description: IANA time zone name.
+          maxLength: 64
+    LocationOrder:
+      type: object
+      required:
+        - ids
+      properties:
+        ids:
+          type: array
+          maxItems: 100
+          uniqueItems: true
+          items:
+            type: string
+            format: uuid
+    Place:
+      type: object
+      description: A named position, saved or not.
+      required:
+        - name
+        - lat
+        - lon
+        - timezone
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        lat:
+          type: number
+          format: double
+          minimum: -90
+          maximum: 90
+        lon:
+          type: number
+          format: double
+          minimum: -180
+          maximum: 180
+        timezone:
+          type: string
+          description: IANA time zone name.
+          maxLength: 64
+    TimeBand:
+      type: string
+      description: Local hours 04–08, 08–12, 12–16, 16–22 and 22–04.
+      enum:
+        - earlyMorning
+        - morning
+        - afternoon
+        - evening
+        - night
+    Weights:
+      type: object
+      required:
+        - light
+        - cloud
+        - rain
+        - wind
+        - temp
+      properties:
+        light:
+          type: integer
+          minimum: 0
+          maximum: 10
+        cloud:
+          type: integer
+          minimum: 0
+          maximum: 10
+        rain:
+          type: integer
+          minimum: 0
+          maximum: 10
+        wind:
+          type: integer
+          minimum: 0
+          maximum: 10
+        temp:
+          type: integer
+          minimum: 0
+          maximum: 10
+    Preferences:
+      type: object
+      required:
+        - weights
+        - idealCloudMin
+        - idealCloudMax
+        - maxWind
+        - tempMin
+        - tempMax
+        - timeBands
+        - nightWeight
+        - moonIlluminationMax
+      properties:
+        weights:
+          $ref: '#/components/schemas/Weights'
+        idealCloudMin:
+          type: integer
+          minimum: 0
+          maximum: 100
+        idealCloudMax:
+          type: integer
+          minimum: 0
+          maximum: 100
+        maxWind:
+          type: number
+          format: double
+          minimum: 0
+          maximum: 50
+        tempMin:
+          type: number
+          format: double
+          minimum: -60
+          maximum: 60
+        tempMax:
+          type: number
+          format: double
+          minimum: -60
+          maximum: 60
+        timeBands:
+          type: array
+          description: The times of day to recommend. Empty means any time.
+          maxItems: 5
+          uniqueItems: true
+          items:
+            $ref: '#/components/schemas/TimeBand'
+        nightWeight:
+          type: integer
+          minimum: 0
+          maximum: 10
+        moonIlluminationMax:
+          type: integer
+          minimum: 0
+          maximum: 100
+    PreferenceChanges:
+      type: object
+      properties:
+        weights:
+          $ref: '#/components/schemas/Weights'
+        idealCloudMin:
+          type: integer
+          minimum: 0
+          maximum: 100
+        idealCloudMax:
+          type: integer
+          minimum: 0
+          maximum: 100
+        maxWind:
+          type: number
+          format: double
+          minimum: 0
+          maximum: 50
+        tempMin:
+          type: number
+          format: double
+          minimum: -60
+          maximum: 60
+        tempMax:
+          type: number
+          format: double
+          minimum: -60
+          maximum: 60
+        timeBands:
+          type: array
+          description: The times of day to recommend. Empty means any time.
+          maxItems: 5
+          uniqueItems: true
+          items:
+            $ref: '#/components/schemas/TimeBand'
+        nightWeight:
+          type: integer
+          minimum: 0
+          maximum: 10
+        moonIlluminationMax:
+          type: integer
+          minimum: 0
+          maximum: 100
+    PreferencePresets:
+      type: object
+      required:
+        - portrait
+        - landscape
+        - product
+        - astro
+        - drone
+        - video
+      properties:
+        portrait:
+          $ref: '#/components/schemas/Preferences'
+        landscape:
+          $ref: '#/components/schemas/Preferences'
+        product:
+          $ref: '#/components/schemas/Preferences'
+        astro:
+          $ref: '#/components/schemas/Preferences'
+        drone:
+          $ref: '#/components/schemas/Preferences'
+        video:
+          $ref: '#/components/schemas/Preferences'
+    UserPreferences:
+      type: object
+      description: >-
+        `effective` is what scoring uses. It equals `stored` on Pro; on Free it
+        has the stored weights and the other values of the shoot type's preset.
+      required:
+        - shootType
+        - stored
+        - effective
+        - presets
+      properties:
+        shootType:
+          $ref: '#/components/schemas/ShootType'
+        stored:
+          $ref: '#/components/schemas/Preferences'
+        effective:
+          $ref: '#/components/schemas/Preferences'
+        presets:
+          $ref: '#/components/schemas/PreferencePresets'
+    PreferencesUpdate:
+      type: object
+      properties:
+        shootType:
+          $ref: '#/components/schemas/ShootType'
+        values:
+          $ref: '#/components/schemas/PreferenceChanges'
   securitySchemes:
     bearerAuth:
       type: http
@@ -342,3 +1015,11 @@ components:
         application/json:
           schema:
             $ref: '#/components/schemas/ErrorBody'
+  parameters:
+    Id:
+      name: id
+      in: path
+      required: true
+      schema:
+        type: string
+        format: uuid

@@ -31,6 +31,15 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/User' }
         default: { $ref: '../common.yaml#/components/responses/Failure' }
+    delete:
+      operationId: deleteMe
+      tags: [account]
+      summary: Delete the account and everything that it owns.
+      security: [{ bearerAuth: [] }]
+      responses:
+        '204':
+          description: The account is deleted.
+        default: { $ref: '../common.yaml#/components/responses/Failure' }
 components:
   schemas:
     Plan:
@@ -53,7 +62,18 @@ components:
     User:
       type: object
       required:
-        [id, email, displayName, plan, proExpiresAt, limits, shootType, units, theme, onboarded, createdAt]
+        - id
+        - email
+        - displayName
+        - plan
+        - proExpiresAt
+        - limits
+        - shootType
+        - units
+        - theme
+        - onboarded
+        - hasPassword
+        - createdAt
       properties:
         id: { type: string, format: uuid }
         email: { type: string }
@@ -65,6 +85,7 @@ components:
         units: { $ref: '#/components/schemas/Units' }
         theme: { $ref: '#/components/schemas/ThemeName' }
         onboarded: { type: boolean }
+        hasPassword: { type: boolean, description: False when the user signs in only with Google. }
         createdAt: { type: string, format: date-time }
     UserUpdate:
       type: object

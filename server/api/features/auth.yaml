@@ -70,6 +70,81 @@ paths:
         '204':
           description: The session is revoked.
         default: { $ref: '../common.yaml#/components/responses/Failure' }
+  /auth/google:
+    post:
+      operationId: signInWithGoogle
+      tags: [auth]
+      summary: Sign in with a Google ID token, creating the account if there is none.
+      description: >-
+        When the email already has a password account, this fails with `password_required` (409);
+        repeat it with `password` to link the two (`fields.password` reports a wrong one). Also fails
+        with `invalid_google_token` (401) or `google_unavailable` (403 when not configured, 503).
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/GoogleCredentials' }
+      responses:
+        '200':
+          description: The new session.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Session' }
+        default: { $ref: '../common.yaml#/components/responses/Failure' }
+  /auth/password-reset:
+    post:
+      operationId: requestPasswordReset
+      tags: [auth]
+      summary: Mail a six-digit code that lasts 15 minutes. Unknown addresses succeed too.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PasswordResetRequest' }
+      responses:
+        '204':
+          description: The request is accepted.
+        default: { $ref: '../common.yaml#/components/responses/Failure' }
+  /auth/password-reset/confirm:
+    post:
+      operationId: resetPassword
+      tags: [auth]
+      summary: Set a new password with a mailed code, revoke every session and sign in.
+      description: >-
+        `fields.code` reports a wrong, used or expired code. A code allows five attempts.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PasswordReset' }
+      responses:
+        '200':
+          description: The new session.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Session' }
+        default: { $ref: '../common.yaml#/components/responses/Failure' }
+  /auth/password:
+    put:
+      operationId: changePassword
+      tags: [auth]
+      summary: Change the password and revoke every other session.
+      description: >-
+        `fields.currentPassword` reports a wrong password. A user without a password sets one
+        through a password reset.
+      security: [{ bearerAuth: [] }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PasswordChange' }
+      responses:
+        '204':
+          description: The password is changed.
+        default: { $ref: '../common.yaml#/components/responses/Failure' }
 components:
   schemas:
     Credentials:
@@ -98,3 +173,28 @@ components:
         accessToken: { type: string }
         refreshToken: { type: string }
         user: { $ref: './account.yaml#/components/schemas/User' }
+    GoogleCredentials:
+      type: object
+      required: [idToken]
+      properties:
+        idToken: { type: string, maxLength: 8192 }
+        password: { type: string, maxLength: 1024 }
+        units: { $ref: './account.yaml#/components/schemas/Units' }
+    PasswordResetRequest:
+      type: object
+      required: [email]
+      properties:
+        email: { type: string, maxLength: 320 }
+    PasswordReset:
+      type: object
+      required: [email, code, newPassword]
+      properties:
+        email: { type: string, maxLength: 320 }
+        code: { type: string, maxLength: 32 }
+        newPassword: { type: string, maxLength: 1024 }
+    PasswordChange:
+      type: object
+      required: [currentPassword, newPassword]
+      properties:
+        currentPassword: { type: string, maxLength: 1024 }
+        newPassword: { type: string, maxLength: 1024 }

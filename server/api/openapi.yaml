@@ -15,10 +15,16 @@ tags:
     x-displayName: auth
   - name: billing
     x-displayName: billing
+  - name: forecast
+    x-displayName: forecast
   - name: location
     x-displayName: location
+  - name: places
+    x-displayName: places
   - name: preference
     x-displayName: preference
+  - name: weatherNotices
+    x-displayName: weatherNotices
 paths:
   /healthz:
     get:
@@ -312,6 +318,38 @@ paths:
                 $ref: '#/components/schemas/User'
         default:
           $ref: '#/components/responses/Failure'
+  /forecast:
+    get:
+      operationId: getForecast
+      tags:
+        - forecast
+      summary: Get the hourly weather of a position, from yesterday to past day 30.
+      description: >-
+        The response has an ETag. A request that repeats it in If-None-Match, as
+        HTTP caches do, gets 304 while the forecast is unchanged. When the
+        provider fails, the last good forecast is returned with its own
+        `fetchedAt`; without one, the answer is 503.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/Lat'
+        - $ref: '#/components/parameters/Lon'
+      responses:
+        '200':
+          description: The forecast of the 0.02° grid cell that contains the position.
+          headers:
+            ETag:
+              required: true
+              schema:
+                type: string
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Forecast'
+        '304':
+          description: The forecast named by If-None-Match is still current.
+        default:
+          $ref: '#/components/responses/Failure'
   /locations:
     get:
       operationId: listLocations
@@ -422,6 +460,52 @@ paths:
           description: The location is deleted.
         default:
           $ref: '#/components/responses/Failure'
+  /places:
+    get:
+      operationId: searchPlaces
+      tags:
+        - places
+      summary: Search for places by name.
+      description: A region or country may follow the name, with or without a comma.
+      security:
+        - bearerAuth: []
+      parameters:
+        - name: q
+          in: query
+          required: true
+          schema:
+            type: string
+            minLength: 1
+            maxLength: 200
+      responses:
+        '200':
+          description: The matches, best first.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PlaceSearchResults'
+        default:
+          $ref: '#/components/responses/Failure'
+  /places/reverse:
+    get:
+      operationId: describePosition
+      tags:
+        - places
+      summary: Get the time zone of a position and, when one is known, its name.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/Lat'
+        - $ref: '#/components/parameters/Lon'
+      responses:
+        '200':
+          description: What is known about the position.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PositionDescription'
+        default:
+          $ref: '#/components/responses/Failure'
   /preferences:
     get:
       operationId: getPreferences
@@ -481,6 +565,26 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/UserPreferences'
+        default:
+          $ref: '#/components/responses/Failure'
+  /weather-notices:
+    get:
+      operationId: listWeatherNotices
+      tags:
+        - weatherNotices
+      summary: List the official weather notices that have not ended at a position.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/Lat'
+        - $ref: '#/components/parameters/Lon'
+      responses:
+        '200':
+          description: The notices, most severe first.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WeatherNoticeList'
         default:
           $ref: '#/components/responses/Failure'
 components:
@@ -732,6 +836,166 @@ components:
           type: string
           minLength: 1
           maxLength: 32768
+    Forecast:
+      type: object
+      required:
+        - timezone
+        - fetchedAt
+        - attributions
+        - hours
+      properties:
+        timezone:
+          type: string
+          description: IANA time zone of the position.
+        fetchedAt:
+          type: string
+          format: date-time
+          description: When the server received this forecast from the provider.
+        attributions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Attribution'
+        hours:
+          type: array
+          description: >-
+            Consecutive hours that start on whole UTC hours. They end near day
+            16 while the ensemble is unavailable.
+          items:
+            $ref: '#/components/schemas/ForecastHour'
+    ForecastHour:
+      type: object
+      description: The weather of [time, time + 1 h). A missing value is null.
+      required:
+        - time
+        - temp
+        - humidity
+        - precipProb
+        - precip
+        - cloud
+        - wind
+        - gust
+        - uv
+        - dewPoint
+        - cloudLow
+        - cloudMid
+        - cloudHigh
+        - visibility
+        - windDirection
+        - weatherCode
+      properties:
+        time:
+          type: string
+          format: date-time
+        temp:
+          type: number
+          format: double
+          nullable: true
+          description: °C
+        humidity:
+          type: number
+          format: double
+          nullable: true
+          description: Percent
+        precipProb:
+          type: number
+          format: double
+          nullable: true
+          description: Percent
+        precip:
+          type: number
+          format: double
+          nullable: true
+          description: mm
+        cloud:
+          type: number
+          format: double
+          nullable: true
+          description: Percent
+        wind:
+          type: number
+          format: double
+          nullable: true
+          description: m/s
+        gust:
+          type: number
+          format: double
+          nullable: true
+          description: m/s
+        uv:
+          type: number
+          format: double
+          nullable: true
+          description: UV index
+        dewPoint:
+          type: number
+          format: double
+          nullable: true
+          description: °C
+        cloudLow:
+          type: number
+          format: double
+          nullable: true
+          description: Percent
+        cloudMid:
+          type: number
+          format: double
+          nullable: true
+          description: Percent
+        cloudHigh:
+          type: number
+          format: double
+          nullable: true
+          description: Percent
+        visibility:
+          type: number
+          format: double
+          nullable: true
+          description: m
+        windDirection:
+          type: number
+          format: double
+          nullable: true
+          description: Degrees clockwise from north that the wind comes from.
+        weatherCode:
+          type: integer
+          nullable: true
+          description: WMO code. 45 and 48 are fog; 95 to 99 are thunderstorms.
+        spread:
+          $ref: '#/components/schemas/ForecastSpread'
+    ForecastSpread:
+      type: object
+      description: >-
+        Present on an hour taken from the ensemble, whose values are then
+        medians. Each list holds five equally likely quantiles of the members,
+        in ascending order.
+      required:
+        - cloud
+        - wind
+        - temp
+      properties:
+        cloud:
+          $ref: '#/components/schemas/Quantiles'
+        wind:
+          $ref: '#/components/schemas/Quantiles'
+        temp:
+          $ref: '#/components/schemas/Quantiles'
+    Quantiles:
+      type: array
+      minItems: 5
+      maxItems: 5
+      items:
+        type: number
+        format: double
+    Attribution:
+      type: object
+      description: A credit that must be shown beside the data it belongs to.
+      required:
+        - text
+      properties:
+        text:
+          type: string
+        url:
+          type: string
     Location:
       type: object
       required:
@@ -821,6 +1085,68 @@ components:
           type: string
           description: IANA time zone name.
           maxLength: 64
+    PlaceSearchResults:
+      type: object
+      required:
+        - results
+        - attributions
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PlaceMatch'
+        attributions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Attribution'
+    PlaceMatch:
+      type: object
+      required:
+        - name
+        - lat
+        - lon
+        - timezone
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        region:
+          type: string
+          description: State or province.
+        country:
+          type: string
+        lat:
+          type: number
+          format: double
+        lon:
+          type: number
+          format: double
+        timezone:
+          type: string
+          description: IANA time zone name.
+    PositionDescription:
+      type: object
+      required:
+        - timezone
+        - attributions
+      properties:
+        timezone:
+          type: string
+          description: IANA time zone name.
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        region:
+          type: string
+          description: State or province.
+        country:
+          type: string
+        attributions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Attribution'
     TimeBand:
       type: string
       description: Local hours 04–08, 08–12, 12–16, 16–22 and 22–04.
@@ -1003,6 +1329,67 @@ components:
           $ref: '#/components/schemas/ShootType'
         values:
           $ref: '#/components/schemas/PreferenceChanges'
+    WeatherNoticeList:
+      type: object
+      required:
+        - covered
+        - notices
+        - attributions
+      properties:
+        covered:
+          type: boolean
+          description: >-
+            False where no agency is connected, so an empty list says nothing
+            there.
+        notices:
+          type: array
+          items:
+            $ref: '#/components/schemas/WeatherNotice'
+        attributions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Attribution'
+    WeatherNotice:
+      type: object
+      required:
+        - id
+        - event
+        - severity
+        - description
+        - sender
+        - start
+      properties:
+        id:
+          type: string
+        event:
+          type: string
+          description: Short name, such as "Flood Watch".
+        severity:
+          $ref: '#/components/schemas/WeatherNoticeSeverity'
+        headline:
+          type: string
+        description:
+          type: string
+        instruction:
+          type: string
+        sender:
+          type: string
+          description: The issuing office.
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+          description: Absent when the event is open-ended.
+    WeatherNoticeSeverity:
+      type: string
+      enum:
+        - extreme
+        - severe
+        - moderate
+        - minor
+        - unknown
   securitySchemes:
     bearerAuth:
       type: http
@@ -1016,6 +1403,24 @@ components:
           schema:
             $ref: '#/components/schemas/ErrorBody'
   parameters:
+    Lat:
+      name: lat
+      in: query
+      required: true
+      schema:
+        type: number
+        format: double
+        minimum: -90
+        maximum: 90
+    Lon:
+      name: lon
+      in: query
+      required: true
+      schema:
+        type: number
+        format: double
+        minimum: -180
+        maximum: 180
     Id:
       name: id
       in: path

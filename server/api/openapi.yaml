@@ -15,14 +15,26 @@ tags:
     x-displayName: auth
   - name: billing
     x-displayName: billing
+  - name: boards
+    x-displayName: boards
+  - name: calendar
+    x-displayName: calendar
+  - name: categories
+    x-displayName: categories
   - name: forecast
     x-displayName: forecast
+  - name: live
+    x-displayName: live
   - name: location
     x-displayName: location
+  - name: notifications
+    x-displayName: notifications
   - name: places
     x-displayName: places
   - name: preference
     x-displayName: preference
+  - name: shoots
+    x-displayName: shoots
   - name: weatherNotices
     x-displayName: weatherNotices
 paths:
@@ -318,6 +330,363 @@ paths:
                 $ref: '#/components/schemas/User'
         default:
           $ref: '#/components/responses/Failure'
+  /boards:
+    get:
+      operationId: listBoards
+      tags:
+        - boards
+      summary: List the boards that the caller owns or has joined.
+      security:
+        - bearerAuth: []
+      responses:
+        '200':
+          description: The boards.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Board'
+        default:
+          $ref: '#/components/responses/Failure'
+    post:
+      operationId: createBoard
+      tags:
+        - boards
+      summary: Create a board. Needs Pro.
+      security:
+        - bearerAuth: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BoardName'
+      responses:
+        '201':
+          description: The board.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Board'
+        default:
+          $ref: '#/components/responses/Failure'
+  /boards/join:
+    post:
+      operationId: joinBoard
+      tags:
+        - boards
+      summary: Join a board as a viewer. A member keeps their role.
+      description: An unknown code gives 404, and too many unknown codes give 429.
+      security:
+        - bearerAuth: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BoardInvite'
+      responses:
+        '200':
+          description: The board.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Board'
+        default:
+          $ref: '#/components/responses/Failure'
+  /boards/{id}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: getBoard
+      tags:
+        - boards
+      summary: Get a board.
+      security:
+        - bearerAuth: []
+      responses:
+        '200':
+          description: The board.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Board'
+        default:
+          $ref: '#/components/responses/Failure'
+    patch:
+      operationId: renameBoard
+      tags:
+        - boards
+      summary: Rename a board. Owner only.
+      security:
+        - bearerAuth: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BoardName'
+      responses:
+        '200':
+          description: The board.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Board'
+        default:
+          $ref: '#/components/responses/Failure'
+    delete:
+      operationId: deleteBoard
+      tags:
+        - boards
+      summary: >-
+        Delete a board, making each shoot a personal one of the shoot's owner.
+        Owner only.
+      security:
+        - bearerAuth: []
+      responses:
+        '204':
+          description: Deleted.
+        default:
+          $ref: '#/components/responses/Failure'
+  /boards/{id}/leave:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    post:
+      operationId: leaveBoard
+      tags:
+        - boards
+      summary: >-
+        Leave a board. The caller's shoots on it pass to its owner, who cannot
+        leave.
+      security:
+        - bearerAuth: []
+      responses:
+        '204':
+          description: Left.
+        default:
+          $ref: '#/components/responses/Failure'
+  /boards/{id}/members/{userId}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+      - name: userId
+        in: path
+        required: true
+        schema:
+          type: string
+          format: uuid
+    patch:
+      operationId: setBoardMemberRole
+      tags:
+        - boards
+      summary: Set a member's role. Owner only.
+      security:
+        - bearerAuth: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BoardMemberUpdate'
+      responses:
+        '200':
+          description: The board.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Board'
+        default:
+          $ref: '#/components/responses/Failure'
+    delete:
+      operationId: removeBoardMember
+      tags:
+        - boards
+      summary: >-
+        Remove a member and rotate the invite code. Their shoots pass to the
+        owner. Owner only.
+      security:
+        - bearerAuth: []
+      responses:
+        '200':
+          description: The board.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Board'
+        default:
+          $ref: '#/components/responses/Failure'
+  /calendar-feed:
+    get:
+      operationId: getCalendarFeed
+      tags:
+        - calendar
+      summary: Get the caller's feed address and filter.
+      security:
+        - bearerAuth: []
+      responses:
+        '200':
+          description: The feed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CalendarFeed'
+        default:
+          $ref: '#/components/responses/Failure'
+    put:
+      operationId: updateCalendarFeedFilter
+      tags:
+        - calendar
+      summary: Choose the categories that the feed exports. Needs Pro.
+      security:
+        - bearerAuth: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CalendarFeedFilter'
+      responses:
+        '200':
+          description: The feed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CalendarFeed'
+        default:
+          $ref: '#/components/responses/Failure'
+  /calendar-feed/address:
+    post:
+      operationId: rotateCalendarFeedAddress
+      tags:
+        - calendar
+      summary: Create a feed address, revoking the previous one. Needs Pro.
+      security:
+        - bearerAuth: []
+      responses:
+        '200':
+          description: The feed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CalendarFeed'
+        default:
+          $ref: '#/components/responses/Failure'
+    delete:
+      operationId: revokeCalendarFeedAddress
+      tags:
+        - calendar
+      summary: Revoke the feed address. The filter is kept.
+      security:
+        - bearerAuth: []
+      responses:
+        '204':
+          description: Revoked.
+        default:
+          $ref: '#/components/responses/Failure'
+  /feeds/{token}/shoots.ics:
+    get:
+      operationId: exportCalendarFeed
+      tags:
+        - calendar
+      summary: >-
+        Export shoots as iCalendar. The token in the path is the only
+        credential.
+      security: []
+      parameters:
+        - name: token
+          in: path
+          required: true
+          schema:
+            type: string
+            pattern: ^[A-Za-z0-9]{1,64}$
+      responses:
+        '200':
+          description: The calendar. It has no events while its user's plan is Free.
+          content:
+            text/calendar:
+              schema:
+                type: string
+        default:
+          $ref: '#/components/responses/Failure'
+  /categories:
+    get:
+      operationId: listCategories
+      tags:
+        - categories
+      summary: List the caller's categories, oldest first.
+      security:
+        - bearerAuth: []
+      responses:
+        '200':
+          description: The categories.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Category'
+        default:
+          $ref: '#/components/responses/Failure'
+    post:
+      operationId: createCategory
+      tags:
+        - categories
+      summary: Create a category within the plan limit.
+      security:
+        - bearerAuth: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewCategory'
+      responses:
+        '201':
+          description: The category.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Category'
+        default:
+          $ref: '#/components/responses/Failure'
+  /categories/{id}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    patch:
+      operationId: updateCategory
+      tags:
+        - categories
+      summary: Rename or recolour a category.
+      security:
+        - bearerAuth: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CategoryUpdate'
+      responses:
+        '200':
+          description: The category.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Category'
+        default:
+          $ref: '#/components/responses/Failure'
+    delete:
+      operationId: deleteCategory
+      tags:
+        - categories
+      summary: Delete a category. Its shoots become uncategorised.
+      security:
+        - bearerAuth: []
+      responses:
+        '204':
+          description: Deleted.
+        default:
+          $ref: '#/components/responses/Failure'
   /forecast:
     get:
       operationId: getForecast
@@ -348,6 +717,23 @@ paths:
                 $ref: '#/components/schemas/Forecast'
         '304':
           description: The forecast named by If-None-Match is still current.
+        default:
+          $ref: '#/components/responses/Failure'
+  /live:
+    get:
+      operationId: openLiveSocket
+      tags:
+        - live
+      summary: Upgrade to a WebSocket that reports changes.
+      description: >-
+        The client sends a LiveCredentials message within 10 seconds and then
+        receives LiveEvent messages. Close code 4401 means that the access token
+        is invalid, expired or revoked. After any other close the client
+        reconnects with backoff.
+      security: []
+      responses:
+        '101':
+          description: Switching protocols.
         default:
           $ref: '#/components/responses/Failure'
   /locations:
@@ -460,6 +846,74 @@ paths:
           description: The location is deleted.
         default:
           $ref: '#/components/responses/Failure'
+  /notices:
+    get:
+      operationId: listScoreNotices
+      tags:
+        - notifications
+      summary: List the caller's score-change notices after a cursor, oldest first.
+      security:
+        - bearerAuth: []
+      parameters:
+        - name: after
+          in: query
+          description: >-
+            The cursor of the previous response. Without it, only the current
+            cursor is returned.
+          schema:
+            type: integer
+            format: int64
+            minimum: 0
+      responses:
+        '200':
+          description: >-
+            The notices of shoots that are still ahead, and the cursor for the
+            next request.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ScoreNoticePage'
+        default:
+          $ref: '#/components/responses/Failure'
+  /notification-settings:
+    get:
+      operationId: getNotificationSettings
+      tags:
+        - notifications
+      summary: Get the caller's notification settings.
+      security:
+        - bearerAuth: []
+      responses:
+        '200':
+          description: The settings.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationSettings'
+        default:
+          $ref: '#/components/responses/Failure'
+    put:
+      operationId: updateNotificationSettings
+      tags:
+        - notifications
+      summary: Replace the caller's notification settings.
+      security:
+        - bearerAuth: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NotificationSettings'
+      responses:
+        '200':
+          description: The settings.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationSettings'
+        default:
+          $ref: '#/components/responses/Failure'
   /places:
     get:
       operationId: searchPlaces
@@ -565,6 +1019,136 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/UserPreferences'
+        default:
+          $ref: '#/components/responses/Failure'
+  /shoots:
+    get:
+      operationId: listShoots
+      tags:
+        - shoots
+      summary: List the caller's personal shoots and those on their boards, by start.
+      security:
+        - bearerAuth: []
+      responses:
+        '200':
+          description: The shoots.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Shoot'
+        default:
+          $ref: '#/components/responses/Failure'
+    post:
+      operationId: createShoot
+      tags:
+        - shoots
+      summary: Create a shoot.
+      description: >-
+        Repeating the request changes nothing and returns the current shoot, or
+        410 `shoot_deleted` once it has been deleted.
+      security:
+        - bearerAuth: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewShoot'
+      responses:
+        '201':
+          description: The shoot.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Shoot'
+        default:
+          $ref: '#/components/responses/Failure'
+  /shoots/{id}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: getShoot
+      tags:
+        - shoots
+      summary: Get a shoot.
+      security:
+        - bearerAuth: []
+      responses:
+        '200':
+          description: The shoot.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Shoot'
+        default:
+          $ref: '#/components/responses/Failure'
+    patch:
+      operationId: updateShoot
+      tags:
+        - shoots
+      summary: Merge changed fields into a shoot. The last write wins per field.
+      description: >-
+        Repeating an edit changes nothing. A deleted shoot gives 410
+        `shoot_deleted`. A viewer may change only `notifyPreShoot` and
+        `notifyScoreChange`.
+      security:
+        - bearerAuth: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ShootEdit'
+      responses:
+        '200':
+          description: The shoot after the merge.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Shoot'
+        default:
+          $ref: '#/components/responses/Failure'
+    delete:
+      operationId: deleteShoot
+      tags:
+        - shoots
+      summary: Delete a shoot. Deletion wins over every edit.
+      security:
+        - bearerAuth: []
+      responses:
+        '200':
+          description: The shoot as it was when deleted.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Shoot'
+        '204':
+          description: The shoot was already deleted.
+        default:
+          $ref: '#/components/responses/Failure'
+  /shoots/{id}/scores:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: listShootScores
+      tags:
+        - shoots
+      summary: >-
+        List a shoot's scores since its time, place or preferences last changed,
+        oldest first.
+      security:
+        - bearerAuth: []
+      responses:
+        '200':
+          description: The score history.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/ScoreSample'
         default:
           $ref: '#/components/responses/Failure'
   /weather-notices:
@@ -836,6 +1420,153 @@ components:
           type: string
           minLength: 1
           maxLength: 32768
+    BoardRole:
+      type: string
+      enum:
+        - owner
+        - editor
+        - viewer
+    BoardMember:
+      type: object
+      required:
+        - userId
+        - displayName
+        - role
+      properties:
+        userId:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        role:
+          $ref: '#/components/schemas/BoardRole'
+    Board:
+      type: object
+      required:
+        - id
+        - name
+        - ownerId
+        - role
+        - inviteCode
+        - members
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        ownerId:
+          type: string
+          format: uuid
+        role:
+          $ref: '#/components/schemas/BoardRole'
+        inviteCode:
+          type: string
+          nullable: true
+          description: Eight characters. Null unless the caller owns the board.
+        members:
+          type: array
+          description: The owner, then the other members in the order they joined.
+          items:
+            $ref: '#/components/schemas/BoardMember'
+    BoardName:
+      type: object
+      required:
+        - name
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+    BoardInvite:
+      type: object
+      required:
+        - inviteCode
+      properties:
+        inviteCode:
+          type: string
+          maxLength: 40
+          description: Case, spaces and dashes are ignored.
+    BoardMemberUpdate:
+      type: object
+      required:
+        - role
+      properties:
+        role:
+          type: string
+          enum:
+            - editor
+            - viewer
+    CalendarFeedFilter:
+      type: object
+      description: >-
+        Lists exclusions, so a new category is exported until the user turns it
+        off.
+      required:
+        - excludedCategoryIds
+        - includeUncategorised
+      properties:
+        excludedCategoryIds:
+          type: array
+          maxItems: 500
+          items:
+            type: string
+            format: uuid
+        includeUncategorised:
+          type: boolean
+    CalendarFeed:
+      type: object
+      required:
+        - path
+        - filter
+      properties:
+        path:
+          type: string
+          nullable: true
+          description: >-
+            The feed's address relative to the API's base URL. Null when there
+            is none.
+        filter:
+          $ref: '#/components/schemas/CalendarFeedFilter'
+    HexColor:
+      type: string
+      pattern: ^#[0-9A-Fa-f]{6}$
+      example: '#E0558A'
+    Category:
+      type: object
+      required:
+        - id
+        - name
+        - color
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        color:
+          $ref: '#/components/schemas/HexColor'
+    NewCategory:
+      type: object
+      required:
+        - name
+        - color
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 30
+        color:
+          $ref: '#/components/schemas/HexColor'
+    CategoryUpdate:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 30
+        color:
+          $ref: '#/components/schemas/HexColor'
     Forecast:
       type: object
       required:
@@ -996,6 +1727,37 @@ components:
           type: string
         url:
           type: string
+    LiveCredentials:
+      type: object
+      required:
+        - accessToken
+      properties:
+        accessToken:
+          type: string
+    LiveEventType:
+      type: string
+      description: >-
+        `ready` follows authentication and any gap in delivery: refetch
+        everything. Each other type names the collection to refetch.
+      enum:
+        - ready
+        - shootsChanged
+        - categoriesChanged
+        - boardsChanged
+        - noticesChanged
+    LiveEvent:
+      type: object
+      required:
+        - type
+      properties:
+        type:
+          $ref: '#/components/schemas/LiveEventType'
+        shootId:
+          type: string
+          format: uuid
+          description: >-
+            Set on `shootsChanged` when only this shoot was created, changed or
+            removed.
     Location:
       type: object
       required:
@@ -1085,6 +1847,55 @@ components:
           type: string
           description: IANA time zone name.
           maxLength: 64
+    ScoreNotice:
+      type: object
+      required:
+        - id
+        - shootId
+        - title
+        - body
+        - createdAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        shootId:
+          type: string
+          format: uuid
+        title:
+          type: string
+          example: 'Engagement session: score down to 42'
+        body:
+          type: string
+          description: What changed, in the caller's units.
+          example: Rain rose from 10% to 85%. The score was 73.
+        createdAt:
+          type: string
+          format: date-time
+    ScoreNoticePage:
+      type: object
+      required:
+        - notices
+        - cursor
+      properties:
+        notices:
+          type: array
+          items:
+            $ref: '#/components/schemas/ScoreNotice'
+        cursor:
+          type: integer
+          format: int64
+    NotificationSettings:
+      type: object
+      description: A notification needs both its setting here and the shoot's own toggle.
+      required:
+        - preShoot
+        - scoreChange
+      properties:
+        preShoot:
+          type: boolean
+        scoreChange:
+          type: boolean
     PlaceSearchResults:
       type: object
       required:
@@ -1329,6 +2140,314 @@ components:
           $ref: '#/components/schemas/ShootType'
         values:
           $ref: '#/components/schemas/PreferenceChanges'
+    ShootStatus:
+      type: string
+      enum:
+        - upcoming
+        - today
+        - done
+        - cancelled
+    ShootFactor:
+      type: string
+      description: A factor of the score, and the warning that it can raise.
+      enum:
+        - light
+        - cloud
+        - rain
+        - wind
+        - temp
+    FactorChange:
+      type: object
+      description: >-
+        The weather value that moved a score most. `from` and `to` are the
+        highest rain probability (%), the highest wind speed (m/s), the mean
+        cloud cover (%) or the mean temperature (°C) during the shoot.
+      required:
+        - factor
+        - from
+        - to
+      properties:
+        factor:
+          type: string
+          enum:
+            - cloud
+            - rain
+            - wind
+            - temp
+        from:
+          type: number
+          format: double
+        to:
+          type: number
+          format: double
+    ScoreTrend:
+      type: object
+      required:
+        - delta
+      properties:
+        delta:
+          type: integer
+          description: The latest score minus the first score of the history. Never 0.
+        cause:
+          $ref: '#/components/schemas/FactorChange'
+    ScoreSample:
+      type: object
+      required:
+        - time
+        - score
+      properties:
+        time:
+          type: string
+          format: date-time
+        score:
+          type: integer
+    ShootAuthor:
+      type: object
+      description: Who last changed a shoot. Absent once that account is deleted.
+      required:
+        - id
+        - displayName
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+    Shoot:
+      type: object
+      required:
+        - id
+        - ownerId
+        - boardId
+        - title
+        - categoryId
+        - locationId
+        - location
+        - start
+        - end
+        - savedAsDone
+        - notes
+        - status
+        - notifyPreShoot
+        - notifyScoreChange
+        - lastScore
+        - precipProb
+        - warnings
+        - forecastFetchedAt
+        - canEdit
+        - updatedAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        ownerId:
+          type: string
+          format: uuid
+        boardId:
+          type: string
+          format: uuid
+          nullable: true
+        title:
+          type: string
+        categoryId:
+          type: string
+          format: uuid
+          nullable: true
+        category:
+          $ref: '#/components/schemas/Category'
+        locationId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null unless the place is one of the caller's saved locations.
+        location:
+          $ref: '#/components/schemas/Place'
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        savedAsDone:
+          type: boolean
+          description: >-
+            The shoot was saved with a past start, so it is done whatever the
+            clock says.
+        notes:
+          type: string
+        shootType:
+          $ref: '#/components/schemas/ShootType'
+        status:
+          $ref: '#/components/schemas/ShootStatus'
+        notifyPreShoot:
+          type: boolean
+          description: The caller's own toggle.
+        notifyScoreChange:
+          type: boolean
+          description: The caller's own toggle.
+        lastScore:
+          type: integer
+          nullable: true
+          description: >-
+            By the owner's preferences. Null beyond day 15 and until a forecast
+            arrives.
+        precipProb:
+          type: integer
+          nullable: true
+          description: Highest rain probability during the shoot, in percent.
+        warnings:
+          type: array
+          items:
+            $ref: '#/components/schemas/ShootFactor'
+        trend:
+          $ref: '#/components/schemas/ScoreTrend'
+        forecastFetchedAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: When the forecast behind `lastScore` was fetched from its provider.
+        canEdit:
+          type: boolean
+        updatedAt:
+          type: string
+          format: date-time
+        updatedBy:
+          $ref: '#/components/schemas/ShootAuthor'
+    NewShoot:
+      type: object
+      description: >-
+        Needs `locationId`, `location` or both. With both, `location` is the
+        place and `locationId` is kept only while that saved location exists.
+      required:
+        - id
+        - title
+        - start
+        - end
+      properties:
+        id:
+          type: string
+          format: uuid
+        editedAt:
+          type: string
+          format: date-time
+          description: >-
+            When the user saved the shoot. Capped at the server's time, which is
+            the default.
+        title:
+          type: string
+          minLength: 1
+          maxLength: 80
+        locationId:
+          type: string
+          format: uuid
+          nullable: true
+        location:
+          $ref: '#/components/schemas/Place'
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        savedAsDone:
+          type: boolean
+          description: Allows a start before `editedAt`.
+        boardId:
+          type: string
+          format: uuid
+          nullable: true
+        categoryId:
+          type: string
+          format: uuid
+          nullable: true
+        notes:
+          type: string
+          maxLength: 2000
+        shootType:
+          $ref: '#/components/schemas/ShootType'
+        notifyPreShoot:
+          type: boolean
+          description: True when absent.
+        notifyScoreChange:
+          type: boolean
+          description: True when absent.
+    ShootEdit:
+      type: object
+      description: >-
+        Only the changed fields. `start`, `end` and `savedAsDone` merge as one
+        field, so `start` and `end` are sent together. `location` and
+        `locationId` merge as one field too.
+      required:
+        - editId
+        - editedAt
+      properties:
+        editId:
+          type: string
+          format: uuid
+          description: Created once per edit and kept across retries.
+        editedAt:
+          type: string
+          format: date-time
+          description: When the user made the edit. Capped at the server's time.
+        title:
+          type: string
+          minLength: 1
+          maxLength: 80
+        locationId:
+          type: string
+          format: uuid
+          nullable: true
+        location:
+          $ref: '#/components/schemas/Place'
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        savedAsDone:
+          type: boolean
+          description: Allows a start before `editedAt`.
+        boardId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null makes the shoot personal. Only the shoot's owner can change it.
+          x-go-type: nullable.Nullable[openapi_types.UUID]
+          x-go-type-import:
+            path: github.com/oapi-codegen/nullable
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: true
+        categoryId:
+          type: string
+          format: uuid
+          nullable: true
+          description: One of the caller's categories, or null for uncategorised.
+          x-go-type: nullable.Nullable[openapi_types.UUID]
+          x-go-type-import:
+            path: github.com/oapi-codegen/nullable
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: true
+        notes:
+          type: string
+          maxLength: 2000
+        shootType:
+          allOf:
+            - $ref: '#/components/schemas/ShootType'
+          nullable: true
+          description: Null scores the shoot by its owner's preferences.
+          x-go-type: nullable.Nullable[ShootType]
+          x-go-type-import:
+            path: github.com/oapi-codegen/nullable
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: true
+        cancelled:
+          type: boolean
+          description: True cancels the shoot and false restores it.
+        notifyPreShoot:
+          type: boolean
+        notifyScoreChange:
+          type: boolean
     WeatherNoticeList:
       type: object
       required:
@@ -1403,6 +2522,13 @@ components:
           schema:
             $ref: '#/components/schemas/ErrorBody'
   parameters:
+    Id:
+      name: id
+      in: path
+      required: true
+      schema:
+        type: string
+        format: uuid
     Lat:
       name: lat
       in: query
@@ -1421,10 +2547,3 @@ components:
         format: double
         minimum: -180
         maximum: 180
-    Id:
-      name: id
-      in: path
-      required: true
-      schema:
-        type: string
-        format: uuid

@@ -2,7 +2,10 @@ import axios, { type AxiosRequestConfig } from 'axios';
 
 const REQUEST_TIMEOUT_MS = 10_000;
 
-export const httpClient = axios.create({ timeout: REQUEST_TIMEOUT_MS });
+export const httpClient = axios.create({
+  timeout: REQUEST_TIMEOUT_MS,
+  transitional: { clarifyTimeoutError: true },
+});
 
 /** The transport of every function in generated.ts. */
 export async function sendRequest<ResponseBody>(

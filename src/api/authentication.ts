@@ -1,0 +1,68 @@
+import { isAxiosError } from 'axios';
+import { useSessionStore } from '../store/useSessionStore';
+import { getErrorBody, getErrorStatus } from './errors';
+import { refreshSession, type Session } from './generated';
+import { httpClient } from './httpClient';
+import { endSession } from './session';
+
+declare module 'axios' {
+  interface AxiosRequestConfig {
+    /** Returns a 401 to the caller instead of refreshing the tokens and retrying. */
+    skipTokenRefresh?: boolean;
+  }
+}
+
+let pendingRefresh: Promise<void> | null = null;
+
+export function getAccessToken(): string | undefined {
+  return useSessionStore.getState().session?.accessToken;
+}
+
+async function exchangeRefreshToken({ refreshToken }: Session): Promise<void> {
+  // The user can sign out, or sign in again, while the request is in flight.
+  const isCurrentSession = () => useSessionStore.getState().session?.refreshToken === refreshToken;
+  try {
+    const session = await refreshSession({ refreshToken }, { skipTokenRefresh: true });
+    if (isCurrentSession()) {
+      useSessionStore.setState({ session });
+    }
+  } catch (error) {
+    // Only the server's own refusal ends the session, not the 401 of a captive portal.
+    if (getErrorStatus(error) === 401 && getErrorBody(error) && isCurrentSession()) {
+      await endSession('expired');
+    }
+    throw error;
+  }
+}
+
+/** Renews the tokens. Concurrent callers share one request. */
+export async function refreshTokens(): Promise<void> {
+  const { session } = useSessionStore.getState();
+  if (session) {
+    pendingRefresh ??= exchangeRefreshToken(session).finally(() => {
+      pendingRefresh = null;
+    });
+    await pendingRefresh;
+  }
+}
+
+async function retryAfterRefresh(error: unknown) {
+  const request = isAxiosError(error) ? error.config : undefined;
+  const accessToken = getAccessToken();
+  if (getErrorStatus(error) !== 401 || !request || request.skipTokenRefresh || !accessToken) {
+    throw error;
+  }
+  if (request.headers.Authorization === `Bearer ${accessToken}`) {
+    await refreshTokens();
+  }
+  return httpClient.request({ ...request, skipTokenRefresh: true });
+}
+
+export function installAuthInterceptors(): void {
+  httpClient.interceptors.request.use(request => {
+    const accessToken = getAccessToken();
+    request.headers.Authorization = accessToken && `Bearer ${accessToken}`;
+    return request;
+  });
+  httpClient.interceptors.response.use(undefined, retryAfterRefresh);
+}

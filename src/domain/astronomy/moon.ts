@@ -1,0 +1,61 @@
+import { Body } from 'astronomy-engine';
+import * as suncalc from 'suncalc';
+
+import { normalizeDegrees, type Coordinates, type GeoLocation } from '../geo';
+import { getDayRange, type Instant } from '../time';
+import { HORIZON_ALTITUDE, REFRACTION_BELOW_HORIZON } from './horizon';
+import { findHorizonEvents } from './riseSet';
+import type { HorizonEvent, SkyPosition } from './types';
+
+export type MoonPhase = {
+  /** The lit part of the disc, 0–100. */
+  illumination: number;
+  isWaxing: boolean;
+  /** For example "Waxing crescent". */
+  name: string;
+};
+
+const PRINCIPAL_PHASES = ['New moon', 'First quarter', 'Full moon', 'Last quarter'];
+const INTERMEDIATE_PHASES = [
+  'Waxing crescent',
+  'Waxing gibbous',
+  'Waning gibbous',
+  'Waning crescent',
+];
+
+/** A principal phase keeps its name for about a day either side, in quarters of a lunation. */
+const PRINCIPAL_PHASE_TOLERANCE = 0.135;
+
+/** Returns every moonrise and moonset within `localDate`, in time order; possibly none. */
+export function getMoonEvents(location: GeoLocation, localDate: string): HorizonEvent[] {
+  // suncalc misses some moonrises above 64° latitude; astronomy-engine does not.
+  return findHorizonEvents(Body.Moon, location, getDayRange(localDate, location.timezone));
+}
+
+export function getMoonPosition({ lat, lon }: Coordinates, instant: Instant): SkyPosition {
+  const { altitude, azimuth } = suncalc.getMoonPosition(new Date(instant), lat, lon);
+  return { altitude, azimuth };
+}
+
+export function isMoonUp(coordinates: Coordinates, instant: Instant): boolean {
+  return (
+    getMoonPosition(coordinates, instant).altitude - REFRACTION_BELOW_HORIZON > HORIZON_ALTITUDE
+  );
+}
+
+export function getMoonPhase(instant: Instant): MoonPhase {
+  const { fraction, phase, waxing } = suncalc.getMoonIllumination(new Date(instant));
+  const quarters = phase * 4;
+  const name =
+    Math.abs(quarters - Math.round(quarters)) < PRINCIPAL_PHASE_TOLERANCE
+      ? PRINCIPAL_PHASES[Math.round(quarters)]
+      : INTERMEDIATE_PHASES[Math.floor(quarters)];
+  return { illumination: fraction * 100, isWaxing: waxing, name: name ?? 'New moon' };
+}
+
+/** Returns where the lit side points as the observer sees it, in degrees clockwise from straight up. */
+export function getMoonLitSideAngle({ lat, lon }: Coordinates, instant: Instant): number {
+  const date = new Date(instant);
+  const { parallacticAngle } = suncalc.getMoonPosition(date, lat, lon);
+  return normalizeDegrees(parallacticAngle - suncalc.getMoonIllumination(date).angle);
+}

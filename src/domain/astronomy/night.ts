@@ -1,0 +1,78 @@
+import { Body, DefineStar, Equator, Horizon, Observer } from 'astronomy-engine';
+
+import type { Coordinates, GeoLocation } from '../geo';
+import { getDayRange, type Instant, type TimeRange } from '../time';
+import { REFRACTION_BELOW_HORIZON } from './horizon';
+import { getMoonPhase, isMoonUp, type MoonPhase } from './moon';
+import { findHorizonEvents, findLongestStretch } from './riseSet';
+import { findSunEvents, getSunPosition } from './sun';
+import type { SkyPosition } from './types';
+
+export type Night = {
+  /** The sun is below −18°. Null when twilight lasts all night. */
+  darkness: TimeRange | null;
+  /** The longest part of `darkness` with the moon down. */
+  moonlessDarkness: TimeRange | null;
+  /** The longest part of `darkness` with the galactic centre above the horizon. */
+  milkyWayCore: TimeRange | null;
+  /** The moon at midnight. */
+  moon: MoonPhase;
+};
+
+const GALACTIC_CENTRE = Body.Star1;
+// Sagittarius A*: J2000 right ascension in hours, declination in degrees, distance in light years.
+DefineStar(GALACTIC_CENTRE, 17.761122, -29.007806, 26_000);
+
+export function getGalacticCentrePosition(
+  { lat, lon }: Coordinates,
+  instant: Instant,
+): SkyPosition {
+  const date = new Date(instant);
+  const observer = new Observer(lat, lon, 0);
+  const { ra, dec } = Equator(GALACTIC_CENTRE, date, observer, true, true);
+  const { altitude, azimuth } = Horizon(date, observer, ra, dec, 'normal');
+  return { altitude, azimuth };
+}
+
+/** Returns how far the sun's centre is below the geometric horizon, in degrees. Valid after sunset. */
+export function getSunDepression(coordinates: Coordinates, instant: Instant): number {
+  return REFRACTION_BELOW_HORIZON - getSunPosition(coordinates, instant).altitude;
+}
+
+function getMidpoint({ start, end }: TimeRange): number {
+  return (start + end) / 2;
+}
+
+/** Returns the longest stretch with the sun below `threshold` from noon on `localDate` to next noon. */
+export function getDarkness(
+  location: GeoLocation,
+  localDate: string,
+  threshold: -18 | -12 | -6 = -18,
+): TimeRange | null {
+  const range = getDayRange(localDate, location.timezone, 12);
+  const events = findSunEvents(location, range).filter(event => event.threshold === threshold);
+  const isDark = getSunDepression(location, getMidpoint(range)) > -threshold;
+  return findLongestStretch(range, events, 'setting', isDark);
+}
+
+function findMoonlessStretch(coordinates: Coordinates, range: TimeRange): TimeRange | null {
+  const events = findHorizonEvents(Body.Moon, coordinates, range);
+  return findLongestStretch(range, events, 'setting', !isMoonUp(coordinates, getMidpoint(range)));
+}
+
+function findMilkyWayStretch(coordinates: Coordinates, range: TimeRange): TimeRange | null {
+  const events = findHorizonEvents(GALACTIC_CENTRE, coordinates, range);
+  const isUp = getGalacticCentrePosition(coordinates, getMidpoint(range)).altitude > 0;
+  return findLongestStretch(range, events, 'rising', isUp);
+}
+
+/** Describes the night that begins on the evening of `localDate`. */
+export function getNight(location: GeoLocation, localDate: string): Night {
+  const darkness = getDarkness(location, localDate);
+  return {
+    darkness,
+    moonlessDarkness: darkness && findMoonlessStretch(location, darkness),
+    milkyWayCore: darkness && findMilkyWayStretch(location, darkness),
+    moon: getMoonPhase(getDayRange(localDate, location.timezone).end),
+  };
+}

@@ -1,0 +1,46 @@
+import styled from 'styled-components/native';
+import { type Tone, withOpacity } from '../../theme';
+import { Column, Row } from './Flex';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { TextButton } from './TextButton';
+import type { Action, IconComponent } from './types';
+
+interface BannerProps {
+  message: string;
+  title?: string;
+  /** A `danger` banner is announced as an alert. */
+  tone?: Tone;
+  icon?: IconComponent;
+  action?: Action;
+}
+
+export function Banner({ message, title, tone = 'primary', icon, action }: BannerProps) {
+  return (
+    <Container gap="md" $tone={tone}>
+      {icon && <Icon icon={icon} color={tone} />}
+      <Message flex accessible role={tone === 'danger' ? 'alert' : 'status'} aria-live="polite">
+        {title ? (
+          <Text variant="label" color={tone}>
+            {title}
+          </Text>
+        ) : null}
+        <Text variant={title ? 'small' : 'label'} color={tone}>
+          {message}
+        </Text>
+      </Message>
+      {action && <TextButton color={tone} {...action} />}
+    </Container>
+  );
+}
+
+const Container = styled(Row)<{ $tone: Tone }>`
+  padding: 0 14px;
+  border: 1px solid ${({ theme, $tone }) => withOpacity(theme.colors[$tone], 0.14)};
+  border-radius: ${({ theme }) => theme.radii.control}px;
+  background-color: ${({ theme, $tone }) => theme.colors[`${$tone}Tint`]};
+`;
+
+const Message = styled(Column)`
+  padding: ${({ theme }) => theme.spacing.md}px 0;
+`;

@@ -1,0 +1,24 @@
+import styled, { css } from 'styled-components/native';
+import type { ColorName } from '../../theme';
+
+export const fieldFrame = css<{ $borderColor: ColorName }>`
+  min-height: 58px;
+  flex-direction: row;
+  align-items: center;
+  border: 1px solid ${({ theme, $borderColor }) => theme.colors[$borderColor]};
+  border-radius: ${({ theme }) => theme.radii.control}px;
+  background-color: ${({ theme }) => theme.colors.surface};
+`;
+
+/** A borderless input. The frame around it shows the focus. */
+export const Input = styled.TextInput.attrs(({ theme }) => ({
+  placeholderTextColor: theme.colors.textMuted,
+  cursorColor: theme.colors.primary,
+  keyboardAppearance: theme.isDark ? 'dark' : 'light',
+}))`
+  outline-style: solid;
+  outline-width: 0;
+  color: ${({ theme }) => theme.colors.text};
+  font-family: ${({ theme }) => theme.fonts.regular};
+  font-size: ${({ theme }) => theme.typography.body.fontSize}px;
+`;

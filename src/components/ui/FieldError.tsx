@@ -1,0 +1,19 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { Row } from './Flex';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+/** Renders nothing without a `message`. */
+export function FieldError({ message }: { message?: string }) {
+  if (!message) {
+    return null;
+  }
+  return (
+    <Row accessible role="alert" aria-live="polite" gap="xs" align="flex-start">
+      <Icon icon={CircleAlert} size={16} color="danger" />
+      <Text variant="caption" weight="semibold" color="danger">
+        {message}
+      </Text>
+    </Row>
+  );
+}

@@ -1,0 +1,139 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import {
+  type PropsWithChildren,
+  type ReactNode,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
+import { BackHandler, Keyboard } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import styled, { useTheme } from 'styled-components/native';
+import { Row } from './Flex';
+import { IconButton } from './IconButton';
+import { Footer } from './Screen';
+import { Text } from './Text';
+import { useKeyboardHeight } from './useKeyboardHeight';
+
+interface SheetProps extends PropsWithChildren {
+  visible: boolean;
+  /** Called when the user dismisses the sheet. It must set `visible` to false. */
+  onClose: () => void;
+  title?: string;
+  /** Pinned below the scrolling content. */
+  footer?: ReactNode;
+}
+
+/** A bottom sheet as high as its content, which scrolls once it fills the screen. */
+export function Sheet({ visible, ...sheetProps }: SheetProps) {
+  // An unmounted BottomSheetModal slides out with the content that it last rendered.
+  return visible ? <PresentedSheet {...sheetProps} /> : null;
+}
+
+function PresentedSheet({ onClose, title, footer, children }: Omit<SheetProps, 'visible'>) {
+  const { colors, radii, spacing } = useTheme();
+  const insets = useSafeAreaInsets();
+  const bottomInset = insets.bottom + useKeyboardHeight();
+  const modalRef = useRef<BottomSheetModal>(null);
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  const handleBackPress = useEffectEvent(() => {
+    onClose();
+    return true;
+  });
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    modalRef.current?.present();
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    return () => subscription.remove();
+  }, []);
+
+  function handleDismiss() {
+    // The ref is null when the parent has already hidden the sheet.
+    if (modalRef.current) {
+      onClose();
+    }
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      stackBehavior="push"
+      topInset={insets.top + spacing.xl}
+      backdropComponent={Backdrop}
+      backgroundStyle={{ backgroundColor: colors.surface, borderRadius: radii.sheet }}
+      handleIndicatorStyle={{ backgroundColor: colors.track }}
+      onDismiss={handleDismiss}
+    >
+      <Body role="dialog" aria-modal aria-label={title} onAccessibilityEscape={onClose}>
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <Content $bottomPadding={footer ? footerHeight : bottomInset + spacing.lg}>
+            {title ? (
+              <Row justify="space-between">
+                <Text role="heading" variant="title">
+                  {title}
+                </Text>
+                <CloseButton icon={X} label="Close" color="textMuted" onPress={onClose} />
+              </Row>
+            ) : null}
+            {children}
+          </Content>
+        </BottomSheetScrollView>
+        {footer ? (
+          <PinnedFooter
+            $bottomInset={bottomInset}
+            onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+          >
+            {footer}
+          </PinnedFooter>
+        ) : null}
+      </Body>
+    </BottomSheetModal>
+  );
+}
+
+function Backdrop({ style, ...backdropProps }: BottomSheetBackdropProps) {
+  const { colors } = useTheme();
+  return (
+    <BottomSheetBackdrop
+      {...backdropProps}
+      accessibilityLabel="Dismiss"
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      style={[style, { backgroundColor: colors.scrim }]}
+    />
+  );
+}
+
+const Body = styled.View`
+  flex: 1;
+`;
+
+const Content = styled.View<{ $bottomPadding: number }>`
+  gap: ${({ theme }) => theme.spacing.md}px;
+  padding: 0 ${({ theme }) => theme.spacing.lg}px ${({ $bottomPadding }) => $bottomPadding}px;
+`;
+
+const CloseButton = styled(IconButton)`
+  margin-right: -10px;
+`;
+
+const PinnedFooter = styled(Footer)`
+  position: absolute;
+  right: 0;
+  bottom: 0;
+  left: 0;
+  background-color: ${({ theme }) => theme.colors.surface};
+`;

@@ -1,0 +1,43 @@
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
+import { useTheme } from 'styled-components/native';
+import type { ColorName, FontWeight, TextVariant } from '../../theme';
+
+const MAX_FONT_SCALE = 2;
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  weight?: FontWeight;
+  align?: TextStyle['textAlign'];
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  weight,
+  align,
+  style,
+  ...textProps
+}: TextProps) {
+  const theme = useTheme();
+  const { weight: variantWeight, ...metrics } = theme.typography[variant];
+  const variantStyle: TextStyle = {
+    ...metrics,
+    color: theme.colors[color],
+    fontFamily: theme.fonts[weight ?? variantWeight],
+    fontVariant: ['tabular-nums'],
+    textAlign: align,
+    flexShrink: 1,
+  };
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[variantStyle, style]}
+      {...textProps}
+    />
+  );
+}

@@ -1,0 +1,91 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { AccessibilityInfo } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import styled from 'styled-components/native';
+import type { Tone } from '../../theme';
+import { Row } from './Flex';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { TextButton } from './TextButton';
+import type { Action, IconComponent } from './types';
+
+const DURATION_MS = 4000;
+const DURATION_WITH_ACTION_MS = 7000;
+/** Clears the tab bars and a pinned footer. */
+const BOTTOM_OFFSET = 120;
+
+const ICONS: Partial<Record<Tone, IconComponent>> = {
+  success: CircleCheck,
+  warning: CircleAlert,
+  danger: CircleAlert,
+};
+
+interface ToastOptions {
+  message: string;
+  tone?: Tone;
+  action?: Action;
+}
+
+export function showToast(options: ToastOptions): void {
+  Toast.show({
+    type: 'message',
+    props: options,
+    visibilityTime: options.action ? DURATION_WITH_ACTION_MS : DURATION_MS,
+  });
+  AccessibilityInfo.announceForAccessibility(options.message);
+}
+
+function ToastMessage({ message, tone = 'neutral', action }: ToastOptions) {
+  const icon = ICONS[tone];
+  return (
+    <Container role="status" gap="md" $isDanger={tone === 'danger'}>
+      {icon && <Icon icon={icon} color="onSolid" />}
+      <Message variant="small" weight="medium" color="onSolid">
+        {message}
+      </Message>
+      {action && (
+        <TextButton
+          label={action.label}
+          color="onSolid"
+          onPress={() => {
+            Toast.hide();
+            action.onPress();
+          }}
+        />
+      )}
+    </Container>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = {
+  // The library keeps a hidden toast mounted off screen, where a screen reader would still find it.
+  message: ({ isVisible, props }: ToastConfigParams<ToastOptions>) =>
+    isVisible && <ToastMessage {...props} />,
+};
+
+/** Displays the toasts of `showToast`. Render it once, after the navigator. */
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      type="message"
+      position="bottom"
+      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+    />
+  );
+}
+
+const Container = styled(Row)<{ $isDanger: boolean }>`
+  width: 92%;
+  padding: 0 ${({ theme }) => theme.spacing.lg}px;
+  border-radius: ${({ theme }) => theme.radii.card}px;
+  background-color: ${({ theme, $isDanger }) => theme.colors[$isDanger ? 'danger' : 'text']};
+`;
+
+const Message = styled(Text)`
+  flex: 1;
+  padding: 14px 0;
+`;

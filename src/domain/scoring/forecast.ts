@@ -1,4 +1,4 @@
-import { toMillis, type Instant } from '../time';
+import { addDays, toMillis, type Instant } from '../time';
 import { computeScore, computeSubscores } from './subscores';
 import type { Timeline, TimelineDay } from './timeline';
 import type { DaySummary, ScoredForecast, ScoredHour, ScoringProfile, TimeBand } from './types';
@@ -18,6 +18,15 @@ function selectDays(timeline: Timeline, isAstro: boolean, currentIndex: number):
   const isNightOver =
     isAstro && remainingHours.every(hour => hour.localHour < 12 && hour.phase !== 'night');
   return days.slice(isNightOver ? 1 : 0).slice(0, DAY_COUNT);
+}
+
+/** Counts the hours of the timeline up to the end of day 15, where `today` is day 1. */
+function countConfidentHours(days: TimelineDay[], today: string | undefined): number {
+  if (today === undefined) {
+    return Infinity;
+  }
+  const firstUncertainDate = addDays(today, CONFIDENT_DAY_COUNT);
+  return days.find(day => day.localDate >= firstUncertainDate)?.startIndex ?? Infinity;
 }
 
 function scoreHours(
@@ -83,7 +92,8 @@ export function scoreForecast(
   const foundIndex = timeline.hours.findIndex(hour => hour.end > nowTime);
   const currentIndex = foundIndex < 0 ? timeline.hours.length : foundIndex;
   const days = selectDays(timeline, profile.shootType === 'astro', currentIndex);
-  const hours = scoreHours(timeline, profile, days[CONFIDENT_DAY_COUNT]?.startIndex ?? Infinity);
+  const confidentHourCount = countConfidentHours(days, timeline.hours[currentIndex]?.localDate);
+  const hours = scoreHours(timeline, profile, confidentHourCount);
   const upcomingHours = hours.slice(currentIndex);
   const nextHour = upcomingHours[0];
 

@@ -1,0 +1,32 @@
+import { HOUR_MS, getLocalDate, toMillis, type Instant, type TimeRange } from '../time';
+
+export type ShootStatus = 'upcoming' | 'today' | 'done' | 'cancelled';
+
+type ScheduledShoot = {
+  /** Only 'cancelled' is read. Every other status follows from the clock. */
+  status: ShootStatus;
+  savedAsDone: boolean;
+  start: Instant;
+  end: Instant;
+  location: { timezone: string };
+};
+
+export function toTimeRange(range: { start: Instant; end: Instant }): TimeRange {
+  return { start: toMillis(range.start), end: toMillis(range.end) };
+}
+
+/** A shoot is 'today' from midnight at its location until one hour after its end. */
+export function getShootStatus(shoot: ScheduledShoot, now: number): ShootStatus {
+  if (shoot.status === 'cancelled') {
+    return 'cancelled';
+  }
+  if (shoot.savedAsDone || now >= toMillis(shoot.end) + HOUR_MS) {
+    return 'done';
+  }
+  const { timezone } = shoot.location;
+  return getLocalDate(now, timezone) >= getLocalDate(shoot.start, timezone) ? 'today' : 'upcoming';
+}
+
+export function isActiveStatus(status: ShootStatus): boolean {
+  return status === 'upcoming' || status === 'today';
+}

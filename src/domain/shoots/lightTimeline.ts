@@ -39,14 +39,12 @@ export function buildLightTimeline(
   range: TimeRange,
 ): LightTimelineEntry[] {
   const intervals = findLightIntervals(coordinates, range);
-  const entries = intervals.map(
-    ({ start, phase }): LightTimelineEntry => ({
-      time: start,
-      kind: phase,
-      label: LIGHT_PHASE_LABELS[phase],
-      detail: describeSky(coordinates, start, phase),
-    }),
-  );
+  const entries = intervals.map(({ start, phase }): LightTimelineEntry => ({
+    time: start,
+    kind: phase,
+    label: LIGHT_PHASE_LABELS[phase],
+    detail: describeSky(coordinates, start, phase),
+  }));
   for (const { time, threshold, direction } of findSunEvents(coordinates, range)) {
     if (threshold === 'horizon') {
       entries.push({
@@ -75,7 +73,10 @@ export function describeSunDay(
   const { sunrise, sunset, polarState } = getSunDay(location, localDate);
   if (polarState) {
     return [
-      { label: 'Daylight', value: polarState === 'alwaysUp' ? 'Sun up all day' : 'Sun down all day' },
+      {
+        label: 'Daylight',
+        value: polarState === 'alwaysUp' ? 'Sun up all day' : 'Sun down all day',
+      },
     ];
   }
   return Object.entries({ Sunrise: sunrise, Sunset: sunset }).map(([label, time]) =>

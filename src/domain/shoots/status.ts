@@ -1,4 +1,4 @@
-import { HOUR_MS, getLocalDate, toMillis, type Instant, type TimeRange } from '../time';
+import { DAY_MS, HOUR_MS, getLocalDate, toMillis, type Instant, type TimeRange } from '../time';
 
 export type ShootStatus = 'upcoming' | 'today' | 'done' | 'cancelled';
 
@@ -10,6 +10,8 @@ type ScheduledShoot = {
   end: Instant;
   location: { timezone: string };
 };
+
+const FORECAST_RANGE_MS = 16 * DAY_MS;
 
 export function toTimeRange(range: { start: Instant; end: Instant }): TimeRange {
   return { start: toMillis(range.start), end: toMillis(range.end) };
@@ -29,4 +31,11 @@ export function getShootStatus(shoot: ScheduledShoot, now: number): ShootStatus 
 
 export function isActiveStatus(status: ShootStatus): boolean {
   return status === 'upcoming' || status === 'today';
+}
+
+/** Whether `shoot` is active and near enough that a forecast may give it a score. */
+export function isInForecastRange(shoot: ScheduledShoot, now: number): boolean {
+  return (
+    toMillis(shoot.start) < now + FORECAST_RANGE_MS && isActiveStatus(getShootStatus(shoot, now))
+  );
 }

@@ -1,8 +1,7 @@
 import { queryOptions } from '@tanstack/react-query';
 import { listShoots, listShootScores, type Shoot } from '../../api/generated';
 import { queryClient } from '../../api/queryClient';
-
-export const SHOOTS_QUERY_KEY = ['shoots'] as const;
+import { SHOOTS_QUERY_KEY } from '../../api/shootsQueryKey';
 
 export const shootListQuery = queryOptions({
   queryKey: [...SHOOTS_QUERY_KEY, 'list'],

@@ -1,0 +1,1 @@
+export { boardsQuery, useBoards } from './hooks/useBoards';

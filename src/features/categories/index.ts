@@ -1,0 +1,1 @@
+export { categoriesQuery, useCategories } from './hooks/useCategories';

@@ -1,0 +1,2 @@
+export { useShoots, useUnsyncedEditCount } from './hooks/useShoots';
+export { useShootSync } from './hooks/useShootSync';

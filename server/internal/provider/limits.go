@@ -1,0 +1,86 @@
+package provider
+
+import (
+	"errors"
+	"fmt"
+	"net/http"
+	"strconv"
+	"sync"
+	"time"
+
+	"golang.org/x/time/rate"
+)
+
+const (
+	maxConsecutiveFailures = 10
+	pauseAfterFailures     = 5 * time.Second
+	// defaultRetryAfter applies to a 429 without a Retry-After header.
+	defaultRetryAfter = 5 * time.Second
+	maxRetryAfter     = 24 * time.Hour
+)
+
+// Quota limits the number of calls in any period of a given length. A request waits for room,
+// and fails at once when there will be none before its context's deadline.
+type Quota struct {
+	limiter *rate.Limiter
+}
+
+// NewQuota returns a quota of callCount calls, at least 2, in any period.
+func NewQuota(callCount int, period time.Duration) *Quota {
+	// A token bucket admits its burst plus its refill, so the two must add up to callCount.
+	burst := max(1, callCount/4)
+	refillRate := rate.Limit(float64(callCount-burst) / period.Seconds())
+	return &Quota{limiter: rate.NewLimiter(refillRate, burst)}
+}
+
+// circuitBreaker stops requests to a service that asked for a pause or that keeps failing.
+type circuitBreaker struct {
+	mutex        sync.Mutex
+	openUntil    time.Time
+	failureCount int
+}
+
+func (b *circuitBreaker) checkClosed() error {
+	b.mutex.Lock()
+	defer b.mutex.Unlock()
+	if remaining := time.Until(b.openUntil); remaining > 0 {
+		return fmt.Errorf("requests are paused for %s", remaining.Round(time.Second))
+	}
+	return nil
+}
+
+func (b *circuitBreaker) recordResult(err error) {
+	b.mutex.Lock()
+	defer b.mutex.Unlock()
+	statusError, hasStatus := errors.AsType[*StatusError](err)
+	if err == nil || (hasStatus && statusError.StatusCode < http.StatusInternalServerError) {
+		b.failureCount = 0
+		return
+	}
+	b.failureCount++
+	if b.failureCount >= maxConsecutiveFailures {
+		b.openFor(pauseAfterFailures)
+	}
+}
+
+func (b *circuitBreaker) honorRetryAfter(response *http.Response) {
+	var pause time.Duration
+	header := response.Header.Get("Retry-After")
+	if seconds, err := strconv.ParseInt(header, 10, 32); err == nil {
+		pause = time.Duration(seconds) * time.Second
+	} else if date, err := http.ParseTime(header); err == nil {
+		pause = time.Until(date)
+	} else if response.StatusCode == http.StatusTooManyRequests {
+		pause = defaultRetryAfter
+	}
+	b.mutex.Lock()
+	defer b.mutex.Unlock()
+	b.openFor(min(pause, maxRetryAfter))
+}
+
+// openFor never shortens a pause. The caller holds the mutex.
+func (b *circuitBreaker) openFor(pause time.Duration) {
+	if until := time.Now().Add(pause); until.After(b.openUntil) {
+		b.openUntil = until
+	}
+}

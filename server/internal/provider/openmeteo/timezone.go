@@ -1,0 +1,71 @@
+package openmeteo
+
+import (
+	"context"
+	"fmt"
+	"net/url"
+	"strings"
+	"time"
+
+	"sunslate.app/server/internal/geo"
+	"sunslate.app/server/internal/provider"
+)
+
+// timezoneResponse holds the fields that `timezone=auto` fills in.
+type timezoneResponse struct {
+	Timezone         string `json:"timezone"`
+	UTCOffsetSeconds int    `json:"utc_offset_seconds"`
+}
+
+// getZoneName returns the response's IANA zone name. When the name is not one, as can happen at
+// sea, it returns the fixed zone of the response's offset.
+func (r timezoneResponse) getZoneName() string {
+	if isZoneName(r.Timezone) {
+		return r.Timezone
+	}
+	// The sign of an Etc zone is the opposite of its offset's.
+	return fmt.Sprintf("Etc/GMT%+d", -r.UTCOffsetSeconds/3600)
+}
+
+func isZoneName(name string) bool {
+	_, err := time.LoadLocation(name)
+	return name != "" && err == nil
+}
+
+// FetchTimezones returns the IANA zone name of each point, in one request.
+func (c *Client) FetchTimezones(ctx context.Context, points []geo.Point) ([]string, error) {
+	if len(points) == 0 {
+		return nil, nil
+	}
+	var latitudes, longitudes []string
+	for _, point := range points {
+		latitudes = append(latitudes, provider.FormatDegrees(point.Lat))
+		longitudes = append(longitudes, provider.FormatDegrees(point.Lon))
+	}
+	request := provider.Request{Path: "/v1/forecast", Cost: len(points), Query: url.Values{
+		"latitude":  {strings.Join(latitudes, ",")},
+		"longitude": {strings.Join(longitudes, ",")},
+		"timezone":  {"auto"},
+	}}
+
+	// The response is an object for one point and an array for several.
+	responses := make([]timezoneResponse, 1)
+	var target any = &responses
+	if len(points) == 1 {
+		target = &responses[0]
+	}
+	if err := c.GetJSON(ctx, request, target); err != nil {
+		return nil, err
+	}
+	if len(responses) != len(points) {
+		return nil, fmt.Errorf("received %d time zones for %d points", len(responses), len(points))
+	}
+	names := make([]string, len(points))
+	for index, response := range responses {
+		if response.Timezone == "" {
+			return nil, fmt.Errorf("response %d has no timezone", index)
+		}
+		names[index] = response.getZoneName()
+	}
+	return names, nil
+}

@@ -3,6 +3,7 @@ package cache
 import (
 	"context"
 	"encoding/json"
+	"errors"
 	"time"
 )
 
@@ -39,12 +40,7 @@ func (c *Cache[V]) loadRecord(ctx context.Context, id recordID, fetch FetchFunc[
 		err = c.options.ValidateUpdate(cached.value.(V), value)
 	}
 	if err != nil {
-		store.logger.Warn("cache refresh failed", "cache", id.Name, "error", err)
-		cached.failure = err
-		cached.refreshAt = store.now().Add(firstRetryDelay << min(cached.failureCount, maxBackoffDoublings))
-		cached.failureCount++
-		store.memory.Set(id, cached)
-		return cached
+		return store.recordFailure(id, cached, err)
 	}
 
 	fresh := c.buildRecord(value)
@@ -55,6 +51,20 @@ func (c *Cache[V]) loadRecord(ctx context.Context, id recordID, fetch FetchFunc[
 	}
 	store.memory.Set(id, fresh)
 	return fresh
+}
+
+// recordFailure keeps the value of cached and postpones the next attempt.
+func (s *Store) recordFailure(id recordID, cached record, failure error) record {
+	cached.failure = failure
+	// When a fetch reads another cache, that cache has logged the failure and has its own backoff.
+	if errors.Is(failure, ErrUnavailable) {
+		return cached
+	}
+	s.logger.Warn("cache refresh failed", "cache", id.Name, "error", failure)
+	cached.refreshAt = s.now().Add(firstRetryDelay << min(cached.failureCount, maxBackoffDoublings))
+	cached.failureCount++
+	s.memory.Set(id, cached)
+	return cached
 }
 
 func (c *Cache[V]) buildRecord(value V) record {

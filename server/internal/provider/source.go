@@ -2,7 +2,10 @@
 // whom to credit, and an HTTP client that stays within the service's limits.
 package provider
 
-import "strconv"
+import (
+	"slices"
+	"strconv"
+)
 
 // Source is one configured instance of a data service.
 type Source struct {
@@ -24,4 +27,17 @@ type Attribution struct {
 // accepts.
 func FormatDegrees(degrees float64) string {
 	return strconv.FormatFloat(degrees, 'f', 4, 64)
+}
+
+// ListAttributions returns the credits of sources without repeats. The result is never nil.
+func ListAttributions(sources ...Source) []Attribution {
+	attributions := []Attribution{}
+	for _, source := range sources {
+		for _, attribution := range source.Attributions {
+			if !slices.Contains(attributions, attribution) {
+				attributions = append(attributions, attribution)
+			}
+		}
+	}
+	return attributions
 }

@@ -1,0 +1,33 @@
+package forecast
+
+import (
+	"bytes"
+	"compress/gzip"
+	"crypto/sha256"
+	"encoding/json"
+	"fmt"
+	"time"
+
+	"sunslate.app/server/internal/weather"
+)
+
+// encodedForecast is a forecast in the form in which it is sent.
+type encodedForecast struct {
+	gzipBody []byte
+	// checksum identifies the content. Every replica computes the same one.
+	checksum  string
+	refreshAt time.Time
+}
+
+func encodeForecast(forecast *weather.Forecast, refreshAt time.Time) (encodedForecast, error) {
+	var body bytes.Buffer
+	compressor := gzip.NewWriter(&body)
+	if err := json.NewEncoder(compressor).Encode(forecast); err != nil {
+		return encodedForecast{}, fmt.Errorf("encode forecast: %w", err)
+	}
+	if err := compressor.Close(); err != nil {
+		return encodedForecast{}, fmt.Errorf("compress forecast: %w", err)
+	}
+	checksum := fmt.Sprintf("%.12x", sha256.Sum256(body.Bytes()))
+	return encodedForecast{gzipBody: bytes.Clone(body.Bytes()), checksum: checksum, refreshAt: refreshAt}, nil
+}

@@ -1,0 +1,75 @@
+package forecast
+
+import (
+	"bytes"
+	"compress/gzip"
+	"context"
+	"io"
+	"net/http"
+	"strconv"
+	"strings"
+
+	"github.com/gin-gonic/gin"
+
+	"sunslate.app/server/internal/api/forecastapi"
+	"sunslate.app/server/internal/geo"
+)
+
+// Handler implements the forecast operations.
+type Handler struct {
+	service *Service
+}
+
+// NewHandler returns a handler for service.
+func NewHandler(service *Service) *Handler {
+	return &Handler{service: service}
+}
+
+// GetForecast implements GET /forecast. Its body is compressed already, so the route must be
+// excluded from compression middleware.
+func (h *Handler) GetForecast(ctx context.Context, request forecastapi.GetForecastRequestObject) (forecastapi.GetForecastResponseObject, error) {
+	point := geo.Point{Lat: request.Params.Lat, Lon: request.Params.Lon}
+	encoded, err := h.service.getEncodedForecast(ctx, point.Cell())
+	if err != nil {
+		return nil, err
+	}
+	httpRequest := ctx.Value(gin.ContextRequestKey).(*http.Request)
+	return encodedResponse{forecast: encoded, requestHeader: httpRequest.Header}, nil
+}
+
+// encodedResponse replaces the generated 200 and 304 responses, which would encode the forecast
+// for every request.
+type encodedResponse struct {
+	forecast      encodedForecast
+	requestHeader http.Header
+}
+
+func (r encodedResponse) VisitGetForecastResponse(writer http.ResponseWriter) error {
+	header := writer.Header()
+	// The tag is weak because it names both the compressed and the plain body.
+	header.Set("ETag", `W/"`+r.forecast.checksum+`"`)
+	header.Set("Cache-Control", "private, no-cache")
+	header.Add("Vary", "Accept-Encoding")
+	if strings.Contains(r.requestHeader.Get("If-None-Match"), r.forecast.checksum) {
+		writer.WriteHeader(http.StatusNotModified)
+		return nil
+	}
+
+	header.Set("Content-Type", "application/json")
+	if !strings.Contains(r.requestHeader.Get("Accept-Encoding"), "gzip") {
+		return writeDecompressed(writer, r.forecast.gzipBody)
+	}
+	header.Set("Content-Encoding", "gzip")
+	header.Set("Content-Length", strconv.Itoa(len(r.forecast.gzipBody)))
+	_, err := writer.Write(r.forecast.gzipBody)
+	return err
+}
+
+func writeDecompressed(writer io.Writer, gzipBody []byte) error {
+	reader, err := gzip.NewReader(bytes.NewReader(gzipBody))
+	if err != nil {
+		return err
+	}
+	_, err = io.Copy(writer, reader)
+	return err
+}

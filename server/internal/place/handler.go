@@ -1,0 +1,66 @@
+package place
+
+import (
+	"context"
+
+	"sunslate.app/server/internal/api"
+	"sunslate.app/server/internal/api/placeapi"
+	"sunslate.app/server/internal/geo"
+)
+
+// maxNameLength is the longest name that a saved location accepts, in characters.
+const maxNameLength = 80
+
+// Handler implements the place operations.
+type Handler struct {
+	search    *SearchService
+	positions *PositionService
+}
+
+// NewHandler returns a handler for the two services.
+func NewHandler(search *SearchService, positions *PositionService) *Handler {
+	return &Handler{search: search, positions: positions}
+}
+
+// SearchPlaces implements GET /places.
+func (h *Handler) SearchPlaces(ctx context.Context, request placeapi.SearchPlacesRequestObject) (placeapi.SearchPlacesResponseObject, error) {
+	places, sources, err := h.search.SearchPlaces(ctx, request.Params.Q)
+	if err != nil {
+		return nil, err
+	}
+	results := make([]api.PlaceMatch, len(places))
+	for index, place := range places {
+		results[index] = api.PlaceMatch{
+			Name:     truncateName(place.Name),
+			Region:   api.OmitEmpty(place.Region),
+			Country:  api.OmitEmpty(place.Country),
+			Lat:      place.Lat,
+			Lon:      place.Lon,
+			Timezone: place.Timezone,
+		}
+	}
+	return placeapi.SearchPlaces200JSONResponse{Results: results, Attributions: api.NewAttributions(sources...)}, nil
+}
+
+// DescribePosition implements GET /places/reverse.
+func (h *Handler) DescribePosition(ctx context.Context, request placeapi.DescribePositionRequestObject) (placeapi.DescribePositionResponseObject, error) {
+	place, sources, err := h.positions.DescribePosition(ctx, geo.Point{Lat: request.Params.Lat, Lon: request.Params.Lon})
+	if err != nil {
+		return nil, err
+	}
+	return placeapi.DescribePosition200JSONResponse{
+		Timezone:     place.Timezone,
+		Name:         api.OmitEmpty(truncateName(place.Name)),
+		Region:       api.OmitEmpty(place.Region),
+		Country:      api.OmitEmpty(place.Country),
+		Attributions: api.NewAttributions(sources...),
+	}, nil
+}
+
+func truncateName(name string) string {
+	characters := []rune(name)
+	if len(characters) <= maxNameLength {
+		return name
+	}
+	return string(characters[:maxNameLength-1]) + "…"
+}

@@ -1,14 +1,30 @@
 import type { Services } from '../../src/services';
+import { fakeBilling } from './billing';
 import { fakeConnectivity } from './connectivity';
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { fakeDirections } from './directions';
+import { fakeGeolocation } from './geolocation';
+import { fakeGoogleSignIn } from './googleSignIn';
+import { fakeHaptics } from './haptics';
 import { fakeRegionalSettings } from './regionalSettings';
+import { fakeSharing } from './sharing';
 import { SvgLinearGradient } from './SvgLinearGradient';
+import { fakeSystemSettings } from './systemSettings';
 import { fakeTokenVault } from './tokenVault';
 
 /** Stand-ins for everything native, for the browser preview, the stories and the tests. */
 export const fakeServices: Services = {
   apiUrl: 'http://127.0.0.1:8080',
+  billing: fakeBilling,
   connectivity: fakeConnectivity,
+  DateTimePicker: BrowserDateTimePicker,
+  directions: fakeDirections,
+  geolocation: fakeGeolocation,
+  googleSignIn: fakeGoogleSignIn,
+  haptics: fakeHaptics,
   LinearGradient: SvgLinearGradient,
   regionalSettings: fakeRegionalSettings,
+  sharing: fakeSharing,
+  systemSettings: fakeSystemSettings,
   tokenVault: fakeTokenVault,
 };

@@ -1,16 +1,32 @@
 import { createContext, useContext, type ComponentType } from 'react';
+import type { Billing } from './billing';
 import type { Connectivity } from './connectivity';
+import type { DateTimePickerProps } from './dateTimePicker';
+import type { Directions } from './directions';
+import type { Geolocation } from './geolocation';
+import type { GoogleSignIn } from './googleSignIn';
+import type { Haptics } from './haptics';
 import type { LinearGradientProps } from './linearGradient';
 import type { RegionalSettings } from './regionalSettings';
+import type { Sharing } from './sharing';
+import type { SystemSettings } from './systemSettings';
 import type { TokenVault } from './tokenVault';
 
 /** Everything the app needs from its host. The entry point chooses the implementations. */
 export interface Services {
   /** Base address of the Sunslate server, without a trailing slash. */
   apiUrl: string;
+  billing: Billing;
   connectivity: Connectivity;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  directions: Directions;
+  geolocation: Geolocation;
+  googleSignIn: GoogleSignIn;
+  haptics: Haptics;
   LinearGradient: ComponentType<LinearGradientProps>;
   regionalSettings: RegionalSettings;
+  sharing: Sharing;
+  systemSettings: SystemSettings;
   tokenVault: TokenVault;
 }
 

@@ -1,0 +1,15 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <title>Sunslate</title>
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="/phone.css" />
+  </head>
+  <body>
+    <div id="root"></div>
+    <script src="/settings.js"></script>
+    <script src="/dev/browser/app.bundle?platform=web"></script>
+  </body>
+</html>

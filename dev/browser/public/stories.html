@@ -1,0 +1,15 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <title>Sunslate stories</title>
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="/phone.css" />
+  </head>
+  <body>
+    <div id="root"></div>
+
+    <script src="/dev/browser/stories.bundle?platform=web"></script>
+  </body>
+</html>

@@ -39,7 +39,7 @@ export type RootStackParamList = {
   DataCredits: undefined;
   /** `reason` is the sentence that says what was refused. */
   Paywall: { reason?: string } | undefined;
-  ShootEditor: { shootId?: string; prefill?: ShootPrefill } | undefined;
+  ShootEditor: { shootId?: string; prefill?: ShootPrefill; boardId?: string } | undefined;
   ShootDetail: { shootId: string };
   Categories: undefined;
   Boards: undefined;

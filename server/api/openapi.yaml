@@ -108,6 +108,7 @@ paths:
       operationId: registerUser
       tags:
         - auth
+      x-rate-limited: true
       summary: Create an account and sign in.
       security: []
       requestBody:
@@ -130,6 +131,7 @@ paths:
       operationId: signInWithPassword
       tags:
         - auth
+      x-rate-limited: true
       summary: Sign in with email and password.
       security: []
       requestBody:
@@ -194,6 +196,7 @@ paths:
       operationId: signInWithGoogle
       tags:
         - auth
+      x-rate-limited: true
       summary: Sign in with a Google ID token, creating the account if there is none.
       description: >-
         When the email already has a password account, this fails with
@@ -222,6 +225,7 @@ paths:
       operationId: requestPasswordReset
       tags:
         - auth
+      x-rate-limited: true
       summary: >-
         Mail a six-digit code that lasts 15 minutes. Unknown addresses succeed
         too.
@@ -242,6 +246,7 @@ paths:
       operationId: resetPassword
       tags:
         - auth
+      x-rate-limited: true
       summary: Set a new password with a mailed code, revoke every session and sign in.
       description: >-
         `fields.code` reports a wrong, used or expired code. A code allows five
@@ -267,6 +272,7 @@ paths:
       operationId: changePassword
       tags:
         - auth
+      x-rate-limited: true
       summary: Change the password and revoke every other session.
       description: >-
         `fields.currentPassword` reports a wrong password. A user without a

@@ -5,6 +5,7 @@ paths:
     post:
       operationId: registerUser
       tags: [auth]
+      x-rate-limited: true
       summary: Create an account and sign in.
       security: []
       requestBody:
@@ -23,6 +24,7 @@ paths:
     post:
       operationId: signInWithPassword
       tags: [auth]
+      x-rate-limited: true
       summary: Sign in with email and password.
       security: []
       requestBody:
@@ -74,6 +76,7 @@ paths:
     post:
       operationId: signInWithGoogle
       tags: [auth]
+      x-rate-limited: true
       summary: Sign in with a Google ID token, creating the account if there is none.
       description: >-
         When the email already has a password account, this fails with `password_required` (409);
@@ -96,6 +99,7 @@ paths:
     post:
       operationId: requestPasswordReset
       tags: [auth]
+      x-rate-limited: true
       summary: Mail a six-digit code that lasts 15 minutes. Unknown addresses succeed too.
       security: []
       requestBody:
@@ -111,6 +115,7 @@ paths:
     post:
       operationId: resetPassword
       tags: [auth]
+      x-rate-limited: true
       summary: Set a new password with a mailed code, revoke every session and sign in.
       description: >-
         `fields.code` reports a wrong, used or expired code. A code allows five attempts.
@@ -131,6 +136,7 @@ paths:
     put:
       operationId: changePassword
       tags: [auth]
+      x-rate-limited: true
       summary: Change the password and revoke every other session.
       description: >-
         `fields.currentPassword` reports a wrong password. A user without a password sets one

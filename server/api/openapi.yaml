@@ -1010,23 +1010,6 @@ paths:
                 $ref: '#/components/schemas/UserPreferences'
         default:
           $ref: '#/components/responses/Failure'
-  /preferences/reset:
-    post:
-      operationId: resetPreferences
-      tags:
-        - preference
-      summary: Restore the preset of the user's shoot type.
-      security:
-        - bearerAuth: []
-      responses:
-        '200':
-          description: The restored preferences.
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/UserPreferences'
-        default:
-          $ref: '#/components/responses/Failure'
   /shoots:
     get:
       operationId: listShoots

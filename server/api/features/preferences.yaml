@@ -35,19 +35,6 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/UserPreferences' }
         default: { $ref: '../common.yaml#/components/responses/Failure' }
-  /preferences/reset:
-    post:
-      operationId: resetPreferences
-      tags: [preference]
-      summary: Restore the preset of the user's shoot type.
-      security: [{ bearerAuth: [] }]
-      responses:
-        '200':
-          description: The restored preferences.
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/UserPreferences' }
-        default: { $ref: '../common.yaml#/components/responses/Failure' }
 components:
   schemas:
     TimeBand:

@@ -19,6 +19,7 @@ const (
 	KindForbidden
 	KindNotFound
 	KindConflict
+	KindGone
 	KindTooLarge
 	KindRateLimited
 	KindUnavailable

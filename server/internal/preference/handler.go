@@ -27,11 +27,6 @@ func (h handler) UpdatePreferences(ctx context.Context, request preferenceapi.Up
 	return preferenceapi.UpdatePreferences200JSONResponse(toResponse(profile)), err
 }
 
-func (h handler) ResetPreferences(ctx context.Context, _ preferenceapi.ResetPreferencesRequestObject) (preferenceapi.ResetPreferencesResponseObject, error) {
-	profile, err := h.service.Reset(ctx, principal.UserID(ctx))
-	return preferenceapi.ResetPreferences200JSONResponse(toResponse(profile)), err
-}
-
 func toResponse(profile Profile) api.UserPreferences {
 	return api.UserPreferences{
 		ShootType: profile.ShootType,

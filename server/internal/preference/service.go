@@ -11,11 +11,15 @@ import (
 	"sunslate.app/server/internal/optional"
 )
 
+// ChangeHook reacts to a change of a user's profile.
+type ChangeHook = func(ctx context.Context, userID uuid.UUID)
+
 // Service reads and changes profiles.
 type Service struct {
-	store      store
-	transactor database.Transactor
-	clock      clock.Clock
+	store       store
+	transactor  database.Transactor
+	clock       clock.Clock
+	afterChange []ChangeHook
 }
 
 // NewService returns a Service.
@@ -32,34 +36,47 @@ func (s *Service) Get(ctx context.Context, userID uuid.UUID) (Profile, error) {
 	return current.toProfile(s.clock.Now()), nil
 }
 
+// GetMany returns the profiles of the given users by id, omitting deleted accounts.
+func (s *Service) GetMany(ctx context.Context, userIDs []uuid.UUID) (map[uuid.UUID]Profile, error) {
+	records, err := s.store.getMany(ctx, userIDs)
+	if err != nil {
+		return nil, err
+	}
+	now := s.clock.Now()
+	profiles := make(map[uuid.UUID]Profile, len(records))
+	for _, current := range records {
+		profiles[current.ID] = current.toProfile(now)
+	}
+	return profiles, nil
+}
+
+// AfterChange registers a hook that runs once an update is committed.
+func (s *Service) AfterChange(hook ChangeHook) {
+	s.afterChange = append(s.afterChange, hook)
+}
+
 // Update loads the preset of update.ShootType, if that is set, and then applies update.Values.
 func (s *Service) Update(ctx context.Context, userID uuid.UUID, update api.PreferencesUpdate) (Profile, error) {
-	return s.modifyProfile(ctx, userID, func(profile Profile) (Profile, error) {
-		if update.ShootType != nil {
-			profile = profile.loadPreset(*update.ShootType)
-		}
-		return profile.applyChanges(optional.GetOr(update.Values, api.PreferenceChanges{}))
-	})
-}
-
-// Reset loads the preset of the user's shoot type.
-func (s *Service) Reset(ctx context.Context, userID uuid.UUID) (Profile, error) {
-	return s.modifyProfile(ctx, userID, func(profile Profile) (Profile, error) {
-		return profile.loadPreset(profile.ShootType), nil
-	})
-}
-
-func (s *Service) modifyProfile(ctx context.Context, userID uuid.UUID, modify func(Profile) (Profile, error)) (Profile, error) {
 	var profile Profile
 	err := s.transactor.Transaction(ctx, func(ctx context.Context) error {
 		current, err := s.store.getForUpdate(ctx, userID)
 		if err != nil {
 			return err
 		}
-		if profile, err = modify(current.toProfile(s.clock.Now())); err != nil {
+		profile = current.toProfile(s.clock.Now())
+		if update.ShootType != nil {
+			profile = profile.loadPreset(*update.ShootType)
+		}
+		if profile, err = profile.applyChanges(optional.GetOr(update.Values, api.PreferenceChanges{})); err != nil {
 			return err
 		}
 		return s.store.update(ctx, userID, profile)
 	})
-	return profile, err
+	if err != nil {
+		return Profile{}, err
+	}
+	for _, hook := range s.afterChange {
+		hook(ctx, userID)
+	}
+	return profile, nil
 }

@@ -47,6 +47,14 @@ func (s store) getForUpdate(ctx context.Context, userID uuid.UUID) (record, erro
 	return s.get(ctx, userID, clause.Locking{Strength: "NO KEY UPDATE"})
 }
 
+func (s store) getMany(ctx context.Context, userIDs []uuid.UUID) ([]record, error) {
+	var records []record
+	if err := s.db.WithContext(ctx).Where("id IN ?", userIDs).Find(&records).Error; err != nil {
+		return nil, fmt.Errorf("select preferences of %d users: %w", len(userIDs), err)
+	}
+	return records, nil
+}
+
 func (s store) update(ctx context.Context, userID uuid.UUID, profile Profile) error {
 	changed := record{ID: userID, ShootType: profile.ShootType, Preferences: &profile.Stored}
 	if err := s.db.WithContext(ctx).Select("shoot_type", "preferences").Updates(&changed).Error; err != nil {

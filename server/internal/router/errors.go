@@ -28,6 +28,7 @@ var statusByKind = map[apperror.Kind]int{
 	apperror.KindForbidden:       http.StatusForbidden,
 	apperror.KindNotFound:        http.StatusNotFound,
 	apperror.KindConflict:        http.StatusConflict,
+	apperror.KindGone:            http.StatusGone,
 	apperror.KindTooLarge:        http.StatusRequestEntityTooLarge,
 	apperror.KindRateLimited:     http.StatusTooManyRequests,
 	apperror.KindUnavailable:     http.StatusServiceUnavailable,

@@ -6,6 +6,7 @@ import type { PositionFailure } from '../../../services/geolocation';
 import { toPlace } from '../../../utils/toPlace';
 import { resolvePosition } from '../resolvePosition';
 
+/** Turns the phone's position into a named place. */
 export function useCurrentPlace() {
   const { geolocation, systemSettings } = useServices();
   const [isLocating, setIsLocating] = useState(false);

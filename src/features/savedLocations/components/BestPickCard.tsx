@@ -1,0 +1,74 @@
+import styled from 'styled-components/native';
+import { Sky } from '../../../components/Sky';
+import { Column, Row, Text, Touchable } from '../../../components/ui';
+import { getHints, WARNING_LABELS } from '../../../domain/scoring';
+import { formatDayLabel, formatUpdatedAgo, getLocalDate } from '../../../domain/time';
+import { useFormatters } from '../../../hooks/useFormatters';
+import type { BestPick } from '../comparison';
+
+export const BEST_PICK_HEIGHT = 132;
+
+interface BestPickCardProps {
+  pick: BestPick;
+  now: number;
+  onPress: () => void;
+}
+
+function describeConditions({ row, peak }: BestPick, now: number): string | undefined {
+  if (row.staleFetchedAt) {
+    return formatUpdatedAgo(row.staleFetchedAt, now);
+  }
+  if (peak.warning) {
+    return WARNING_LABELS[peak.warning];
+  }
+  const hint = getHints(peak.hour).find(({ headline }) => headline);
+  return hint && `${hint.headline} (estimate)`;
+}
+
+export function BestPickCard({ pick, now, onPress }: BestPickCardProps) {
+  const { row, peak } = pick;
+  const { name, timezone } = row.location;
+  const { formatTimeRange, formatZoneLabel } = useFormatters(timezone);
+  const range = peak.recommendedRange ?? peak.hour;
+  const day = formatDayLabel(
+    getLocalDate(range.start, timezone),
+    getLocalDate(now, timezone),
+    'weekday',
+  );
+  const details = [
+    `${day} ${formatTimeRange(range)}`,
+    formatZoneLabel(range.start),
+    describeConditions(pick, now),
+  ];
+  const isMuted = Boolean(row.staleFetchedAt ?? peak.warning);
+
+  return (
+    <Touchable onPress={onPress}>
+      <Scene sky={isMuted ? 'overcast' : peak.hour.phase} ridgeHeight={36} sceneryScale={0.5}>
+        <Row gap="md" align="flex-start">
+          <Column flex gap="xs">
+            <Text variant="caption" weight="semibold" color="onSky">
+              {peak.recommendedRange ? 'Best this week' : 'No window this week. Closest:'}
+            </Text>
+            <Text variant="title" color="onSky" numberOfLines={1}>
+              {name}
+            </Text>
+          </Column>
+          <Text variant="display" color="onSky">
+            {peak.score}
+          </Text>
+        </Row>
+        <Text variant="small" weight="medium" color="onSky">
+          {details.filter(Boolean).join(' · ')}
+        </Text>
+      </Scene>
+    </Touchable>
+  );
+}
+
+const Scene = styled(Sky)`
+  min-height: ${BEST_PICK_HEIGHT}px;
+  justify-content: space-between;
+  padding: ${({ theme }) => `14px ${theme.spacing.lg}px 10px`};
+  border-radius: ${({ theme }) => theme.radii.card}px;
+`;

@@ -1,0 +1,63 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import styled from 'styled-components/native';
+import { getScoreTone, Icon, Text, Touchable } from '../../../components/ui';
+import { formatDate } from '../../../domain/time';
+import type { Formatters } from '../../../hooks/useFormatters';
+import type { ColorName } from '../../../theme';
+import type { DayCell } from '../dayCells';
+import { describePeak } from '../describePeak';
+import { GRID_MAX_FONT_SCALE } from './WeekdayLabels';
+
+const SOLID_MIN_SCORE = 90;
+
+interface CompareCellProps {
+  cell: DayCell;
+  locationName: string;
+  isStale: boolean;
+  formatters: Formatters;
+  onPress: () => void;
+}
+
+export function CompareCell({
+  cell: { date, peak },
+  locationName,
+  isStale,
+  formatters,
+  onPress,
+}: CompareCellProps) {
+  const tone = isStale ? 'neutral' : getScoreTone(peak?.score ?? null);
+  const isSolid = !isStale && peak?.recommendedRange !== undefined && peak.score >= SOLID_MIN_SCORE;
+  const summary = peak ? `score ${peak.score}, ${describePeak(peak, formatters)}` : 'no score';
+  return (
+    <Target
+      aria-label={`${locationName}, ${formatDate(date, 'long')}: ${summary}`}
+      onPress={onPress}
+    >
+      <Tile $fill={isSolid ? tone : `${tone}Tint`}>
+        <Text
+          variant="label"
+          weight="bold"
+          color={isSolid ? 'onSolid' : tone}
+          maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
+        >
+          {peak?.score ?? '–'}
+        </Text>
+        {peak?.warning && <Icon icon={TriangleAlert} size={12} color={tone} />}
+      </Tile>
+    </Target>
+  );
+}
+
+// The gap between tiles belongs to the touch targets, which makes them as wide as they can be.
+const Target = styled(Touchable)`
+  flex: 1;
+  padding: 0 2px;
+`;
+
+const Tile = styled.View<{ $fill: ColorName }>`
+  height: ${({ theme }) => theme.sizes.touchTarget}px;
+  align-items: center;
+  justify-content: center;
+  border-radius: ${({ theme }) => theme.radii.badge}px;
+  background-color: ${({ theme, $fill }) => theme.colors[$fill]};
+`;

@@ -1,0 +1,172 @@
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
+import Plus from 'lucide-react-native/icons/plus';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { Attribution as AttributionSource, Location } from '../../../api/generated';
+import {
+  Attribution,
+  Banner,
+  Chip,
+  EmptyState,
+  ErrorState,
+  IconButton,
+  ListSkeleton,
+  OfflineState,
+  Row,
+  Screen,
+  ScreenHeader,
+  Text,
+} from '../../../components/ui';
+import type { ComparisonRow } from '../comparison';
+import { CompareGrid } from '../components/CompareGrid';
+import { LightFilterChip } from '../components/LightFilterChip';
+import type { LocationHandlers } from '../components/LocationCard';
+import { LocationList } from '../components/LocationList';
+import type { LightFilter } from '../dayCells';
+import { Footer } from './SavedLocationsScreen.styles';
+
+export type ViewMode = 'list' | 'compare';
+
+interface SavedLocationsViewProps extends LocationHandlers {
+  mode: ViewMode;
+  filter: LightFilter;
+  rows: ComparisonRow[];
+  now: number;
+  locationLimit: number;
+  attributions: AttributionSource[];
+  scoresNightLight: boolean;
+  isLoading: boolean;
+  isOnline: boolean;
+  isRefreshing: boolean;
+  /** Why the list, or else a forecast, failed to load. */
+  errorMessage?: string;
+  onChangeMode: (mode: ViewMode) => void;
+  onChangeFilter: (filter: LightFilter) => void;
+  onMove: (fromIndex: number, toIndex: number) => void;
+  onOpenDay: (location: Location, date: string) => void;
+  onRefresh: () => void;
+  onAdd: () => void;
+  onBack: () => void;
+}
+
+const NIGHT_NOTE =
+  'Your preferences give no points for darkness, so nights score low. The Astro shoot type does.';
+
+export function SavedLocationsView(props: SavedLocationsViewProps) {
+  const addButton = (
+    <IconButton icon={Plus} label="Add a location" color="primary" onPress={props.onAdd} />
+  );
+  const hasLocations = props.rows.length > 0;
+  return (
+    <Screen
+      scroll={!hasLocations}
+      header={<ScreenHeader title="Saved Locations" right={addButton} onBack={props.onBack} />}
+    >
+      {hasLocations ? <Locations {...props} /> : <NoLocations {...props} />}
+    </Screen>
+  );
+}
+
+function NoLocations({
+  isLoading,
+  isOnline,
+  errorMessage,
+  onRefresh,
+  onAdd,
+}: SavedLocationsViewProps) {
+  if (isLoading) {
+    return <ListSkeleton label="Loading saved locations" />;
+  }
+  if (errorMessage) {
+    return isOnline ? (
+      <ErrorState message={errorMessage} onRetry={onRefresh} />
+    ) : (
+      <OfflineState message="Connect to load your saved locations." onRetry={onRefresh} />
+    );
+  }
+  return (
+    <EmptyState
+      icon={MapPinPlus}
+      title="No saved locations"
+      message="Save the places you shoot to compare their week side by side."
+      action={{ label: 'Find a location', onPress: onAdd }}
+    />
+  );
+}
+
+function Locations(props: SavedLocationsViewProps) {
+  const { mode, filter, rows, now, errorMessage, isOnline, onChangeMode, onRefresh } = props;
+  const footer = (
+    <Footer>
+      <Text variant="caption" color="textMuted" align="center">
+        {mode === 'list'
+          ? 'Scores are the best of what is left today.'
+          : 'Tap a score to see that day’s hours.'}
+      </Text>
+      <Attribution sources={props.attributions} />
+    </Footer>
+  );
+  return (
+    <>
+      <Row wrap justify="space-between">
+        <Row role="radiogroup" aria-label="View" gap="sm">
+          <Chip
+            role="radio"
+            label="List"
+            selected={mode === 'list'}
+            onPress={() => onChangeMode('list')}
+          />
+          <Chip
+            role="radio"
+            label="Compare"
+            selected={mode === 'compare'}
+            onPress={() => onChangeMode('compare')}
+          />
+        </Row>
+        {mode === 'compare' ? (
+          <LightFilterChip filter={filter} onChange={props.onChangeFilter} />
+        ) : (
+          <Text variant="small" color="textMuted">
+            {rows.length > props.locationLimit
+              ? `${rows.length} saved`
+              : `${rows.length} of ${props.locationLimit} saved`}
+          </Text>
+        )}
+      </Row>
+
+      {!isOnline && (
+        <Banner tone="neutral" icon={WifiOff} message="Offline. Showing the last forecasts." />
+      )}
+      {isOnline && errorMessage ? (
+        <Banner
+          tone="warning"
+          icon={CloudAlert}
+          message={errorMessage}
+          action={{ label: 'Retry', onPress: onRefresh }}
+        />
+      ) : null}
+
+      {mode === 'list' ? (
+        <LocationList
+          rows={rows}
+          now={now}
+          footer={footer}
+          onOpen={props.onOpen}
+          onOpenMenu={props.onOpenMenu}
+          onAction={props.onAction}
+          onMove={props.onMove}
+        />
+      ) : (
+        <CompareGrid
+          rows={rows}
+          now={now}
+          note={filter === 'night' && !props.scoresNightLight ? NIGHT_NOTE : undefined}
+          footer={footer}
+          isRefreshing={props.isRefreshing}
+          onRefresh={onRefresh}
+          onOpenDay={props.onOpenDay}
+        />
+      )}
+    </>
+  );
+}

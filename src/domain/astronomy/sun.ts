@@ -48,6 +48,14 @@ const CROSSINGS: { name: string; threshold: SunThreshold; direction: Direction }
 /** Upper bound of the difference between apparent and mean solar time. */
 const EQUATION_OF_TIME_MS = 20 * MINUTE_MS;
 
+/** Beyond this latitude the season moves the sun faster than the time of day, so it can rise after noon. */
+const POLE_LATITUDE = 89.8;
+
+function measureDirection(coordinates: Coordinates, time: Date): Direction {
+  const later = getSunPosition(coordinates, time.getTime() + MINUTE_MS);
+  return later.altitude > getSunPosition(coordinates, time).altitude ? 'rising' : 'setting';
+}
+
 /**
  * Returns every crossing within `range`, in time order. It iterates over solar days, because
  * one call to suncalc per civil date drops the events that fall on the other side of midnight.
@@ -56,13 +64,18 @@ export function findSunEvents({ lat, lon }: Coordinates, range: TimeRange): SunE
   const solarOffset = (lon / 360) * DAY_MS;
   const firstDay = Math.floor((range.start + solarOffset - EQUATION_OF_TIME_MS) / DAY_MS);
   const lastDay = Math.floor((range.end + solarOffset + EQUATION_OF_TIME_MS) / DAY_MS);
+  const isAtPole = Math.abs(lat) > POLE_LATITUDE;
   const events: SunEvent[] = [];
   for (let day = firstDay; day <= lastDay; day++) {
     const times = getTimes(new Date((day + 0.5) * DAY_MS - solarOffset), lat, lon);
     for (const { name, threshold, direction } of CROSSINGS) {
       const time = times[name];
       if (time instanceof Date && time.getTime() >= range.start && time.getTime() < range.end) {
-        events.push({ time, direction, threshold });
+        events.push({
+          time,
+          direction: isAtPole ? measureDirection({ lat, lon }, time) : direction,
+          threshold,
+        });
       }
     }
   }

@@ -28,8 +28,8 @@ function scoreForecastValue(
     return value === null ? null : scoreValue(value, min, max, falloff);
   }
   let sum = 0;
-  for (const quantile of quantiles) {
-    sum += scoreValue(quantile, min, max, falloff);
+  for (let index = 0; index < quantiles.length; index++) {
+    sum += scoreValue(quantiles[index] ?? NaN, min, max, falloff);
   }
   return sum / quantiles.length;
 }

@@ -1,0 +1,25 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { FailureBanner } from '../../../components/FailureBanner';
+import { PageIntro } from '../../../components/PageIntro';
+import { Screen, ScreenHeader } from '../../../components/ui';
+
+interface AuthPageProps extends PropsWithChildren {
+  emblem: ReactNode;
+  title: string;
+  message: string;
+  failureMessage?: string;
+  onBack: () => void;
+}
+
+export const EMBLEM_SIZE = 52;
+
+export function AuthPage({ emblem, failureMessage, onBack, children, ...intro }: AuthPageProps) {
+  return (
+    <Screen background="surface" header={<ScreenHeader onBack={onBack} />}>
+      {emblem}
+      <PageIntro {...intro} />
+      <FailureBanner message={failureMessage} />
+      {children}
+    </Screen>
+  );
+}

@@ -1,0 +1,87 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+import MailOpen from 'lucide-react-native/icons/mail-open';
+import { Button, FormTextField, IconTile, Row, TextButton } from '../../../components/ui';
+import { useSubmissionForm } from '../../../hooks/useSubmissionForm';
+import { AuthPage, EMBLEM_SIZE } from '../components/AuthPage';
+import {
+  emailFieldProps,
+  getSubmitKeyProps,
+  newPasswordFieldProps,
+} from '../components/fieldProps';
+import type { PasswordResetFlow } from '../hooks/usePasswordReset';
+import { resetCodeSchema, resetRequestSchema } from '../schemas';
+
+interface ResetPasswordViewProps {
+  title: string;
+  initialEmail: string;
+  isEmailEditable: boolean;
+  flow: PasswordResetFlow;
+  onBack: () => void;
+}
+
+export function ResetPasswordView(props: ResetPasswordViewProps) {
+  return props.flow.codeRecipient ? <CodeStep {...props} /> : <EmailStep {...props} />;
+}
+
+function EmailStep({ title, initialEmail, isEmailEditable, flow, onBack }: ResetPasswordViewProps) {
+  const { requestSubmission } = flow;
+  const form = useSubmissionForm(resetRequestSchema, { email: initialEmail }, requestSubmission);
+
+  return (
+    <AuthPage
+      emblem={<IconTile icon={KeyRound} gradient="sunset" size={EMBLEM_SIZE} />}
+      title={title}
+      message="We will email you a 6-digit code, so that we know it is you."
+      failureMessage={form.bannerMessage}
+      onBack={onBack}
+    >
+      <FormTextField
+        control={form.control}
+        name="email"
+        readOnly={!isEmailEditable}
+        {...emailFieldProps}
+        {...getSubmitKeyProps(form.submitForm)}
+      />
+      <Button label="Send code" loading={requestSubmission.isPending} onPress={form.submitForm} />
+    </AuthPage>
+  );
+}
+
+function CodeStep({ isEmailEditable, flow, onBack }: ResetPasswordViewProps) {
+  const { codeRecipient, codeSubmission, requestSubmission } = flow;
+  const form = useSubmissionForm(resetCodeSchema, { code: '', newPassword: '' }, codeSubmission);
+
+  return (
+    <AuthPage
+      emblem={<IconTile icon={MailOpen} gradient="azure" size={EMBLEM_SIZE} />}
+      title="Check your email"
+      message={`If ${codeRecipient} has an account, a code is on its way. It works for 15 minutes.`}
+      failureMessage={form.bannerMessage ?? requestSubmission.failure?.message}
+      onBack={onBack}
+    >
+      <FormTextField
+        control={form.control}
+        name="code"
+        label="6-digit code"
+        autoComplete="one-time-code"
+        inputMode="numeric"
+      />
+      <FormTextField
+        control={form.control}
+        name="newPassword"
+        label="New password"
+        {...newPasswordFieldProps}
+        {...getSubmitKeyProps(form.submitForm)}
+      />
+      <Button label="Set password" loading={codeSubmission.isPending} onPress={form.submitForm} />
+      <Row justify="space-evenly" wrap>
+        <TextButton
+          label="Send a new code"
+          disabled={requestSubmission.isPending}
+          onPress={() => requestSubmission.submit({ email: codeRecipient })}
+        />
+        {isEmailEditable && <TextButton label="Use another email" onPress={flow.restart} />}
+      </Row>
+    </AuthPage>
+  );
+}

@@ -21,7 +21,11 @@ interface CreateAccountViewProps {
   onBack: () => void;
 }
 
-export function CreateAccountView({ submission, googleSubmission, onBack }: CreateAccountViewProps) {
+export function CreateAccountView({
+  submission,
+  googleSubmission,
+  onBack,
+}: CreateAccountViewProps) {
   const form = useSubmissionForm(createAccountSchema, EMPTY_VALUES, submission);
 
   return (

@@ -13,7 +13,12 @@ interface LinkGoogleViewProps {
   onBack: () => void;
 }
 
-export function LinkGoogleView({ email, submission, onForgotPassword, onBack }: LinkGoogleViewProps) {
+export function LinkGoogleView({
+  email,
+  submission,
+  onForgotPassword,
+  onBack,
+}: LinkGoogleViewProps) {
   const form = useSubmissionForm(linkGoogleSchema, { password: '' }, submission);
 
   return (

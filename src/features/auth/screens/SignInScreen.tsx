@@ -1,6 +1,7 @@
 import { getErrorBody } from '../../../api/errors';
 import { signInWithPassword, type Credentials } from '../../../api/generated';
 import { startSession } from '../../../api/session';
+import { useSkyStatusBar } from '../../../hooks/useSkyStatusBar';
 import {
   describeFailure,
   useSubmission,
@@ -18,6 +19,7 @@ function describeSignInFailure(error: unknown): SubmissionFailure {
 }
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
+  useSkyStatusBar();
   const submission = useSubmission(async (credentials: Credentials) => {
     startSession(await signInWithPassword(credentials));
   }, describeSignInFailure);

@@ -1,0 +1,21 @@
+import type { Meta, StoryObj } from '@storybook/react-native';
+import { buildInvalidSubmission, idleSubmission } from '../../../../dev/fixtures/submission';
+import { ChangePasswordView } from './ChangePasswordScreen.view';
+
+const meta = {
+  title: 'Auth/Change password',
+  component: ChangePasswordView,
+  args: {
+    submission: idleSubmission,
+    onBack: () => {},
+  },
+} satisfies Meta<typeof ChangePasswordView>;
+
+export default meta;
+type Story = StoryObj<typeof meta>;
+
+export const Empty: Story = {};
+
+export const WrongPassword: Story = {
+  args: { submission: buildInvalidSubmission({ currentPassword: 'This password is incorrect.' }) },
+};

@@ -1,0 +1,23 @@
+import type { Meta, StoryObj } from '@storybook/react-native';
+import { buildInvalidSubmission, idleSubmission } from '../../../../dev/fixtures/submission';
+import { LinkGoogleView } from './LinkGoogleScreen.view';
+
+const meta = {
+  title: 'Auth/Link Google',
+  component: LinkGoogleView,
+  args: {
+    email: 'maya@example.com',
+    submission: idleSubmission,
+    onForgotPassword: () => {},
+    onBack: () => {},
+  },
+} satisfies Meta<typeof LinkGoogleView>;
+
+export default meta;
+type Story = StoryObj<typeof meta>;
+
+export const Empty: Story = {};
+
+export const WrongPassword: Story = {
+  args: { submission: buildInvalidSubmission({ password: 'This password is incorrect.' }) },
+};

@@ -1,0 +1,38 @@
+import type { Meta, StoryObj } from '@storybook/react-native';
+import { buildInvalidSubmission, idleSubmission } from '../../../../dev/fixtures/submission';
+import { ResetPasswordView } from './ResetPasswordScreen.view';
+
+const flow = {
+  codeRecipient: 'maya@example.com',
+  requestSubmission: idleSubmission,
+  codeSubmission: idleSubmission,
+  restart: () => {},
+};
+
+const meta = {
+  title: 'Auth/Reset password',
+  component: ResetPasswordView,
+  args: {
+    title: 'Reset your password',
+    initialEmail: 'maya@example.com',
+    isEmailEditable: true,
+    flow,
+    onBack: () => {},
+  },
+} satisfies Meta<typeof ResetPasswordView>;
+
+export default meta;
+type Story = StoryObj<typeof meta>;
+
+export const Email: Story = { args: { flow: { ...flow, codeRecipient: '' } } };
+
+export const Code: Story = {};
+
+export const WrongCode: Story = {
+  args: {
+    flow: {
+      ...flow,
+      codeSubmission: buildInvalidSubmission({ code: 'This code is wrong or has expired.' }),
+    },
+  },
+};

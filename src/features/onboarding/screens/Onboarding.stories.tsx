@@ -1,0 +1,34 @@
+import type { Meta, StoryObj } from '@storybook/react-native';
+import { idleSubmission, offlineSubmission } from '../../../../dev/fixtures/submission';
+import { OnboardingView } from './OnboardingScreen.view';
+
+const meta = {
+  title: 'Onboarding',
+  component: OnboardingView,
+  args: {
+    step: 'shootType',
+    shootType: 'landscape',
+    isLocating: false,
+    submission: idleSubmission,
+    onChangeStep: () => {},
+    onSelectShootType: () => {},
+    onLocate: () => {},
+    onSelectPlace: () => {},
+    onBack: () => {},
+  },
+} satisfies Meta<typeof OnboardingView>;
+
+export default meta;
+type Story = StoryObj<typeof meta>;
+
+export const ShootType: Story = {};
+
+export const Permission: Story = { args: { step: 'permission' } };
+
+export const Locating: Story = { args: { step: 'permission', isLocating: true } };
+
+export const PermissionDenied: Story = { args: { step: 'search', positionFailure: 'denied' } };
+
+export const Disclaimer: Story = { args: { step: 'disclaimer' } };
+
+export const SaveFailed: Story = { args: { step: 'disclaimer', submission: offlineSubmission } };

@@ -1,0 +1,3 @@
+export { usePlanSync } from './hooks/usePlanSync';
+export { useProStatus } from './hooks/useProStatus';
+export { PaywallScreen } from './screens/PaywallScreen';

@@ -1,0 +1,18 @@
+import { Column, Row, Text } from '../../../components/ui';
+import { Slider, type SliderProps } from '../../../components/ui/Slider';
+
+export function LimitSlider(props: SliderProps) {
+  return (
+    <Column>
+      <Row aria-hidden gap="md" justify="space-between">
+        <Text variant="small">{props.label}</Text>
+        <Text variant="label">{props.valueText}</Text>
+      </Row>
+      <Slider {...props} />
+    </Column>
+  );
+}
+
+export function PercentSlider(props: Pick<SliderProps, 'label' | 'value' | 'onChange'>) {
+  return <LimitSlider valueText={`${props.value}%`} min={0} max={100} step={5} {...props} />;
+}

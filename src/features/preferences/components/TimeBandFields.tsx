@@ -1,0 +1,34 @@
+import { TimeBand } from '../../../api/generated';
+import { ListGroup, SwitchRow, Text } from '../../../components/ui';
+import { HOUR_MS } from '../../../domain/time';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { TIME_BANDS, toggleTimeBand } from '../timeBands';
+import type { PreferenceFieldsProps } from './fieldsProps';
+
+export function TimeBandFields({ values: { timeBands }, onChange }: PreferenceFieldsProps) {
+  const { formatHour } = useFormatters('UTC');
+  const formatClockHour = (hour: number) => formatHour(hour * HOUR_MS);
+
+  return (
+    <>
+      <Text variant="small" color="textMuted">
+        Best windows are suggested only at these times. Leave all off for any time. Scores stay the
+        same.
+      </Text>
+      <ListGroup>
+        {Object.values(TimeBand).map(band => {
+          const { label, startHour, endHour } = TIME_BANDS[band];
+          return (
+            <SwitchRow
+              key={band}
+              title={label}
+              subtitle={`${formatClockHour(startHour)} – ${formatClockHour(endHour)}`}
+              value={timeBands.includes(band)}
+              onValueChange={() => onChange({ timeBands: toggleTimeBand(timeBands, band) })}
+            />
+          );
+        })}
+      </ListGroup>
+    </>
+  );
+}

@@ -1,0 +1,2 @@
+export { useUpdatePreferences } from './hooks/useUpdatePreferences';
+export { PreferencesScreen } from './screens/PreferencesScreen';

@@ -1,0 +1,31 @@
+import type { Meta, StoryObj } from '@storybook/react-native';
+import { buildUser } from '../../../../dev/fixtures/user';
+import { NameDialog } from '../components/NameDialog';
+import { AccountView } from './AccountScreen.view';
+
+const meta = {
+  title: 'Settings/Account',
+  component: AccountView,
+  args: {
+    user: buildUser(),
+    onEditName: () => {},
+    onChangePassword: () => {},
+    onBack: () => {},
+  },
+} satisfies Meta<typeof AccountView>;
+
+export default meta;
+type Story = StoryObj<typeof meta>;
+
+export const WithPassword: Story = {};
+
+export const GoogleOnly: Story = { args: { user: buildUser({ hasPassword: false }) } };
+
+export const EditingName: Story = {
+  render: args => (
+    <>
+      <AccountView {...args} />
+      <NameDialog displayName={args.user.displayName} onSave={async () => {}} onCancel={() => {}} />
+    </>
+  ),
+};

@@ -1,0 +1,20 @@
+import type { Meta, StoryObj } from '@storybook/react-native';
+import { AppearanceView } from './AppearanceScreen.view';
+
+const meta = {
+  title: 'Settings/Theme',
+  component: AppearanceView,
+  args: {
+    selectedThemeName: 'system',
+    isPro: false,
+    onSelect: () => {},
+    onBack: () => {},
+  },
+} satisfies Meta<typeof AppearanceView>;
+
+export default meta;
+type Story = StoryObj<typeof meta>;
+
+export const Free: Story = {};
+
+export const Pro: Story = { args: { isPro: true } };

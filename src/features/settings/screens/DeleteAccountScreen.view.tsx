@@ -1,0 +1,82 @@
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import Trash from 'lucide-react-native/icons/trash';
+import UserRoundMinus from 'lucide-react-native/icons/user-round-minus';
+import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
+import { FailureBanner } from '../../../components/FailureBanner';
+import { IconList, type IconListItem } from '../../../components/IconList';
+import { PageIntro } from '../../../components/PageIntro';
+import { Button, Card, Dialog, Screen, ScreenHeader } from '../../../components/ui';
+import type { Submission } from '../../../hooks/useSubmission';
+
+const CONSEQUENCES: IconListItem[] = [
+  {
+    icon: Trash,
+    title: 'Your data is erased',
+    detail: 'Saved locations, personal shoots, categories and preferences cannot be recovered.',
+  },
+  {
+    icon: Users,
+    title: 'Boards you own are deleted',
+    detail: 'Other members keep their own shoots from those boards as personal shoots.',
+  },
+  {
+    icon: UserRoundMinus,
+    title: 'You leave other boards',
+    detail: 'Your shoots on them pass to each board’s owner.',
+  },
+  {
+    icon: CreditCard,
+    title: 'A subscription is not cancelled',
+    detail: 'If you pay for Pro, cancel it in your store account.',
+  },
+];
+
+interface DeleteAccountViewProps {
+  email: string;
+  submission: Submission<void>;
+  onBack: () => void;
+}
+
+export function DeleteAccountView({ email, submission, onBack }: DeleteAccountViewProps) {
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function confirmDeletion() {
+    setIsConfirming(false);
+    void submission.submit();
+  }
+
+  const footer = (
+    <>
+      <FailureBanner title="Your account was not deleted" message={submission.failure?.message} />
+      <Button
+        variant="danger"
+        label="Delete my account"
+        loading={submission.isPending}
+        onPress={() => setIsConfirming(true)}
+      />
+    </>
+  );
+
+  return (
+    <Screen header={<ScreenHeader onBack={onBack} />} footer={footer}>
+      <PageIntro
+        title="Delete your account"
+        message={`This permanently deletes the account of ${email}.`}
+      />
+      <Card>
+        <IconList items={CONSEQUENCES} tone="danger" />
+      </Card>
+      <Dialog
+        destructive
+        visible={isConfirming}
+        title="Delete for good?"
+        message="Boards you own are deleted, and your shoots on other boards pass to their owners. This cannot be undone."
+        confirmLabel="Delete everything"
+        cancelLabel="Keep my account"
+        onConfirm={confirmDeletion}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+import type { Meta, StoryObj } from '@storybook/react-native';
+import { buildUser } from '../../../../dev/fixtures/user';
+import { SignOutDialog } from '../components/SignOutDialog';
+import { SettingsView } from './SettingsScreen.view';
+
+const meta = {
+  title: 'Settings/Main',
+  component: SettingsView,
+  args: {
+    user: buildUser(),
+    themeName: 'system',
+    onOpen: () => {},
+    onChangeUnits: () => {},
+    onSignOut: () => {},
+  },
+} satisfies Meta<typeof SettingsView>;
+
+export default meta;
+type Story = StoryObj<typeof meta>;
+
+export const Free: Story = {};
+
+export const ProWithLongName: Story = {
+  args: {
+    user: buildUser({
+      displayName: 'Maximiliana Featherstonehaugh-Lindqvist Photography Studio',
+      email: 'maximiliana.featherstonehaugh@photography-studio.example.com',
+    }),
+    proStatus: 'Active until Oct 12, 2028',
+  },
+};
+
+export const SignOutWithUnsyncedEdits: Story = {
+  render: args => (
+    <>
+      <SettingsView {...args} />
+      <SignOutDialog visible unsyncedEditCount={3} onConfirm={() => {}} onCancel={() => {}} />
+    </>
+  ),
+};

@@ -1,0 +1,122 @@
+import Database from 'lucide-react-native/icons/database';
+import Info from 'lucide-react-native/icons/info';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Palette from 'lucide-react-native/icons/palette';
+import Ruler from 'lucide-react-native/icons/ruler';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import Trash from 'lucide-react-native/icons/trash';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { useState } from 'react';
+import type { ThemeName, Units, User } from '../../../api/generated';
+import { SHOOT_TYPE_OPTIONS } from '../../../components/shootTypes';
+import {
+  IconTile,
+  ListGroup,
+  ListRow,
+  OptionSheet,
+  Screen,
+  ScreenHeader,
+  SectionTitle,
+} from '../../../components/ui';
+import { PlanCard } from '../components/PlanCard';
+import { THEME_OPTIONS } from '../themeOptions';
+
+const UNIT_OPTIONS = {
+  metric: { value: 'metric', label: 'Metric', description: '°C, km/h, millimetres, metres' },
+  imperial: { value: 'imperial', label: 'Imperial', description: '°F, mph, inches, feet' },
+} as const;
+
+/** The screens that a row opens. */
+export type SettingsRouteName =
+  | 'Account'
+  | 'Appearance'
+  | 'DataCredits'
+  | 'DeleteAccount'
+  | 'Disclaimer'
+  | 'Paywall'
+  | 'Preferences';
+
+interface SettingsViewProps {
+  user: User;
+  proStatus?: string;
+  themeName: ThemeName;
+  onOpen: (routeName: SettingsRouteName) => void;
+  onChangeUnits: (units: Units) => void;
+  onSignOut: () => void;
+}
+
+export function SettingsView({
+  user,
+  proStatus,
+  themeName,
+  onOpen,
+  onChangeUnits,
+  onSignOut,
+}: SettingsViewProps) {
+  const [isUnitSheetOpen, setIsUnitSheetOpen] = useState(false);
+
+  return (
+    <Screen header={<ScreenHeader large title="Settings" />}>
+      <ListGroup>
+        <ListRow
+          leading={<IconTile icon={UserRound} />}
+          title={user.displayName}
+          subtitle={user.email}
+          onPress={() => onOpen('Account')}
+        />
+      </ListGroup>
+      <PlanCard proStatus={proStatus} onPress={() => onOpen('Paywall')} />
+
+      <SectionTitle title="Planning" />
+      <ListGroup>
+        <ListRow
+          icon={SlidersHorizontal}
+          title="Preferences"
+          value={SHOOT_TYPE_OPTIONS[user.shootType].label}
+          onPress={() => onOpen('Preferences')}
+        />
+      </ListGroup>
+
+      <SectionTitle title="Display" />
+      <ListGroup>
+        <ListRow
+          icon={Palette}
+          title="Theme"
+          value={THEME_OPTIONS[themeName].label}
+          onPress={() => onOpen('Appearance')}
+        />
+        <ListRow
+          icon={Ruler}
+          title="Units"
+          value={UNIT_OPTIONS[user.units].label}
+          onPress={() => setIsUnitSheetOpen(true)}
+        />
+      </ListGroup>
+
+      <SectionTitle title="About" />
+      <ListGroup>
+        <ListRow icon={Info} title="Disclaimer" onPress={() => onOpen('Disclaimer')} />
+        <ListRow icon={Database} title="Data credits" onPress={() => onOpen('DataCredits')} />
+      </ListGroup>
+
+      <ListGroup>
+        <ListRow icon={LogOut} title="Sign out" accessory="none" onPress={onSignOut} />
+        <ListRow
+          destructive
+          icon={Trash}
+          title="Delete account"
+          onPress={() => onOpen('DeleteAccount')}
+        />
+      </ListGroup>
+
+      <OptionSheet
+        visible={isUnitSheetOpen}
+        title="Units"
+        options={Object.values(UNIT_OPTIONS)}
+        value={user.units}
+        onSelect={onChangeUnits}
+        onClose={() => setIsUnitSheetOpen(false)}
+      />
+    </Screen>
+  );
+}

@@ -2,6 +2,7 @@ package openmeteo
 
 import (
 	"context"
+	"fmt"
 	"net/url"
 	"strings"
 
@@ -13,6 +14,8 @@ import (
 const maxRegionWordCount = 3
 
 type geocodingResponse struct {
+	IsError bool   `json:"error"`
+	Reason  string `json:"reason"`
 	// Results is absent when nothing matches.
 	Results []struct {
 		Name      string  `json:"name"`
@@ -53,6 +56,9 @@ func (c *Client) searchName(ctx context.Context, name string) ([]geo.Place, erro
 	var response geocodingResponse
 	if err := c.GetJSON(ctx, provider.Request{Path: "/v1/search", Query: query}, &response); err != nil {
 		return nil, err
+	}
+	if response.IsError {
+		return nil, fmt.Errorf("geocoding failed: %s", response.Reason)
 	}
 	var places []geo.Place
 	for _, result := range response.Results {

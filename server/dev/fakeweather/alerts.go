@@ -60,7 +60,7 @@ func (p *Provider) buildAlerts(query url.Values) (any, error) {
 		return nil, err
 	}
 
-	issuedAt := p.now().UTC().Truncate(time.Hour)
+	issuedAt := p.clock.Now().UTC().Truncate(time.Hour)
 	features := []object{}
 	for _, kind := range alertKinds {
 		onset, end := kind.findPeriod(local, issuedAt)

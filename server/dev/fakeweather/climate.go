@@ -18,7 +18,7 @@ func (a atmosphere) getAnnualCycle(peakDay int) float64 {
 func (a atmosphere) getSeasonalTemperature() float64 {
 	const warmestNorthernDay = 203
 	lat := a.point.Lat
-	return 27 - 0.0062*lat*lat + 0.19*lat*a.getAnnualCycle(warmestNorthernDay)
+	return 26 - 0.0052*lat*lat + min(8, max(-8, 0.18*lat))*a.getAnnualCycle(warmestNorthernDay)
 }
 
 // getAridity returns 1 in the subtropical dry belts and 0 far from them.

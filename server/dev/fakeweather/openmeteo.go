@@ -10,6 +10,7 @@ import (
 	"time"
 
 	"sunslate.app/server/internal/geo"
+	"sunslate.app/server/internal/timezone"
 )
 
 const (
@@ -86,11 +87,11 @@ func (p *Provider) buildResponse(point geo.Point, query url.Values, output model
 	if query.Get("timezone") == "auto" {
 		zoneName = findTimezone(point)
 	}
-	zone, err := time.LoadLocation(zoneName)
+	zone, err := timezone.Load(zoneName)
 	if err != nil {
 		return nil, err
 	}
-	abbreviation, offsetSeconds := p.now().In(zone).Zone()
+	abbreviation, offsetSeconds := p.clock.Now().In(zone).Zone()
 	response := object{
 		"latitude":              point.Lat,
 		"longitude":             point.Lon,
@@ -107,7 +108,7 @@ func (p *Provider) buildResponse(point geo.Point, query url.Values, output model
 	if err != nil {
 		return nil, err
 	}
-	axis := buildTimeAxis(p.now(), time.Duration(offsetSeconds)*time.Second, query, output.step)
+	axis := buildTimeAxis(p.clock.Now(), time.Duration(offsetSeconds)*time.Second, query, output.step)
 	units, hourly := object{"time": "unixtime"}, object{"time": axis.listLabels()}
 	for member := range output.memberCount {
 		steps := axis.listConditions(local, member)

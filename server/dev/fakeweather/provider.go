@@ -11,36 +11,27 @@ import (
 	"sync"
 	"time"
 
+	"sunslate.app/server/internal/clock"
 	"sunslate.app/server/internal/geo"
-	"sunslate.app/server/internal/provider"
 )
 
 var errOutage = errors.New("simulated outage")
 
 type object = map[string]any
 
-// NewSource returns the source for a fake provider that is served at baseURL.
-func NewSource(baseURL string) provider.Source {
-	return provider.Source{
-		BaseURL:      baseURL,
-		UserAgent:    "Sunslate (development)",
-		Attributions: []provider.Attribution{{Text: "Sample data"}},
-	}
-}
-
 // Provider is an http.Handler for the endpoints of all three services.
 type Provider struct {
-	now func() time.Time
-	mux *http.ServeMux
+	clock clock.Clock
+	mux   *http.ServeMux
 
 	mutex             sync.Mutex
 	globalOverrides   []Override
 	regionalOverrides []Override
 }
 
-// NewProvider returns a provider whose forecasts start from the date that now reports.
-func NewProvider(now func() time.Time) *Provider {
-	p := &Provider{now: now, mux: http.NewServeMux()}
+// NewProvider returns a provider whose forecasts start from the date of clock.
+func NewProvider(clock clock.Clock) *Provider {
+	p := &Provider{clock: clock, mux: http.NewServeMux()}
 	p.mux.Handle("GET /v1/forecast", endpoint(p.buildForecasts))
 	p.mux.Handle("GET /v1/seasonal", endpoint(p.buildEnsemble))
 	p.mux.Handle("GET /v1/search", endpoint(searchOpenMeteo))
@@ -54,8 +45,7 @@ func (p *Provider) ServeHTTP(writer http.ResponseWriter, request *http.Request) 
 	p.mux.ServeHTTP(writer, request)
 }
 
-// AddOverride changes the weather of later responses. It does not touch any cache.
-func (p *Provider) AddOverride(override Override) {
+func (p *Provider) addOverride(override Override) {
 	p.mutex.Lock()
 	defer p.mutex.Unlock()
 	if override.Near == nil {
@@ -73,7 +63,7 @@ func (p *Provider) getLocalWeather(point geo.Point) (localWeather, error) {
 	overrides = slices.DeleteFunc(overrides, func(override Override) bool { return !override.coversPoint(point) })
 
 	local := localWeather{point: point, overrides: overrides}
-	if local.getScenario(p.now().Truncate(time.Hour)) == Outage {
+	if local.getScenario(p.clock.Now().Truncate(time.Hour)) == Outage {
 		return localWeather{}, errOutage
 	}
 	return local, nil

@@ -5,9 +5,10 @@ package cache
 import (
 	"cmp"
 	"context"
-	"errors"
 	"fmt"
 	"time"
+
+	"sunslate.app/server/internal/apperror"
 )
 
 const (
@@ -18,7 +19,8 @@ const (
 )
 
 // ErrUnavailable reports that the provider failed or is slow, and that no older value exists.
-var ErrUnavailable = errors.New("provider data is unavailable")
+var ErrUnavailable = apperror.New(apperror.KindUnavailable, "provider_unavailable",
+	"Our data source isn't responding. Try again in a moment.")
 
 // Options configure a Cache of values of type V.
 type Options[V any] struct {
@@ -78,10 +80,10 @@ func NewInMemory[V any](store *Store, options Options[V], getSizeBytes func(V) i
 func (c *Cache[V]) Get(ctx context.Context, key string, fetch FetchFunc[V]) (Entry[V], error) {
 	id := recordID{Name: c.options.Name, BaseURL: c.options.BaseURL, Key: key}
 	cached, _ := c.store.memory.GetIfPresent(id)
-	if cached.needsRefresh(c.store.now()) {
+	if cached.needsRefresh(c.store.clock.Now()) {
 		cached = c.waitForLoad(ctx, id, fetch)
 	}
-	if !cached.hasValue(c.store.now()) {
+	if !cached.hasValue(c.store.clock.Now()) {
 		cause := cmp.Or(ctx.Err(), cached.failure, context.DeadlineExceeded)
 		return Entry[V]{RefreshAt: cached.refreshAt}, fmt.Errorf("%w: %s: %w", ErrUnavailable, id.Name, cause)
 	}
@@ -92,7 +94,7 @@ func (c *Cache[V]) Get(ctx context.Context, key string, fetch FetchFunc[V]) (Ent
 // of several caches load in parallel.
 func (c *Cache[V]) Prefetch(key string, fetch FetchFunc[V]) {
 	id := recordID{Name: c.options.Name, BaseURL: c.options.BaseURL, Key: key}
-	if cached, _ := c.store.memory.GetIfPresent(id); cached.needsRefresh(c.store.now()) {
+	if cached, _ := c.store.memory.GetIfPresent(id); cached.needsRefresh(c.store.clock.Now()) {
 		c.startLoad(id, fetch)
 	}
 }
@@ -109,7 +111,7 @@ func (c *Cache[V]) waitForLoad(ctx context.Context, id recordID, fetch FetchFunc
 	}
 	// By now the load has copied any stale value from the database to memory.
 	stale, _ := c.store.memory.GetIfPresent(id)
-	if !stale.hasValue(c.store.now()) && flight.waitUntilAge(ctx, maxWait) {
+	if !stale.hasValue(c.store.clock.Now()) && flight.waitUntilAge(ctx, maxWait) {
 		return flight.result
 	}
 	return stale

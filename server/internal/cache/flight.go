@@ -3,6 +3,7 @@ package cache
 import (
 	"context"
 	"fmt"
+	"maps"
 	"runtime/debug"
 	"time"
 )
@@ -14,6 +15,7 @@ const loadTimeout = time.Minute
 // singleflight, callers see its start time, so one slow load cannot delay each of them anew.
 type flight struct {
 	startedAt time.Time
+	cancel    context.CancelFunc
 	done      chan struct{}
 	// result may be read once done is closed.
 	result record
@@ -27,15 +29,19 @@ func (s *Store) joinFlight(id recordID, load func(context.Context) record) *flig
 	if current, isRunning := s.flights[id]; isRunning {
 		return current
 	}
-	started := &flight{startedAt: time.Now(), done: make(chan struct{})}
+	if s.isClosed {
+		// Nobody waits for a flight with the zero start time.
+		return &flight{}
+	}
+	ctx, cancel := context.WithTimeout(context.Background(), loadTimeout)
+	started := &flight{startedAt: time.Now(), cancel: cancel, done: make(chan struct{})}
 	s.flights[id] = started
-	go s.runFlight(id, started, load)
+	go s.runFlight(ctx, id, started, load)
 	return started
 }
 
-func (s *Store) runFlight(id recordID, current *flight, load func(context.Context) record) {
-	ctx, cancel := context.WithTimeout(context.Background(), loadTimeout)
-	defer cancel()
+func (s *Store) runFlight(ctx context.Context, id recordID, current *flight, load func(context.Context) record) {
+	defer current.cancel()
 	defer func() {
 		// The HTTP server's recovery does not cover this goroutine.
 		if cause := recover(); cause != nil {
@@ -49,6 +55,24 @@ func (s *Store) runFlight(id recordID, current *flight, load func(context.Contex
 		close(current.done)
 	}()
 	current.result = load(ctx)
+}
+
+func (s *Store) listFlights() map[recordID]*flight {
+	s.mutex.Lock()
+	defer s.mutex.Unlock()
+	return maps.Clone(s.flights)
+}
+
+// Close cancels the loads in progress, waits for them and starts no more, so that the database
+// can be closed.
+func (s *Store) Close() {
+	s.mutex.Lock()
+	s.isClosed = true
+	s.mutex.Unlock()
+	for _, flight := range s.listFlights() {
+		flight.cancel()
+		<-flight.done
+	}
 }
 
 // waitUntilAge waits until the flight is done or has run for maxAge, and reports which.

@@ -15,10 +15,7 @@ func (s *Store) InvalidateEntries(ctx context.Context, baseURL string, matchesKe
 	matchesID := func(id recordID) bool { return id.BaseURL == baseURL && matchesKey(id.Key) }
 
 	// A load in progress would otherwise store its outdated value afterwards.
-	s.mutex.Lock()
-	flights := maps.Clone(s.flights)
-	s.mutex.Unlock()
-	for id, flight := range flights {
+	for id, flight := range s.listFlights() {
 		if matchesID(id) {
 			<-flight.done
 		}

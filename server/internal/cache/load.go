@@ -22,7 +22,7 @@ func (c *Cache[V]) loadRecord(ctx context.Context, id recordID, fetch FetchFunc[
 
 	// Another load may have finished since the caller looked.
 	cached, _ := store.memory.GetIfPresent(id)
-	if isPersistent && cached.needsRefresh(store.now()) {
+	if isPersistent && cached.needsRefresh(store.clock.Now()) {
 		stored, err := c.readRecord(ctx, id)
 		if err != nil {
 			store.logger.Warn("cache read failed", "cache", id.Name, "error", err)
@@ -31,12 +31,12 @@ func (c *Cache[V]) loadRecord(ctx context.Context, id recordID, fetch FetchFunc[
 			store.memory.Set(id, cached)
 		}
 	}
-	if !cached.needsRefresh(store.now()) {
+	if !cached.needsRefresh(store.clock.Now()) {
 		return cached
 	}
 
 	value, err := fetch(ctx)
-	if err == nil && c.options.ValidateUpdate != nil && cached.hasValue(store.now()) {
+	if err == nil && c.options.ValidateUpdate != nil && cached.hasValue(store.clock.Now()) {
 		err = c.options.ValidateUpdate(cached.value.(V), value)
 	}
 	if err != nil {
@@ -61,7 +61,7 @@ func (s *Store) recordFailure(id recordID, cached record, failure error) record 
 		return cached
 	}
 	s.logger.Warn("cache refresh failed", "cache", id.Name, "error", failure)
-	cached.refreshAt = s.now().Add(firstRetryDelay << min(cached.failureCount, maxBackoffDoublings))
+	cached.refreshAt = s.clock.Now().Add(firstRetryDelay << min(cached.failureCount, maxBackoffDoublings))
 	cached.failureCount++
 	s.memory.Set(id, cached)
 	return cached
@@ -69,7 +69,7 @@ func (s *Store) recordFailure(id recordID, cached record, failure error) record 
 
 func (c *Cache[V]) buildRecord(value V) record {
 	// PostgreSQL drops nanoseconds, and every replica must report the same fetch time.
-	now := c.store.now().UTC().Truncate(time.Millisecond)
+	now := c.store.clock.Now().UTC().Truncate(time.Millisecond)
 	fresh := record{
 		value:     value,
 		fetchedAt: now,

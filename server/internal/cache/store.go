@@ -8,8 +8,10 @@ import (
 	"time"
 
 	"github.com/maypok86/otter/v2"
-	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
+
+	"sunslate.app/server/internal/clock"
+	"sunslate.app/server/internal/database"
 )
 
 const (
@@ -22,13 +24,14 @@ const (
 // Store is the storage that all caches share: a table in PostgreSQL and, in front of it, a
 // memory layer that evicts the least useful records when it is full.
 type Store struct {
-	db     *gorm.DB
-	now    func() time.Time
+	db     *database.DB
+	clock  clock.Clock
 	logger *slog.Logger
 	memory *otter.Cache[recordID, record]
 
-	mutex   sync.Mutex
-	flights map[recordID]*flight
+	mutex    sync.Mutex
+	flights  map[recordID]*flight
+	isClosed bool
 }
 
 // recordID includes the provider's address, so that data of one instance, such as sample data,
@@ -73,19 +76,19 @@ func (entryRow) TableName() string {
 }
 
 // NewStore returns a store on db with an empty memory layer.
-func NewStore(db *gorm.DB, now func() time.Time, logger *slog.Logger) *Store {
+func NewStore(db *database.DB, clock clock.Clock, logger *slog.Logger) *Store {
 	memory := otter.Must(&otter.Options[recordID, record]{
 		MaximumWeight: memoryBudgetBytes,
 		Weigher: func(id recordID, cached record) uint32 {
 			return uint32(recordOverheadBytes + len(id.Key) + cached.sizeBytes)
 		},
 	})
-	return &Store{db: db, now: now, logger: logger, memory: memory, flights: map[recordID]*flight{}}
+	return &Store{db: db, clock: clock, logger: logger, memory: memory, flights: map[recordID]*flight{}}
 }
 
 func (s *Store) findRow(ctx context.Context, id recordID) (row entryRow, isFound bool, err error) {
 	result := s.db.WithContext(ctx).
-		Where("name = ? AND base_url = ? AND key = ? AND expires_at > ?", id.Name, id.BaseURL, id.Key, s.now()).
+		Where("name = ? AND base_url = ? AND key = ? AND expires_at > ?", id.Name, id.BaseURL, id.Key, s.clock.Now()).
 		Find(&row)
 	return row, result.RowsAffected > 0, result.Error
 }
@@ -96,7 +99,7 @@ func (s *Store) saveRow(ctx context.Context, row entryRow) error {
 
 // PruneExpired deletes the entries that are too old to be served.
 func (s *Store) PruneExpired(ctx context.Context) error {
-	if err := s.db.WithContext(ctx).Where("expires_at <= ?", s.now()).Delete(&entryRow{}).Error; err != nil {
+	if err := s.db.WithContext(ctx).Where("expires_at <= ?", s.clock.Now()).Delete(&entryRow{}).Error; err != nil {
 		return fmt.Errorf("prune cache entries: %w", err)
 	}
 	return nil

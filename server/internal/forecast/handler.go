@@ -15,19 +15,17 @@ import (
 	"sunslate.app/server/internal/geo"
 )
 
-// Handler implements the forecast operations.
-type Handler struct {
+type handler struct {
 	service *Service
 }
 
-// NewHandler returns a handler for service.
-func NewHandler(service *Service) *Handler {
-	return &Handler{service: service}
+// NewHandler returns the handler of the forecast operations.
+func NewHandler(service *Service) forecastapi.StrictServerInterface {
+	return handler{service: service}
 }
 
-// GetForecast implements GET /forecast. Its body is compressed already, so the route must be
-// excluded from compression middleware.
-func (h *Handler) GetForecast(ctx context.Context, request forecastapi.GetForecastRequestObject) (forecastapi.GetForecastResponseObject, error) {
+// GetForecast sends a body that is compressed already, so its operation must not have x-gzip.
+func (h handler) GetForecast(ctx context.Context, request forecastapi.GetForecastRequestObject) (forecastapi.GetForecastResponseObject, error) {
 	point := geo.Point{Lat: request.Params.Lat, Lon: request.Params.Lon}
 	encoded, err := h.service.getEncodedForecast(ctx, point.Cell())
 	if err != nil {

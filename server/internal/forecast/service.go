@@ -4,7 +4,6 @@ package forecast
 
 import (
 	"context"
-	"slices"
 	"time"
 
 	"sunslate.app/server/internal/cache"
@@ -80,6 +79,12 @@ func (s *Service) GetForecast(ctx context.Context, cell geo.Cell) (*weather.Fore
 	return forecast, err
 }
 
+// GetShortRangeForecast is GetForecast without the ensemble, which it does not fetch.
+func (s *Service) GetShortRangeForecast(ctx context.Context, cell geo.Cell) (*weather.Forecast, error) {
+	forecast, _, err := s.assembleShortRange(ctx, cell)
+	return forecast, err
+}
+
 // getEncodedForecast returns the response body of GET /forecast. Encoding costs far
 // more than the rest of a request, so the body is kept for as long as its inputs are.
 func (s *Service) getEncodedForecast(ctx context.Context, cell geo.Cell) (encodedForecast, error) {
@@ -95,23 +100,13 @@ func (s *Service) getEncodedForecast(ctx context.Context, cell geo.Cell) (encode
 
 // assembleForecast also returns the earliest time at which the forecast can change.
 func (s *Service) assembleForecast(ctx context.Context, cell geo.Cell) (*weather.Forecast, time.Time, error) {
-	fetchSeries := func(ctx context.Context) (weather.Series, error) {
-		return s.seriesProvider.FetchForecast(ctx, cell.Center())
-	}
 	fetchEnsemble := func(ctx context.Context) (weather.Ensemble, error) {
 		return s.ensembleProvider.FetchEnsemble(ctx, cell.Center())
 	}
-
 	s.ensembleCache.Prefetch(cell.Key(), fetchEnsemble)
-	series, err := s.seriesCache.Get(ctx, cell.Key(), fetchSeries)
+	forecast, refreshAt, err := s.assembleShortRange(ctx, cell)
 	if err != nil {
 		return nil, time.Time{}, err
-	}
-	forecast := &weather.Forecast{
-		Timezone:     series.Value.Timezone,
-		FetchedAt:    series.FetchedAt,
-		Attributions: provider.ListAttributions(s.seriesProvider.Source()),
-		Hours:        series.Value.Hours,
 	}
 
 	// The cache logs a failure of the ensemble, and the forecast is useful without it.
@@ -120,5 +115,23 @@ func (s *Service) assembleForecast(ctx context.Context, cell geo.Cell) (*weather
 		forecast.Hours = mergeEnsemble(forecast.Hours, ensemble.Value)
 		forecast.Attributions = provider.ListAttributions(s.seriesProvider.Source(), s.ensembleProvider.Source())
 	}
-	return forecast, slices.MinFunc([]time.Time{series.RefreshAt, ensemble.RefreshAt}, time.Time.Compare), nil
+	if ensemble.RefreshAt.Before(refreshAt) {
+		refreshAt = ensemble.RefreshAt
+	}
+	return forecast, refreshAt, nil
+}
+
+func (s *Service) assembleShortRange(ctx context.Context, cell geo.Cell) (*weather.Forecast, time.Time, error) {
+	series, err := s.seriesCache.Get(ctx, cell.Key(), func(ctx context.Context) (weather.Series, error) {
+		return s.seriesProvider.FetchForecast(ctx, cell.Center())
+	})
+	if err != nil {
+		return nil, time.Time{}, err
+	}
+	return &weather.Forecast{
+		Timezone:     series.Value.Timezone,
+		FetchedAt:    series.FetchedAt,
+		Attributions: provider.ListAttributions(s.seriesProvider.Source()),
+		Hours:        series.Value.Hours,
+	}, series.RefreshAt, nil
 }

@@ -11,19 +11,17 @@ import (
 // maxNameLength is the longest name that a saved location accepts, in characters.
 const maxNameLength = 80
 
-// Handler implements the place operations.
-type Handler struct {
+type handler struct {
 	search    *SearchService
 	positions *PositionService
 }
 
-// NewHandler returns a handler for the two services.
-func NewHandler(search *SearchService, positions *PositionService) *Handler {
-	return &Handler{search: search, positions: positions}
+// NewHandler returns the handler of the place operations.
+func NewHandler(search *SearchService, positions *PositionService) placeapi.StrictServerInterface {
+	return handler{search: search, positions: positions}
 }
 
-// SearchPlaces implements GET /places.
-func (h *Handler) SearchPlaces(ctx context.Context, request placeapi.SearchPlacesRequestObject) (placeapi.SearchPlacesResponseObject, error) {
+func (h handler) SearchPlaces(ctx context.Context, request placeapi.SearchPlacesRequestObject) (placeapi.SearchPlacesResponseObject, error) {
 	places, sources, err := h.search.SearchPlaces(ctx, request.Params.Q)
 	if err != nil {
 		return nil, err
@@ -42,8 +40,7 @@ func (h *Handler) SearchPlaces(ctx context.Context, request placeapi.SearchPlace
 	return placeapi.SearchPlaces200JSONResponse{Results: results, Attributions: api.NewAttributions(sources...)}, nil
 }
 
-// DescribePosition implements GET /places/reverse.
-func (h *Handler) DescribePosition(ctx context.Context, request placeapi.DescribePositionRequestObject) (placeapi.DescribePositionResponseObject, error) {
+func (h handler) DescribePosition(ctx context.Context, request placeapi.DescribePositionRequestObject) (placeapi.DescribePositionResponseObject, error) {
 	place, sources, err := h.positions.DescribePosition(ctx, geo.Point{Lat: request.Params.Lat, Lon: request.Params.Lon})
 	if err != nil {
 		return nil, err

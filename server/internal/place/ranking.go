@@ -3,13 +3,13 @@ package place
 import (
 	"slices"
 	"strings"
-	"unicode"
 
 	"golang.org/x/text/collate"
 	"golang.org/x/text/language"
 	"golang.org/x/text/unicode/norm"
 
 	"sunslate.app/server/internal/geo"
+	"sunslate.app/server/internal/text"
 )
 
 const (
@@ -20,14 +20,11 @@ const (
 
 // normalizeQuery gives every way of typing a query one form: "  Detroit ,MICHIGAN," becomes
 // "detroit, michigan".
-func normalizeQuery(text string) string {
+func normalizeQuery(typed string) string {
 	var parts []string
-	for part := range strings.SplitSeq(strings.ToLower(norm.NFKC.String(text)), ",") {
-		words := strings.FieldsFunc(part, func(character rune) bool {
-			return unicode.IsSpace(character) || unicode.IsControl(character)
-		})
-		if len(words) > 0 {
-			parts = append(parts, strings.Join(words, " "))
+	for part := range strings.SplitSeq(strings.ToLower(norm.NFKC.String(typed)), ",") {
+		if part = text.NormalizeLine(part); part != "" {
+			parts = append(parts, part)
 		}
 	}
 	return strings.Join(parts, ", ")

@@ -10,7 +10,6 @@ import (
 	"io"
 	"net/http"
 	"net/url"
-	"strings"
 	"time"
 
 	"golang.org/x/sync/semaphore"
@@ -131,7 +130,7 @@ func (c *Client) sendWithinLimits(ctx context.Context, request Request) ([]byte,
 }
 
 func (c *Client) send(ctx context.Context, request Request) ([]byte, error) {
-	address := strings.TrimSuffix(c.source.BaseURL, "/") + request.Path
+	address := c.source.BaseURL + request.Path
 	httpRequest, err := http.NewRequestWithContext(ctx, http.MethodGet, address, nil)
 	if err != nil {
 		return nil, err

@@ -17,18 +17,16 @@ var severityNames = map[weather.Severity]api.WeatherNoticeSeverity{
 	weather.SeverityExtreme:  api.WeatherNoticeSeverityExtreme,
 }
 
-// Handler implements the weather notice operations.
-type Handler struct {
+type handler struct {
 	service *Service
 }
 
-// NewHandler returns a handler for service.
-func NewHandler(service *Service) *Handler {
-	return &Handler{service: service}
+// NewHandler returns the handler of the weather notice operations.
+func NewHandler(service *Service) weathernoticeapi.StrictServerInterface {
+	return handler{service: service}
 }
 
-// ListWeatherNotices implements GET /weather-notices.
-func (h *Handler) ListWeatherNotices(ctx context.Context, request weathernoticeapi.ListWeatherNoticesRequestObject) (weathernoticeapi.ListWeatherNoticesResponseObject, error) {
+func (h handler) ListWeatherNotices(ctx context.Context, request weathernoticeapi.ListWeatherNoticesRequestObject) (weathernoticeapi.ListWeatherNoticesResponseObject, error) {
 	point := geo.Point{Lat: request.Params.Lat, Lon: request.Params.Lon}
 	report, err := h.service.GetReport(ctx, point.Cell())
 	if err != nil {

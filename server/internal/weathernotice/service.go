@@ -8,6 +8,7 @@ import (
 	"time"
 
 	"sunslate.app/server/internal/cache"
+	"sunslate.app/server/internal/clock"
 	"sunslate.app/server/internal/geo"
 	"sunslate.app/server/internal/provider"
 	"sunslate.app/server/internal/weather"
@@ -30,14 +31,14 @@ type Provider interface {
 type Service struct {
 	provider Provider
 	cache    *cache.Cache[weather.NoticeReport]
-	now      func() time.Time
+	clock    clock.Clock
 }
 
 // NewService returns a service that caches in store.
-func NewService(store *cache.Store, agency Provider, now func() time.Time) *Service {
+func NewService(store *cache.Store, agency Provider, clock clock.Clock) *Service {
 	return &Service{
 		provider: agency,
-		now:      now,
+		clock:    clock,
 		cache: cache.New(store, cache.Options[weather.NoticeReport]{
 			Name:    "weather_notices",
 			BaseURL: agency.Source().BaseURL,
@@ -59,7 +60,7 @@ func (s *Service) GetReport(ctx context.Context, cell geo.Cell) (weather.NoticeR
 		return weather.NoticeReport{}, err
 	}
 	notices := slices.DeleteFunc(slices.Clone(entry.Value.Notices), func(notice weather.Notice) bool {
-		return notice.HasEnded(s.now())
+		return notice.HasEnded(s.clock.Now())
 	})
 	slices.SortStableFunc(notices, func(a, b weather.Notice) int {
 		return cmp.Or(cmp.Compare(b.Severity, a.Severity), a.Start.Compare(b.Start))

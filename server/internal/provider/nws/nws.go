@@ -17,6 +17,9 @@ import (
 	"sunslate.app/server/internal/weather"
 )
 
+// PublicURL is the address of the NWS API.
+const PublicURL = "https://api.weather.gov"
+
 // Attributions credits the source. The data is in the public domain.
 var Attributions = []provider.Attribution{
 	{Text: "US National Weather Service", URL: "https://www.weather.gov/"},

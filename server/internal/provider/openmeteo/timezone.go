@@ -5,10 +5,10 @@ import (
 	"fmt"
 	"net/url"
 	"strings"
-	"time"
 
 	"sunslate.app/server/internal/geo"
 	"sunslate.app/server/internal/provider"
+	"sunslate.app/server/internal/timezone"
 )
 
 // timezoneResponse holds the fields that `timezone=auto` fills in.
@@ -28,8 +28,8 @@ func (r timezoneResponse) getZoneName() string {
 }
 
 func isZoneName(name string) bool {
-	_, err := time.LoadLocation(name)
-	return name != "" && err == nil
+	_, err := timezone.Load(name)
+	return err == nil
 }
 
 // FetchTimezones returns the IANA zone name of each point, in one request.

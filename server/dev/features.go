@@ -18,9 +18,11 @@ type feature struct {
 	addControls func(routes gin.IRouter, application *app.App)
 }
 
-func newFeatures(_ options) []feature {
+func newFeatures(flags options) []feature {
 	return []feature{
+		{configure: configureClock},
 		newMailFeature(),
+		newWeatherFeature(flags),
 		{configure: configureGoogle},
 		{configure: configureBilling, addControls: addPlanControls},
 		{addControls: addJobControls},

@@ -9,11 +9,14 @@ import (
 
 	"sunslate.app/server/internal/auth"
 	"sunslate.app/server/internal/billing"
+	"sunslate.app/server/internal/cache"
 	"sunslate.app/server/internal/clock"
 	"sunslate.app/server/internal/config"
 	"sunslate.app/server/internal/database"
+	"sunslate.app/server/internal/forecast"
 	"sunslate.app/server/internal/job"
 	"sunslate.app/server/internal/location"
+	"sunslate.app/server/internal/place"
 	"sunslate.app/server/internal/plan"
 	"sunslate.app/server/internal/preference"
 	"sunslate.app/server/internal/user"
@@ -32,6 +35,7 @@ type Dependencies struct {
 	GoogleVerifier auth.GoogleVerifier
 	// ReceiptVerifier is nil when purchases are disabled.
 	ReceiptVerifier billing.ReceiptVerifier
+	WeatherSources  WeatherSources
 }
 
 // App is a wired server.
@@ -47,6 +51,9 @@ type App struct {
 	Billing     *billing.Service
 	Preferences *preference.Service
 	Locations   *location.Service
+	Cache       *cache.Store
+	Forecasts   *forecast.Service
+	Positions   *place.PositionService
 }
 
 // New wires every feature. It starts nothing; see Serve.
@@ -59,6 +66,8 @@ func New(dependencies Dependencies) (*App, error) {
 		a.wirePlans,
 		a.wirePreferences,
 		a.wireLocations,
+		a.wireProviderCache,
+		a.wireWeather,
 	}
 	for _, wire := range steps {
 		if err := wire(); err != nil {

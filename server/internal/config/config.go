@@ -22,6 +22,8 @@ type Config struct {
 	AuthRequestsPerMinute  int        `env:"AUTH_REQUESTS_PER_MINUTE" envDefault:"30"`
 	GoogleClientIDs        []string   `env:"GOOGLE_CLIENT_IDS"`
 	SMTP                   SMTP
+	ProviderUserAgent      string `env:"PROVIDER_USER_AGENT" envDefault:"Sunslate"`
+	Weather                Weather
 }
 
 // Load parses and validates environment, which maps variable names to values.

@@ -29,15 +29,18 @@ export function formatShootHours(range: TimeRange, clock: ClockFormat): string {
   return `${formatTimeRange(range, clock)}${endsNextDay ? ' (+1 day)' : ''}`;
 }
 
-/** "Tomorrow · 5 – 7 PM" or "Thu, Oct 14 · 5 – 7 PM". */
+/** "Tomorrow", "Thu, Oct 14" or "Oct 14, 2028". */
+export function formatShootDate(time: number, timezone: string, now: number): string {
+  const localDate = getLocalDate(time, timezone);
+  const today = getLocalDate(now, timezone);
+  return Math.abs(countDaysBetween(today, localDate)) > MAX_DAYS_WITHOUT_YEAR
+    ? formatDate(localDate, 'withYear')
+    : formatDayLabel(localDate, today);
+}
+
+/** "Thu, Oct 14 · 5 – 7 PM". */
 export function formatShootTime(range: TimeRange, clock: ClockFormat, now: number): string {
-  const localDate = getLocalDate(range.start, clock.timezone);
-  const today = getLocalDate(now, clock.timezone);
-  const day =
-    Math.abs(countDaysBetween(today, localDate)) > MAX_DAYS_WITHOUT_YEAR
-      ? formatDate(localDate, 'withYear')
-      : formatDayLabel(localDate, today);
-  return `${day} · ${formatShootHours(range, clock)}`;
+  return `${formatShootDate(range.start, clock.timezone, now)} · ${formatShootHours(range, clock)}`;
 }
 
 /** "Down 31" or "Up 8". */

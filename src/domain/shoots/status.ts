@@ -29,13 +29,14 @@ export function getShootStatus(shoot: ScheduledShoot, now: number): ShootStatus 
   return getLocalDate(now, timezone) >= getLocalDate(shoot.start, timezone) ? 'today' : 'upcoming';
 }
 
-export function isActiveStatus(status: ShootStatus): boolean {
+export function isShootActive(shoot: ScheduledShoot, now: number): boolean {
+  const status = getShootStatus(shoot, now);
   return status === 'upcoming' || status === 'today';
 }
 
 /** Whether `shoot` is active and near enough that a forecast may give it a score. */
 export function isInForecastRange(shoot: ScheduledShoot, now: number): boolean {
   return (
-    toMillis(shoot.start) < now + FORECAST_RANGE_MS && isActiveStatus(getShootStatus(shoot, now))
+    toMillis(shoot.start) < now + FORECAST_RANGE_MS && isShootActive(shoot, now)
   );
 }

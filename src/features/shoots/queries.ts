@@ -2,6 +2,7 @@ import { queryOptions } from '@tanstack/react-query';
 import { listShoots, listShootScores, type Shoot } from '../../api/generated';
 import { queryClient } from '../../api/queryClient';
 import { SHOOTS_QUERY_KEY } from '../../api/shootsQueryKey';
+import { upsertById } from '../../utils/upsertById';
 
 export const shootListQuery = queryOptions({
   queryKey: [...SHOOTS_QUERY_KEY, 'list'],
@@ -19,10 +20,9 @@ export function getScoreHistoryQuery(shootId: string) {
 export function storeServerShoot(shootId: string, shoot: Shoot | null): void {
   const { queryKey } = shootListQuery;
   const state = queryClient.getQueryState(queryKey);
-  queryClient.setQueryData(queryKey, (shoots = []) => {
-    const otherShoots = shoots.filter(({ id }) => id !== shootId);
-    return shoot ? [...otherShoots, shoot] : otherShoots;
-  });
+  queryClient.setQueryData(queryKey, (shoots = []) =>
+    shoot ? upsertById(shoots, shoot) : shoots.filter(({ id }) => id !== shootId),
+  );
   // A response in flight can predate the edit, and setQueryData marks an incomplete list as fresh.
   if (!state?.data || state.isInvalidated || state.fetchStatus === 'fetching') {
     void queryClient.invalidateQueries({ queryKey });

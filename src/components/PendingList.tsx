@@ -1,0 +1,26 @@
+import { ErrorState, ListSkeleton, OfflineState } from './ui';
+
+export interface LoadState {
+  /** Why the last request failed. */
+  errorMessage?: string;
+  isOnline: boolean;
+  onRetry: () => void;
+}
+
+/** The offline, error or loading state of a list with nothing cached. `subject` is a plural noun. */
+export function PendingList({
+  subject,
+  errorMessage,
+  isOnline,
+  onRetry,
+}: LoadState & { subject: string }) {
+  if (!isOnline) {
+    return <OfflineState message={`Connect to load your ${subject}.`} onRetry={onRetry} />;
+  }
+  if (errorMessage) {
+    return (
+      <ErrorState title={`Couldn’t load your ${subject}`} message={errorMessage} onRetry={onRetry} />
+    );
+  }
+  return <ListSkeleton label={`Loading your ${subject}`} />;
+}

@@ -1,0 +1,102 @@
+import styled from 'styled-components/native';
+import { ScoreBars } from '../../../../components/charts/ScoreBars';
+import { Card, Column, Row, ScoreBadge, Skeleton, SkeletonBlock, Text, TextButton } from '../../../../components/ui';
+import {
+  NO_WINDOW_LABELS,
+  scoreRange,
+  WARNING_LABELS,
+  type ScoredForecast,
+} from '../../../../domain/scoring';
+import { getPrefillRange, needsBetterOption } from '../../../../domain/shoots';
+import { formatDate, intersectRanges, type TimeRange } from '../../../../domain/time';
+import { useFormatters } from '../../../../hooks/useFormatters';
+
+const HOURS_PER_AXIS_LABEL = 6;
+
+export interface EditorForecast {
+  scored?: ScoredForecast;
+  isLoading: boolean;
+  isStale: boolean;
+}
+
+interface DayScoresCardProps {
+  forecast: EditorForecast;
+  range: TimeRange;
+  now: number;
+  onSelectRange: (range: TimeRange) => void;
+}
+
+/** The hourly scores of the shoot's day, with the shoot's own hours highlighted. */
+export function DayScoresCard({ forecast, range, now, onSelectRange }: DayScoresCardProps) {
+  const { scored, isLoading, isStale } = forecast;
+  const { formatHour, formatTimeRange } = useFormatters(scored?.location.timezone);
+  if (isLoading) {
+    return (
+      <Skeleton label="Loading the day’s scores">
+        <SkeletonBlock height={180} radius={16} />
+      </Skeleton>
+    );
+  }
+
+  const day = scored?.days.find(({ start, end }) => start <= range.start && range.start < end);
+  if (!scored || !day || day.isLowConfidence) {
+    return (
+      <Card>
+        <Text variant="small" color="textMuted">
+          {scored
+            ? 'Scores cover the next 15 days. The light times are ready as soon as you save.'
+            : 'The forecast can’t be loaded right now. You can still save the shoot.'}
+        </Text>
+      </Card>
+    );
+  }
+
+  const { bestWindow, noWindowReason } = day;
+  const { score, warnings } = scoreRange(scored.hours, range);
+  const windowSummary = bestWindow
+    ? `Best window ${formatTimeRange(bestWindow)}`
+    : `No window · ${NO_WINDOW_LABELS[noWindowReason ?? 'noData']}`;
+  const bars = day.hours.map((hour, index) => ({
+    score: hour.score,
+    highlighted: intersectRanges(hour, range) !== null,
+    label: index % HOURS_PER_AXIS_LABEL === 0 && index < 24 ? formatHour(hour.start) : undefined,
+  }));
+
+  return (
+    <Card>
+      <Column gap="md">
+        <Row gap="sm" justify="space-between">
+          <Column flex>
+            <Text variant="label">{formatDate(day.localDate, 'long')}</Text>
+            <Text variant="caption" color="textMuted">
+              {windowSummary}
+            </Text>
+          </Column>
+          {bestWindow && (
+            <InlineButton
+              label="Use best window"
+              onPress={() => onSelectRange(getPrefillRange(bestWindow, now))}
+            />
+          )}
+        </Row>
+        <ScoreBars
+          bars={bars}
+          muted={isStale || needsBetterOption({ score, warnings })}
+          summary={`Hourly scores. ${windowSummary}.`}
+        />
+        {score !== null && (
+          <Row gap="sm">
+            <ScoreBadge score={score} size="small" muted={isStale} />
+            <Text variant="small" color={warnings.length > 0 ? 'warning' : 'textMuted'}>
+              {[formatTimeRange(range), ...warnings.map(warning => WARNING_LABELS[warning])].join(' · ')}
+            </Text>
+          </Row>
+        )}
+      </Column>
+    </Card>
+  );
+}
+
+const InlineButton = styled(TextButton)`
+  margin: -${({ theme }) => theme.spacing.xs}px 0;
+`;

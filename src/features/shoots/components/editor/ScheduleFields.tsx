@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { Column, FieldError, PressableField, Row, Text } from '../../../../components/ui';
+import { findEndError, formatShootDate } from '../../../../domain/shoots';
+import { HOUR_MS } from '../../../../domain/time';
+import { useFormatters } from '../../../../hooks/useFormatters';
+import { useServices } from '../../../../services';
+import type { ShootForm } from '../../hooks/useShootForm';
+
+const FIELD_LABELS = { start: 'Starts', end: 'Ends' };
+
+interface ScheduleFieldsProps {
+  form: ShootForm;
+  hasPastStart: boolean;
+  now: number;
+}
+
+export function ScheduleFields({ form, hasPastStart, now }: ScheduleFieldsProps) {
+  const { DateTimePicker } = useServices();
+  const { range, timezone } = form;
+  const { formatTime, formatZoneLabel } = useFormatters(timezone);
+  const [openField, setOpenField] = useState<'start' | 'end'>();
+  const zoneLabel = formatZoneLabel(range.start);
+  const errors = {
+    start: hasPastStart ? 'This start has passed. Change it, or save the shoot as done.' : undefined,
+    end: form.errors.end?.message,
+  };
+
+  function handleConfirm(time: number) {
+    const duration = findEndError(range) ? HOUR_MS : range.end - range.start;
+    form.setRange(
+      openField === 'start' ? { start: time, end: time + duration } : { ...range, end: time },
+    );
+    setOpenField(undefined);
+  }
+
+  return (
+    <Column gap="sm">
+      <Row gap="sm" align="flex-start">
+        {(['start', 'end'] as const).map(name => (
+          <Column key={name} flex>
+            <PressableField
+              label={FIELD_LABELS[name]}
+              value={`${formatShootDate(range[name], timezone, now)}\n${formatTime(range[name])}`}
+              invalid={errors[name] !== undefined}
+              onPress={() => setOpenField(name)}
+            />
+          </Column>
+        ))}
+      </Row>
+      <FieldError message={errors.start} />
+      <FieldError message={errors.end} />
+      {zoneLabel && (
+        <Text variant="caption" color="textMuted">
+          Shown in {zoneLabel}
+        </Text>
+      )}
+      <DateTimePicker
+        visible={openField !== undefined}
+        title={FIELD_LABELS[openField ?? 'start']}
+        value={range[openField ?? 'start']}
+        timezone={timezone}
+        onConfirm={handleConfirm}
+        onCancel={() => setOpenField(undefined)}
+      />
+    </Column>
+  );
+}

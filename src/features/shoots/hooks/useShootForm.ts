@@ -1,0 +1,51 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { DateTime } from 'luxon';
+import { useForm } from 'react-hook-form';
+import type { Place } from '../../../api/generated';
+import type { TimeRange } from '../../../domain/time';
+import { useServices } from '../../../services';
+import { toPlace } from '../../../utils/toPlace';
+import { shootFormSchema, type ShootFormValues } from '../shootForm';
+
+const USER_CHANGE = { shouldDirty: true, shouldValidate: true };
+
+export function useShootForm(initialValues: ShootFormValues) {
+  const { regionalSettings } = useServices();
+  const { control, formState, handleSubmit, setValue, watch } = useForm({
+    resolver: zodResolver(shootFormSchema),
+    defaultValues: initialValues,
+  });
+  const [place, start, end, shootType] = watch(['place', 'start', 'end', 'shootType']);
+  const timezone = place?.timezone ?? regionalSettings.getTimeZone();
+
+  function setRange(range: TimeRange) {
+    setValue('start', range.start, USER_CHANGE);
+    setValue('end', range.end, USER_CHANGE);
+  }
+
+  /** A place in another zone keeps the times that the form shows: 5 PM stays 5 PM. */
+  function setPlace(newPlace: Place) {
+    const keepClockTime = (time: number) =>
+      DateTime.fromMillis(time, { zone: timezone })
+        .setZone(newPlace.timezone, { keepLocalTime: true })
+        .toMillis();
+    setValue('place', toPlace(newPlace), USER_CHANGE);
+    setRange({ start: keepClockTime(start), end: keepClockTime(end) });
+  }
+
+  return {
+    control,
+    errors: formState.errors,
+    isDirty: formState.isDirty,
+    place,
+    range: { start, end },
+    shootType,
+    timezone,
+    handleSubmit,
+    setCategoryId: (categoryId: string) => setValue('categoryId', categoryId, USER_CHANGE),
+    setPlace,
+    setRange,
+  };
+}
+
+export type ShootForm = ReturnType<typeof useShootForm>;

@@ -1,0 +1,17 @@
+import { StyleSheet } from 'react-native';
+import styled from 'styled-components/native';
+import { Column } from '../../../components/ui';
+
+export const listStyles = StyleSheet.create({ content: { paddingBottom: 4 } });
+
+export const HeaderSurface = styled.View`
+  background-color: ${({ theme }) => theme.colors.surface};
+`;
+
+export const ListHeader = styled(Column)`
+  padding: ${({ theme }) => `${theme.spacing.sm}px ${theme.spacing.lg}px`};
+`;
+
+export const CardCell = styled.View`
+  padding: 0 ${({ theme }) => `${theme.spacing.lg}px ${theme.spacing.md}px`};
+`;

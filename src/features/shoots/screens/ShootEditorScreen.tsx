@@ -1,0 +1,142 @@
+import { CommonActions, StackActions } from '@react-navigation/native';
+import { useState } from 'react';
+import { Dialog, showToast } from '../../../components/ui';
+import { isPastStart } from '../../../domain/shoots';
+import { useCurrentUser } from '../../../hooks/useCurrentUser';
+import { useNow } from '../../../hooks/useNow';
+import { useSavedLocations } from '../../../hooks/useSavedLocations';
+import { useScoredForecast } from '../../../hooks/useScoredForecast';
+import { useSelectedPlace } from '../../../hooks/useSelectedPlace';
+import { useSubmission } from '../../../hooks/useSubmission';
+import type { ScreenProps } from '../../../types/routes';
+import { upsertById } from '../../../utils/upsertById';
+import { useBoards } from '../../boards';
+import { CategoryEditor, useCategories } from '../../categories';
+import { LocationPickerSheet } from '../../locations';
+import { useDiscardPrompt } from '../hooks/useDiscardPrompt';
+import { useRefusals } from '../hooks/useRefusals';
+import { useShootActions } from '../hooks/useShootActions';
+import { useShootForm } from '../hooks/useShootForm';
+import { useShoots } from '../hooks/useShoots';
+import {
+  getBlankValues,
+  getPrefilledValues,
+  getShootChanges,
+  getShootValues,
+  toNewShootFields,
+  type ValidShootValues,
+} from '../shootForm';
+import type { LocalShoot } from '../sync/applyEdits';
+import type { ShootChanges } from '../sync/editQueue';
+import { ShootEditorView } from './ShootEditorScreen.view';
+
+export function ShootEditorScreen({ navigation, route }: ScreenProps<'ShootEditor'>) {
+  const { shootId, prefill, boardId = null } = route.params ?? {};
+  const now = useNow();
+  const user = useCurrentUser();
+  const { shoots } = useShoots();
+  const { locations } = useSavedLocations();
+  const { place: selectedPlace } = useSelectedPlace();
+  const categories = useCategories();
+  const boards = useBoards();
+  const actions = useShootActions();
+  const refusal = useRefusals().find(candidate => candidate.shootId === shootId);
+  const [openSheet, setOpenSheet] = useState<'location' | 'category'>();
+
+  // The form starts from the shoot as it was on opening, whatever a sync brings meanwhile.
+  const [shoot] = useState(() => shoots.find(({ id }) => id === shootId));
+  const [initialValues] = useState(() => {
+    if (shoot) {
+      return getShootValues(shoot);
+    }
+    return prefill ? getPrefilledValues(prefill, now) : { ...getBlankValues(selectedPlace, now), boardId };
+  });
+  const form = useShootForm(initialValues);
+  const forecast = useScoredForecast(form.place ?? undefined, form.shootType);
+  const discardPrompt = useDiscardPrompt(form.isDirty);
+  const isStartChanged = !shoot || form.range.start !== initialValues.start;
+  const hasPastStart = isStartChanged && isPastStart(form.range.start, now);
+
+  async function saveNewShoot(values: ValidShootValues) {
+    const newShootId = await actions.createShoot(toNewShootFields(values, locations));
+    if (newShootId) {
+      discardPrompt.leaveWithoutPrompt(StackActions.replace('ShootDetail', { shootId: newShootId }));
+      showToast({ tone: 'success', message: 'Added to My Shoots' });
+    }
+  }
+
+  async function saveChanges(editedShoot: LocalShoot, changes: ShootChanges) {
+    if (Object.keys(changes).length === 0) {
+      refusal?.retry();
+    } else if (!(await actions.updateShoot(editedShoot, changes))) {
+      return;
+    }
+    discardPrompt.leaveWithoutPrompt(CommonActions.goBack());
+  }
+
+  async function saveValues(formValues: ValidShootValues, extraChanges: ShootChanges) {
+    if (discardPrompt.isLeaving()) {
+      return;
+    }
+    const values = isStartChanged ? { ...formValues, savedAsDone: hasPastStart } : formValues;
+    await (shoot
+      ? saveChanges(shoot, { ...getShootChanges(initialValues, values, locations), ...extraChanges })
+      : saveNewShoot(values));
+  }
+
+  const { submit } = useSubmission((extraChanges: ShootChanges) =>
+    form.handleSubmit(values => saveValues(values, extraChanges))(),
+  );
+
+  function handleDelete() {
+    if (shoot) {
+      actions.deleteShoot(shoot);
+      discardPrompt.leaveWithoutPrompt(StackActions.popToTop());
+      showToast({ message: 'Shoot deleted' });
+    }
+  }
+
+  return (
+    <>
+      <ShootEditorView
+        form={form}
+        shoot={shoot}
+        isOwnShoot={!shoot || shoot.ownerId === user.id}
+        categories={shoot?.category ? upsertById(categories, shoot.category) : categories}
+        boards={boards.filter(({ id, role }) => role !== 'viewer' || id === shoot?.boardId)}
+        forecast={forecast}
+        hasPastStart={hasPastStart}
+        refusalMessage={refusal?.message}
+        now={now}
+        onPickLocation={() => setOpenSheet('location')}
+        onCreateCategory={() => setOpenSheet('category')}
+        onSave={() => submit({})}
+        onSetCancelled={cancelled => submit({ cancelled })}
+        onDelete={handleDelete}
+        onClose={navigation.goBack}
+      />
+      <LocationPickerSheet
+        visible={openSheet === 'location'}
+        place={form.place ?? undefined}
+        onSelect={form.setPlace}
+        onClose={() => setOpenSheet(undefined)}
+      />
+      {openSheet === 'category' && (
+        <CategoryEditor
+          onSaved={category => form.setCategoryId(category.id)}
+          onClose={() => setOpenSheet(undefined)}
+        />
+      )}
+      <Dialog
+        visible={discardPrompt.isVisible}
+        title="Discard your changes?"
+        message="What you entered here hasn’t been saved."
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        destructive
+        onConfirm={discardPrompt.confirmDiscard}
+        onCancel={discardPrompt.cancelDiscard}
+      />
+    </>
+  );
+}

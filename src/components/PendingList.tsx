@@ -1,11 +1,5 @@
+import type { LoadState } from '../hooks/useLoadState';
 import { ErrorState, ListSkeleton, OfflineState } from './ui';
-
-export interface LoadState {
-  /** Why the last request failed. */
-  errorMessage?: string;
-  isOnline: boolean;
-  onRetry: () => void;
-}
 
 /** The offline, error or loading state of a list with nothing cached. `subject` is a plural noun. */
 export function PendingList({
@@ -19,7 +13,11 @@ export function PendingList({
   }
   if (errorMessage) {
     return (
-      <ErrorState title={`Couldn’t load your ${subject}`} message={errorMessage} onRetry={onRetry} />
+      <ErrorState
+        title={`Couldn’t load your ${subject}`}
+        message={errorMessage}
+        onRetry={onRetry}
+      />
     );
   }
   return <ListSkeleton label={`Loading your ${subject}`} />;

@@ -36,7 +36,5 @@ export function isShootActive(shoot: ScheduledShoot, now: number): boolean {
 
 /** Whether `shoot` is active and near enough that a forecast may give it a score. */
 export function isInForecastRange(shoot: ScheduledShoot, now: number): boolean {
-  return (
-    toMillis(shoot.start) < now + FORECAST_RANGE_MS && isShootActive(shoot, now)
-  );
+  return toMillis(shoot.start) < now + FORECAST_RANGE_MS && isShootActive(shoot, now);
 }

@@ -1,1 +1,4 @@
 export { boardsQuery, useBoards } from './hooks/useBoards';
+export { BoardDetailScreen } from './screens/BoardDetailScreen';
+export { BoardsScreen } from './screens/BoardsScreen';
+export { JoinBoardScreen } from './screens/JoinBoardScreen';

@@ -4,8 +4,19 @@ import Trash from 'lucide-react-native/icons/trash';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { Category } from '../../../api/generated';
 import { ColorDot } from '../../../components/ColorDot';
-import { PendingList, type LoadState } from '../../../components/PendingList';
-import { Banner, Column, EmptyState, IconButton, ListGroup, ListRow, Screen, ScreenHeader, Text } from '../../../components/ui';
+import { PendingList } from '../../../components/PendingList';
+import {
+  Banner,
+  Column,
+  EmptyState,
+  IconButton,
+  ListGroup,
+  ListRow,
+  Screen,
+  ScreenHeader,
+  Text,
+} from '../../../components/ui';
+import type { LoadState } from '../../../hooks/useLoadState';
 import { CategoryRow } from './CategoriesScreen.styles';
 
 interface CategoriesViewProps extends LoadState {
@@ -75,7 +86,12 @@ export function CategoriesView(props: CategoriesViewProps) {
       }
     >
       {categories && !isOnline && (
-        <Banner tone="neutral" icon={WifiOff} title="Offline" message="Connect to change your categories." />
+        <Banner
+          tone="neutral"
+          icon={WifiOff}
+          title="Offline"
+          message="Connect to change your categories."
+        />
       )}
       <CategoryList {...props} />
     </Screen>

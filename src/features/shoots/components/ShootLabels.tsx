@@ -47,7 +47,9 @@ export function ShootBadges({ warnings, syncState, isCancelled }: ShootBadgesPro
   return (
     <Row gap="xs" wrap>
       {isCancelled && <Badge label="Cancelled" icon={CalendarX} />}
-      {syncState === 'waiting' && <Badge label="Waiting to sync" tone="primary" icon={CloudUpload} />}
+      {syncState === 'waiting' && (
+        <Badge label="Waiting to sync" tone="primary" icon={CloudUpload} />
+      )}
       {syncState === 'refused' && <Badge label="Not saved" tone="danger" icon={CircleAlert} />}
       {warnings.map(warning => (
         <Badge key={warning} label={WARNING_LABELS[warning]} tone="danger" icon={TriangleAlert} />

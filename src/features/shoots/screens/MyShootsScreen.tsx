@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
-import { getErrorMessage } from '../../../api/errors';
-import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useLoadState } from '../../../hooks/useLoadState';
 import { useNow } from '../../../hooks/useNow';
 import { useSubmission } from '../../../hooks/useSubmission';
 import { useBoards } from '../../boards';
@@ -10,22 +9,30 @@ import { ScoredShootCard } from '../components/list/ScoredShootCard';
 import { RefusalCard } from '../components/RefusalCard';
 import { useRefusals } from '../hooks/useRefusals';
 import { useShoots } from '../hooks/useShoots';
-import { groupShoots, listFilterCategories, type ColumnName, type ShootFilter } from '../shootColumns';
+import {
+  groupShoots,
+  listFilterCategories,
+  type ColumnName,
+  type ShootFilter,
+} from '../shootColumns';
 import { MyShootsView } from './MyShootsScreen.view';
 
 export function MyShootsScreen() {
   const navigation = useNavigation();
   const now = useNow();
-  const isOnline = useIsOnline();
   const { shoots, isLoaded, error, refetch } = useShoots();
   const boards = useBoards();
   const ownCategories = useCategories();
   const refusals = useRefusals();
   const refresh = useSubmission(() => refetch());
+  const loadState = useLoadState({ error, refetch: refresh.submit });
   const [selectedColumn, setSelectedColumn] = useState<ColumnName>();
   const [selectedFilter, setSelectedFilter] = useState<ShootFilter>({});
 
-  const categories = useMemo(() => listFilterCategories(ownCategories, shoots), [ownCategories, shoots]);
+  const categories = useMemo(
+    () => listFilterCategories(ownCategories, shoots),
+    [ownCategories, shoots],
+  );
   // A filter stops applying once its board or category is gone.
   const filterBoard = boards.find(({ id }) => id === selectedFilter.boardId);
   const boardId = selectedFilter.boardId && filterBoard?.id;
@@ -45,6 +52,7 @@ export function MyShootsScreen() {
 
   return (
     <MyShootsView
+{...loadState}
       columns={columns}
       columnName={selectedColumn ?? (isOnlyTodayBooked ? 'today' : 'upcoming')}
       filter={{ boardId, categoryName }}
@@ -52,11 +60,13 @@ export function MyShootsScreen() {
       categories={categories}
       isLoaded={isLoaded}
       hasShoots={shoots.length > 0}
-      isOnline={isOnline}
       isRefreshing={refresh.isPending}
-      errorMessage={error ? getErrorMessage(error) : undefined}
       refusalCards={refusals.map(refusal => (
-        <RefusalCard key={refusal.shootId} refusal={refusal} onEdit={getEditHandler(refusal.shootId)} />
+        <RefusalCard
+          key={refusal.shootId}
+          refusal={refusal}
+          onEdit={getEditHandler(refusal.shootId)}
+        />
       ))}
       renderCard={shoot => (
         <ScoredShootCard
@@ -67,7 +77,6 @@ export function MyShootsScreen() {
       )}
       onChangeColumn={setSelectedColumn}
       onChangeFilter={setSelectedFilter}
-      onRetry={() => refresh.submit()}
       onPlanShoot={() =>
         navigation.navigate('ShootEditor', {
           boardId: filterBoard?.role === 'viewer' ? undefined : filterBoard?.id,

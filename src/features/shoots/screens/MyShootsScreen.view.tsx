@@ -6,8 +6,17 @@ import Tags from 'lucide-react-native/icons/tags';
 import Users from 'lucide-react-native/icons/users';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
-import { PendingList, type LoadState } from '../../../components/PendingList';
-import { Banner, EmptyState, IconButton, Row, Screen, ScreenHeader, UnderlineTabs } from '../../../components/ui';
+import { PendingList } from '../../../components/PendingList';
+import {
+  Banner,
+  EmptyState,
+  IconButton,
+  Row,
+  Screen,
+  ScreenHeader,
+  UnderlineTabs,
+} from '../../../components/ui';
+import type { LoadState } from '../../../hooks/useLoadState';
 import { ShootFilters, type ShootFiltersProps } from '../components/list/ShootFilters';
 import type { ColumnName } from '../shootColumns';
 import type { LocalShoot } from '../sync/applyEdits';
@@ -16,9 +25,21 @@ import { CardCell, HeaderSurface, ListHeader, listStyles } from './MyShootsScree
 const COLUMN_NAMES = ['upcoming', 'today', 'done'] as const;
 
 const COLUMN_COPY = {
-  upcoming: { label: 'Upcoming', title: 'Nothing coming up', message: 'The next good light is a tap away.' },
-  today: { label: 'Today', title: 'No shoots today', message: 'A shoot moves here at midnight on its day.' },
-  done: { label: 'Done', title: 'Nothing wrapped yet', message: 'Finished and cancelled shoots are kept here.' },
+  upcoming: {
+    label: 'Upcoming',
+    title: 'Nothing coming up',
+    message: 'The next good light is a tap away.',
+  },
+  today: {
+    label: 'Today',
+    title: 'No shoots today',
+    message: 'A shoot moves here at midnight on its day.',
+  },
+  done: {
+    label: 'Done',
+    title: 'Nothing wrapped yet',
+    message: 'Finished and cancelled shoots are kept here.',
+  },
 };
 
 export interface MyShootsViewProps extends LoadState, ShootFiltersProps {
@@ -109,7 +130,11 @@ export function MyShootsView(props: MyShootsViewProps) {
   const { columns, columnName, refusalCards, renderCard } = props;
   if (!props.hasShoots) {
     return (
-      <Screen header={<Header {...props} />} refreshing={props.isRefreshing} onRefresh={props.onRetry}>
+      <Screen
+        header={<Header {...props} />}
+        refreshing={props.isRefreshing}
+        onRefresh={props.onRetry}
+      >
         {refusalCards}
         {props.isLoaded ? (
           <EmptyState

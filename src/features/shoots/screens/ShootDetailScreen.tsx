@@ -1,14 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
-import CalendarOff from 'lucide-react-native/icons/calendar-off';
-import { getErrorMessage } from '../../../api/errors';
+import { useIsFetching, useQuery } from '@tanstack/react-query';
 import type { Location } from '../../../api/generated';
-import { PendingList } from '../../../components/PendingList';
-import { EmptyState, Screen, ScreenHeader, showToast } from '../../../components/ui';
-import { buildCallSheet, formatShootTime, toTimeRange, type BetterOption } from '../../../domain/shoots';
+import { showToast } from '../../../components/ui';
+import {
+  buildCallSheet,
+  formatShootTime,
+  toTimeRange,
+  type BetterOption,
+} from '../../../domain/shoots';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useLoadState } from '../../../hooks/useLoadState';
 import { useNow } from '../../../hooks/useNow';
 import { useSavedLocations } from '../../../hooks/useSavedLocations';
 import { useSubmission } from '../../../hooks/useSubmission';
@@ -16,18 +18,24 @@ import { useServices } from '../../../services';
 import type { ScreenProps } from '../../../types/routes';
 import { toPlace } from '../../../utils/toPlace';
 import { useBoards } from '../../boards';
+import { MissingShoot } from '../components/detail/MissingShoot';
 import { useBetterOptions } from '../hooks/useBetterOptions';
 import { useRefusals } from '../hooks/useRefusals';
 import { useShootActions } from '../hooks/useShootActions';
 import { useShootOutlook } from '../hooks/useShootOutlook';
 import { useShoots } from '../hooks/useShoots';
-import { getScoreHistoryQuery } from '../queries';
+import { getScoreHistoryQuery, shootListQuery } from '../queries';
 import { toScheduleFields } from '../shootForm';
 import type { LocalShoot } from '../sync/applyEdits';
 import type { ShootChanges } from '../sync/editQueue';
 import { ShootDetailView } from './ShootDetailScreen.view';
 
-function getNoScoreReason({ isLoading, error, scored, outlook }: ReturnType<typeof useShootOutlook>) {
+function getNoScoreReason({
+  isLoading,
+  error,
+  scored,
+  outlook,
+}: ReturnType<typeof useShootOutlook>) {
   if (isLoading) {
     return 'loading';
   }
@@ -50,7 +58,10 @@ function ShootDetail({ shoot }: { shoot: LocalShoot }) {
   const betterOptions = useBetterOptions({ shoot, outlook, scored, allShoots, savedLocations });
   // An unsynced change of time or place clears `lastScore`, and makes the history obsolete too.
   const hasHistory = shoot.lastScore !== null;
-  const { data: history = [] } = useQuery({ ...getScoreHistoryQuery(shoot.id), enabled: hasHistory });
+  const { data: history = [] } = useQuery({
+    ...getScoreHistoryQuery(shoot.id),
+    enabled: hasHistory,
+  });
   const refresh = useSubmission(() => Promise.all([refetchShoots(), outlookResult.refetch()]));
 
   async function moveShoot(destination: string, changes: ShootChanges, undoChanges: ShootChanges) {
@@ -81,7 +92,15 @@ function ShootDetail({ shoot }: { shoot: LocalShoot }) {
     const { title, location } = shoot;
     const range = toTimeRange(shoot);
     const { is24Hour } = clock;
-    const message = buildCallSheet({ title, range, location, forecast: outlook, is24Hour, units, now });
+    const message = buildCallSheet({
+      title,
+      range,
+      location,
+      forecast: outlook,
+      is24Hour,
+      units,
+      now,
+    });
     sharing
       .shareText({ title: `Call sheet: ${title}`, message })
       .catch(() => showToast({ tone: 'danger', message: 'Couldn’t open the share sheet.' }));
@@ -119,31 +138,14 @@ function ShootDetail({ shoot }: { shoot: LocalShoot }) {
 }
 
 export function ShootDetailScreen({ navigation, route }: ScreenProps<'ShootDetail'>) {
-  const { shoots, isLoaded, error, refetch } = useShoots();
-  const isOnline = useIsOnline();
-  const shoot = shoots.find(({ id }) => id === route.params.shootId);
-  if (shoot) {
-    return <ShootDetail shoot={shoot} />;
-  }
+  const shootsResult = useShoots();
+  const loadState = useLoadState(shootsResult);
+  const isFetching = useIsFetching(shootListQuery) > 0;
+  const shoot = shootsResult.shoots.find(({ id }) => id === route.params.shootId);
 
-  return (
-    <Screen header={<ScreenHeader onBack={navigation.goBack} />}>
-      {isLoaded ? (
-        <EmptyState
-          icon={CalendarOff}
-          sky="overcast"
-          title="This shoot is gone"
-          message="It was deleted, or it is on a board that you no longer belong to."
-          action={{ label: 'Go back', onPress: navigation.goBack }}
-        />
-      ) : (
-        <PendingList
-          subject="shoots"
-          isOnline={isOnline}
-          errorMessage={error ? getErrorMessage(error) : undefined}
-          onRetry={refetch}
-        />
-      )}
-    </Screen>
+  return shoot ? (
+    <ShootDetail shoot={shoot} />
+  ) : (
+    <MissingShoot {...loadState} isGone={shootsResult.isLoaded && !isFetching} onBack={navigation.goBack} />
   );
 }

@@ -6,7 +6,20 @@ import Share from 'lucide-react-native/icons/share';
 import UserPen from 'lucide-react-native/icons/user-pen';
 import type { PropsWithChildren } from 'react';
 import type { Attribution as DataCredit, Location } from '../../../api/generated';
-import { Attribution, Badge, Banner, Card, Column, Row, Screen, ScreenHeader, SectionTitle, Skeleton, SkeletonBlock, Text } from '../../../components/ui';
+import {
+  Attribution,
+  Badge,
+  Banner,
+  Card,
+  Column,
+  Row,
+  Screen,
+  ScreenHeader,
+  SectionTitle,
+  Skeleton,
+  SkeletonBlock,
+  Text,
+} from '../../../components/ui';
 import { isShootActive, type BetterOption } from '../../../domain/shoots';
 import { formatAge } from '../../../domain/time';
 import { BetterOptions } from '../components/detail/BetterOptions';
@@ -57,7 +70,10 @@ function Summary({ shoot, boardName, userId, now }: ShootDetailViewProps) {
       <Column>
         <ShootTimeAndPlace shoot={shoot} now={now} />
         {shoot.boardId && authorName && (
-          <IconLine icon={UserPen} text={`Changed by ${authorName} ${formatAge(shoot.updatedAt, now)}`} />
+          <IconLine
+            icon={UserPen}
+            text={`Changed by ${authorName} ${formatAge(shoot.updatedAt, now)}`}
+          />
         )}
       </Column>
     </Column>
@@ -81,7 +97,14 @@ function StatusBanners({ shoot, refusal, onEdit, onRestore }: ShootDetailViewPro
   );
 }
 
-function ScoreSection({ shoot, outlook, noScoreReason, scoreHistory, userId, now }: ShootDetailViewProps) {
+function ScoreSection({
+  shoot,
+  outlook,
+  noScoreReason,
+  scoreHistory,
+  userId,
+  now,
+}: ShootDetailViewProps) {
   const isActive = isShootActive(shoot, now);
   if (outlook.score !== null) {
     return (
@@ -135,8 +158,18 @@ export function ShootDetailView(props: ShootDetailViewProps) {
       }
       footer={
         <Row gap="sm" align="stretch">
-          <FooterButton label="Call sheet" icon={Share} variant="secondary" onPress={props.onShareCallSheet} />
-          <FooterButton label="Directions" icon={Navigation} variant="secondary" onPress={props.onOpenDirections} />
+          <FooterButton
+            label="Call sheet"
+            icon={Share}
+            variant="secondary"
+            onPress={props.onShareCallSheet}
+          />
+          <FooterButton
+            label="Directions"
+            icon={Navigation}
+            variant="secondary"
+            onPress={props.onOpenDirections}
+          />
         </Row>
       }
       refreshing={props.isRefreshing}
@@ -146,11 +179,22 @@ export function ShootDetailView(props: ShootDetailViewProps) {
       <StatusBanners {...props} />
       <ScoreSection {...props} />
       {betterOptions && shoot.canEdit && (
-        <BetterOptions options={betterOptions} timezone={timezone} isOwnShoot={isOwnShoot} now={now} onMove={props.onMove} />
+        <BetterOptions
+          options={betterOptions}
+          timezone={timezone}
+          isOwnShoot={isOwnShoot}
+          now={now}
+          onMove={props.onMove}
+        />
       )}
       <LightTimeline shoot={shoot} />
       {outlook.hours.length > 0 && (
-        <ShootHours hours={outlook.hours} timezone={timezone} showScores={isOwnShoot} isStale={props.isForecastStale} />
+        <ShootHours
+          hours={outlook.hours}
+          timezone={timezone}
+          showScores={isOwnShoot}
+          isStale={props.isForecastStale}
+        />
       )}
       {shoot.notes !== '' && (
         <>

@@ -49,7 +49,9 @@ export function ShootEditorScreen({ navigation, route }: ScreenProps<'ShootEdito
     if (shoot) {
       return getShootValues(shoot);
     }
-    return prefill ? getPrefilledValues(prefill, now) : { ...getBlankValues(selectedPlace, now), boardId };
+    return prefill
+      ? getPrefilledValues(prefill, now)
+      : { ...getBlankValues(selectedPlace, now), boardId };
   });
   const form = useShootForm(initialValues);
   const forecast = useScoredForecast(form.place ?? undefined, form.shootType);
@@ -60,7 +62,9 @@ export function ShootEditorScreen({ navigation, route }: ScreenProps<'ShootEdito
   async function saveNewShoot(values: ValidShootValues) {
     const newShootId = await actions.createShoot(toNewShootFields(values, locations));
     if (newShootId) {
-      discardPrompt.leaveWithoutPrompt(StackActions.replace('ShootDetail', { shootId: newShootId }));
+      discardPrompt.leaveWithoutPrompt(
+        StackActions.replace('ShootDetail', { shootId: newShootId }),
+      );
       showToast({ tone: 'success', message: 'Added to My Shoots' });
     }
   }
@@ -80,7 +84,10 @@ export function ShootEditorScreen({ navigation, route }: ScreenProps<'ShootEdito
     }
     const values = isStartChanged ? { ...formValues, savedAsDone: hasPastStart } : formValues;
     await (shoot
-      ? saveChanges(shoot, { ...getShootChanges(initialValues, values, locations), ...extraChanges })
+      ? saveChanges(shoot, {
+          ...getShootChanges(initialValues, values, locations),
+          ...extraChanges,
+        })
       : saveNewShoot(values));
   }
 

@@ -1,20 +1,23 @@
 import Aperture from 'lucide-react-native/icons/aperture';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Users from 'lucide-react-native/icons/users';
-import { ShootType, type Board, type Category, type Shoot } from '../../../api/generated';
+import type { Board, Category, Shoot } from '../../../api/generated';
 import { FailureBanner } from '../../../components/FailureBanner';
-import { Button, FormTextField, ListGroup, PressableField, Screen, ScreenHeader } from '../../../components/ui';
+import { SHOOT_TYPE_OPTIONS } from '../../../components/shootTypes';
+import {
+  Button,
+  FormTextField,
+  ListGroup,
+  PressableField,
+  Screen,
+  ScreenHeader,
+} from '../../../components/ui';
 import { CategoryField } from '../components/editor/CategoryField';
 import { DayScoresCard, type EditorForecast } from '../components/editor/DayScoresCard';
 import { OptionField } from '../components/editor/OptionField';
 import { ScheduleFields } from '../components/editor/ScheduleFields';
 import { ShootLifecycleRows } from '../components/editor/ShootLifecycleRows';
 import type { ShootForm } from '../hooks/useShootForm';
-
-const SHOOT_TYPE_OPTIONS = Object.values(ShootType).map(value => ({
-  value,
-  label: SHOOT_TYPE_LABELS[value],
-}));
 
 export interface ShootEditorViewProps {
   form: ShootForm;
@@ -68,7 +71,11 @@ export function ShootEditorView({
         placeholder="Family portraits"
         returnKeyType="done"
       />
-      <CategoryField control={control} categories={categories} onCreateCategory={onCreateCategory} />
+      <CategoryField
+        control={control}
+        categories={categories}
+        onCreateCategory={onCreateCategory}
+      />
       <PressableField
         label="Location"
         value={form.place?.name}
@@ -79,7 +86,12 @@ export function ShootEditorView({
       />
       <ScheduleFields form={form} hasPastStart={hasPastStart} now={now} />
       {form.place && form.range.start >= now && (
-        <DayScoresCard forecast={forecast} range={form.range} now={now} onSelectRange={form.setRange} />
+        <DayScoresCard
+          forecast={forecast}
+          range={form.range}
+          now={now}
+          onSelectRange={form.setRange}
+        />
       )}
       <ListGroup>
         <OptionField
@@ -89,7 +101,7 @@ export function ShootEditorView({
           icon={Aperture}
           options={[
             { value: null, label: isOwnShoot ? 'My preferences' : 'Owner’s preferences' },
-            ...SHOOT_TYPE_OPTIONS,
+            ...Object.values(SHOOT_TYPE_OPTIONS),
           ]}
         />
         <OptionField
@@ -111,7 +123,9 @@ export function ShootEditorView({
         placeholder="Parking, permits, shot list"
         multiline
       />
-      {shoot && <ShootLifecycleRows shoot={shoot} onSetCancelled={onSetCancelled} onDelete={onDelete} />}
+      {shoot && (
+        <ShootLifecycleRows shoot={shoot} onSetCancelled={onSetCancelled} onDelete={onDelete} />
+      )}
     </Screen>
   );
 }

@@ -1,6 +1,15 @@
 import styled from 'styled-components/native';
 import type { Location } from '../../../../api/generated';
-import { Button, Card, Column, ListGroup, Row, ScoreBadge, SectionTitle, Text } from '../../../../components/ui';
+import {
+  Button,
+  Card,
+  Column,
+  ListGroup,
+  Row,
+  ScoreBadge,
+  SectionTitle,
+  Text,
+} from '../../../../components/ui';
 import { formatShootDate, formatShootHours, type BetterOption } from '../../../../domain/shoots';
 import { useFormatters, type Formatters } from '../../../../hooks/useFormatters';
 
@@ -12,7 +21,11 @@ interface BetterOptionsProps {
   onMove: (option: BetterOption<Location>) => void;
 }
 
-function describeOption(option: BetterOption<Location>, { clock, formatDistance }: Formatters, now: number) {
+function describeOption(
+  option: BetterOption<Location>,
+  { clock, formatDistance }: Formatters,
+  now: number,
+) {
   if (option.kind === 'nearby') {
     return {
       title: option.location.name,
@@ -22,7 +35,10 @@ function describeOption(option: BetterOption<Location>, { clock, formatDistance 
   const hours = formatShootHours(option, clock);
   return option.kind === 'sameDay'
     ? { title: hours, subtitle: 'Same day, same place' }
-    : { title: formatShootDate(option.start, clock.timezone, now), subtitle: `${hours} · Same light` };
+    : {
+        title: formatShootDate(option.start, clock.timezone, now),
+        subtitle: `${hours} · Same light`,
+      };
 }
 
 export function BetterOptions({ options, timezone, isOwnShoot, now, onMove }: BetterOptionsProps) {

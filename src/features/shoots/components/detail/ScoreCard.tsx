@@ -44,7 +44,12 @@ export function ScoreCard({ score, outlook, history, isActive, isOwnShoot, now }
         <Column gap="xs">
           <Row gap="sm" justify="space-between">
             <Row flex wrap gap="sm">
-              <Text variant="display" color={isCurrent ? 'text' : 'textMuted'} aria-label={`Score ${score}`} role="img">
+              <Text
+                variant="display"
+                color={isCurrent ? 'text' : 'textMuted'}
+                aria-label={`Score ${score}`}
+                role="img"
+              >
                 {score}
               </Text>
               {trend && <Badge label={formatScoreDelta(trend.delta)} tone={tone} />}

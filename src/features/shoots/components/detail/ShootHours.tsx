@@ -1,7 +1,13 @@
 import styled from 'styled-components/native';
 import { Column, ListGroup, Row, ScoreBadge, SectionTitle, Text } from '../../../../components/ui';
 import type { Factor, ScoredHour, WeatherHour } from '../../../../domain/scoring';
-import { formatPercent, formatTemperature, formatWindValue, getWindUnit, type Units } from '../../../../domain/units';
+import {
+  formatPercent,
+  formatTemperature,
+  formatWindValue,
+  getWindUnit,
+  type Units,
+} from '../../../../domain/units';
 import { useFormatters } from '../../../../hooks/useFormatters';
 
 const TIME_COLUMN_FLEX = 1.5;
@@ -17,7 +23,11 @@ function getColumns(units: Units): WeatherColumn[] {
   return [
     { factor: 'rain', heading: 'Rain', formatValue: ({ precipProb }) => formatPercent(precipProb) },
     { factor: 'cloud', heading: 'Cloud', formatValue: ({ cloud }) => formatPercent(cloud) },
-    { factor: 'wind', heading: getWindUnit(units), formatValue: ({ wind }) => formatWindValue(wind, units) },
+    {
+      factor: 'wind',
+      heading: getWindUnit(units),
+      formatValue: ({ wind }) => formatWindValue(wind, units),
+    },
     { factor: 'temp', heading: 'Temp', formatValue: ({ temp }) => formatTemperature(temp, units) },
   ];
 }

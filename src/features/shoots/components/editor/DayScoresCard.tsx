@@ -1,6 +1,15 @@
 import styled from 'styled-components/native';
 import { ScoreBars } from '../../../../components/charts/ScoreBars';
-import { Card, Column, Row, ScoreBadge, Skeleton, SkeletonBlock, Text, TextButton } from '../../../../components/ui';
+import {
+  Card,
+  Column,
+  Row,
+  ScoreBadge,
+  Skeleton,
+  SkeletonBlock,
+  Text,
+  TextButton,
+} from '../../../../components/ui';
 import {
   NO_WINDOW_LABELS,
   scoreRange,
@@ -88,7 +97,9 @@ export function DayScoresCard({ forecast, range, now, onSelectRange }: DayScores
           <Row gap="sm">
             <ScoreBadge score={score} size="small" muted={isStale} />
             <Text variant="small" color={warnings.length > 0 ? 'warning' : 'textMuted'}>
-              {[formatTimeRange(range), ...warnings.map(warning => WARNING_LABELS[warning])].join(' · ')}
+              {[formatTimeRange(range), ...warnings.map(warning => WARNING_LABELS[warning])].join(
+                ' · ',
+              )}
             </Text>
           </Row>
         )}

@@ -21,7 +21,9 @@ export function ScheduleFields({ form, hasPastStart, now }: ScheduleFieldsProps)
   const [openField, setOpenField] = useState<'start' | 'end'>();
   const zoneLabel = formatZoneLabel(range.start);
   const errors = {
-    start: hasPastStart ? 'This start has passed. Change it, or save the shoot as done.' : undefined,
+    start: hasPastStart
+      ? 'This start has passed. Change it, or save the shoot as done.'
+      : undefined,
     end: form.errors.end?.message,
   };
 

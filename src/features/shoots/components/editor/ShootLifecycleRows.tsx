@@ -24,7 +24,12 @@ export function ShootLifecycleRows({ shoot, onSetCancelled, onDelete }: ShootLif
           accessory="none"
           onPress={() => onSetCancelled(!isCancelled)}
         />
-        <ListRow title="Delete shoot" icon={Trash} destructive onPress={() => setIsConfirming(true)} />
+        <ListRow
+          title="Delete shoot"
+          icon={Trash}
+          destructive
+          onPress={() => setIsConfirming(true)}
+        />
       </ListGroup>
       <Dialog
         visible={isConfirming}

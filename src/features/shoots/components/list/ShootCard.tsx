@@ -28,7 +28,11 @@ function BetterTimeHint({ shoot, outlook, betterTime, now }: ShootCardProps) {
     return null;
   }
   const { start, score } = betterTime;
-  const day = formatDayLabel(getLocalDate(start, timezone), getLocalDate(now, timezone), 'weekdayDay');
+  const day = formatDayLabel(
+    getLocalDate(start, timezone),
+    getLocalDate(now, timezone),
+    'weekdayDay',
+  );
   const delta = outlook.trend?.delta ?? 0;
   return (
     <Hint gap="sm">

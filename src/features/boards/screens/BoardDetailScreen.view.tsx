@@ -1,0 +1,89 @@
+import Eye from 'lucide-react-native/icons/eye';
+import Pencil from 'lucide-react-native/icons/pencil';
+import UserX from 'lucide-react-native/icons/user-x';
+import type { Board, BoardMemberUpdateRole } from '../../../api/generated';
+import { PendingList } from '../../../components/PendingList';
+import { Banner, Column, EmptyState, ListGroup, Screen, ScreenHeader, SectionTitle, Text } from '../../../components/ui';
+import type { LoadState } from '../../../hooks/useLoadState';
+import { BoardActions, type BoardActionHandlers } from '../components/BoardActions';
+import { InviteCard } from '../components/InviteCard';
+import { MemberRow } from '../components/MemberRow';
+import { SharingOffline } from '../components/SharingOffline';
+import { formatMemberCount } from '../labels';
+
+const ROLE_BANNERS = {
+  editor: {
+    icon: Pencil,
+    title: 'You are an editor',
+    message: 'Choose this board when you plan a shoot to share it.',
+  },
+  viewer: {
+    icon: Eye,
+    title: 'You are a viewer',
+    message: 'This board’s shoots are in My Shoots. Its owner can let you edit them.',
+  },
+};
+
+interface BoardDetailViewProps extends LoadState, BoardActionHandlers {
+  board?: Board;
+  isLoaded: boolean;
+  userId: string;
+  onSetRole: (userId: string, role: BoardMemberUpdateRole) => void;
+  onRemoveMember: (userId: string) => Promise<void>;
+  onBack: () => void;
+}
+
+function BoardContent(props: BoardDetailViewProps) {
+  const { board, isLoaded, isOnline, userId, onSetRole, onRemoveMember } = props;
+  if (!isOnline) {
+    return <SharingOffline />;
+  }
+  if (!isLoaded) {
+    return <PendingList subject="boards" {...props} />;
+  }
+  if (!board) {
+    return (
+      <EmptyState
+        icon={UserX}
+        sky="overcast"
+        title="You’re no longer on this board"
+        message="Its owner deleted it or removed you."
+        action={{ label: 'Go back', onPress: props.onBack }}
+      />
+    );
+  }
+  return (
+    <>
+      <Column>
+        <Text role="heading" variant="largeTitle">
+          {board.name}
+        </Text>
+        <Text color="textMuted">{formatMemberCount(board)}</Text>
+      </Column>
+      {board.inviteCode && <InviteCard boardName={board.name} inviteCode={board.inviteCode} />}
+      {board.role !== 'owner' && <Banner {...ROLE_BANNERS[board.role]} />}
+      <SectionTitle title="Members" />
+      <ListGroup>
+        {board.members.map(member => (
+          <MemberRow
+            key={member.userId}
+            member={member}
+            isCurrentUser={member.userId === userId}
+            canManage={board.role === 'owner' && member.role !== 'owner'}
+            onSetRole={role => onSetRole(member.userId, role)}
+            onRemove={() => onRemoveMember(member.userId)}
+          />
+        ))}
+      </ListGroup>
+      <BoardActions {...props} board={board} />
+    </>
+  );
+}
+
+export function BoardDetailView(props: BoardDetailViewProps) {
+  return (
+    <Screen header={<ScreenHeader onBack={props.onBack} />}>
+      <BoardContent {...props} />
+    </Screen>
+  );
+}

@@ -9,7 +9,13 @@ export interface LoadState {
 }
 
 /** Turns a query's result into the props that a view needs for its failure states. */
-export function useLoadState({ error, refetch }: { error: Error | null; refetch(): unknown }): LoadState {
+export function useLoadState({
+  error,
+  refetch,
+}: {
+  error: Error | null;
+  refetch(): unknown;
+}): LoadState {
   return {
     errorMessage: error ? getErrorMessage(error) : undefined,
     isOnline: useIsOnline(),

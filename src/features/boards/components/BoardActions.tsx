@@ -13,7 +13,12 @@ export interface BoardActionHandlers {
   onLeave: () => Promise<void>;
 }
 
-export function BoardActions({ board, onRename, onDelete, onLeave }: BoardActionHandlers & { board: Board }) {
+export function BoardActions({
+  board,
+  onRename,
+  onDelete,
+  onLeave,
+}: BoardActionHandlers & { board: Board }) {
   const [dialog, setDialog] = useState<'rename' | 'delete' | 'leave'>();
   const closeDialog = () => setDialog(undefined);
   const ownerName = board.members.find(({ role }) => role === 'owner')?.displayName;
@@ -22,12 +27,27 @@ export function BoardActions({ board, onRename, onDelete, onLeave }: BoardAction
     <>
       {board.role === 'owner' ? (
         <ListGroup>
-          <ListRow title="Rename board" icon={Pencil} accessory="none" onPress={() => setDialog('rename')} />
-          <ListRow title="Delete board" icon={Trash} destructive onPress={() => setDialog('delete')} />
+          <ListRow
+            title="Rename board"
+            icon={Pencil}
+            accessory="none"
+            onPress={() => setDialog('rename')}
+          />
+          <ListRow
+            title="Delete board"
+            icon={Trash}
+            destructive
+            onPress={() => setDialog('delete')}
+          />
         </ListGroup>
       ) : (
         <ListGroup>
-          <ListRow title="Leave board" icon={LogOut} destructive onPress={() => setDialog('leave')} />
+          <ListRow
+            title="Leave board"
+            icon={LogOut}
+            destructive
+            onPress={() => setDialog('leave')}
+          />
         </ListGroup>
       )}
       {dialog === 'rename' && (

@@ -25,11 +25,21 @@ interface BoardNameDialogProps {
   onCancel: () => void;
 }
 
-export function BoardNameDialog({ visible = true, initialName = '', onSubmit, ...dialogProps }: BoardNameDialogProps) {
+export function BoardNameDialog({
+  visible = true,
+  initialName = '',
+  onSubmit,
+  ...dialogProps
+}: BoardNameDialogProps) {
   const submission = useSubmission(onSubmit);
   const form = useSubmissionForm(boardNameSchema, { name: initialName }, submission);
   return (
-    <Dialog {...dialogProps} visible={visible} loading={submission.isPending} onConfirm={form.submitForm}>
+    <Dialog
+      {...dialogProps}
+      visible={visible}
+      loading={submission.isPending}
+      onConfirm={form.submitForm}
+    >
       <FailureBanner message={form.bannerMessage} />
       <FormTextField
         control={form.control}

@@ -17,7 +17,9 @@ export function InviteCard({ boardName, inviteCode }: { boardName: string; invit
   function handleShare() {
     sharing
       .shareText(buildInvitation(boardName, inviteCode))
-      .catch(() => showToast({ tone: 'danger', message: 'Couldn’t share. Copy the code instead.' }));
+      .catch(() =>
+        showToast({ tone: 'danger', message: 'Couldn’t share. Copy the code instead.' }),
+      );
   }
 
   return (

@@ -19,7 +19,13 @@ interface MemberRowProps {
   onRemove: () => Promise<void>;
 }
 
-export function MemberRow({ member, isCurrentUser, canManage, onSetRole, onRemove }: MemberRowProps) {
+export function MemberRow({
+  member,
+  isCurrentUser,
+  canManage,
+  onSetRole,
+  onRemove,
+}: MemberRowProps) {
   const [overlay, setOverlay] = useState<'options' | 'removal'>();
   const { displayName, role } = member;
   return (

@@ -1,5 +1,7 @@
 import { OfflineState } from '../../../components/ui';
 
 export function SharingOffline() {
-  return <OfflineState message="Sharing needs a connection. Your boards’ shoots are still in My Shoots." />;
+  return (
+    <OfflineState message="Sharing needs a connection. Your boards’ shoots are still in My Shoots." />
+  );
 }

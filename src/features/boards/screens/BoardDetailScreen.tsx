@@ -1,6 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import { getErrorMessage } from '../../../api/errors';
-import { deleteBoard, leaveBoard, removeBoardMember, renameBoard, setBoardMemberRole } from '../../../api/generated';
+import {
+  deleteBoard,
+  leaveBoard,
+  removeBoardMember,
+  renameBoard,
+  setBoardMemberRole,
+} from '../../../api/generated';
 import { showToast } from '../../../components/ui';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useLoadState } from '../../../hooks/useLoadState';

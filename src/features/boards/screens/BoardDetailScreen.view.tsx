@@ -3,7 +3,16 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { Board, BoardMemberUpdateRole } from '../../../api/generated';
 import { PendingList } from '../../../components/PendingList';
-import { Banner, Column, EmptyState, ListGroup, Screen, ScreenHeader, SectionTitle, Text } from '../../../components/ui';
+import {
+  Banner,
+  Column,
+  EmptyState,
+  ListGroup,
+  Screen,
+  ScreenHeader,
+  SectionTitle,
+  Text,
+} from '../../../components/ui';
 import type { LoadState } from '../../../hooks/useLoadState';
 import { BoardActions, type BoardActionHandlers } from '../components/BoardActions';
 import { InviteCard } from '../components/InviteCard';

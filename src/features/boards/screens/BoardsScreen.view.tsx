@@ -4,7 +4,18 @@ import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import type { Board } from '../../../api/generated';
 import { PendingList } from '../../../components/PendingList';
-import { Badge, Button, Card, Column, EmptyState, Icon, Row, Screen, ScreenHeader, Text } from '../../../components/ui';
+import {
+  Badge,
+  Button,
+  Card,
+  Column,
+  EmptyState,
+  Icon,
+  Row,
+  Screen,
+  ScreenHeader,
+  Text,
+} from '../../../components/ui';
 import type { LoadState } from '../../../hooks/useLoadState';
 import { MemberAvatarStack } from '../components/MemberAvatar';
 import { SharingOffline } from '../components/SharingOffline';
@@ -34,7 +45,10 @@ function BoardCard({ board, onPress }: { board: Board; onPress: () => void }) {
         </Row>
         <Row justify="space-between">
           <MemberAvatarStack members={board.members} />
-          <Badge label={ROLE_LABELS[board.role]} tone={board.role === 'viewer' ? 'neutral' : 'primary'} />
+          <Badge
+            label={ROLE_LABELS[board.role]}
+            tone={board.role === 'viewer' ? 'neutral' : 'primary'}
+          />
         </Row>
       </Column>
     </Card>

@@ -32,7 +32,9 @@ export function JoinBoardView({ initialCode, isOnline, submission, onBack }: Joi
   return (
     <Screen
       header={header}
-      footer={<Button label="Join board" loading={submission.isPending} onPress={form.submitForm} />}
+      footer={
+        <Button label="Join board" loading={submission.isPending} onPress={form.submitForm} />
+      }
     >
       <IconTile icon={UserPlus} gradient="azure" size={56} />
       <PageIntro

@@ -21,7 +21,7 @@ export function CategoriesScreen({ navigation }: ScreenProps<'Categories'>) {
     <>
       <CategoriesView
         {...loadState}
- categories={categoriesResult.data}
+        categories={categoriesResult.data}
         categoryLimit={limits.categories}
         onCreate={() => setEditor({})}
         onEdit={category => setEditor({ category })}

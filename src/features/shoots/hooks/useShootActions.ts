@@ -45,14 +45,13 @@ export function useShootActions() {
   }
 
   return {
-    /** Resolves to the new shoot's id, or to undefined when the plan has no room for it. */
-    async createShoot(fields: NewShootFields): Promise<string | undefined> {
+    /** Resolves to false when the plan has no room for the shoot. */
+    async createShoot(shootId: string, fields: NewShootFields): Promise<boolean> {
       if (!fields.savedAsDone && !(await requireActiveSlot())) {
-        return undefined;
+        return false;
       }
-      const shootId = createUuid();
       enqueueEdit(shootId, fields.title, { kind: 'create', fields });
-      return shootId;
+      return true;
     },
 
     /** Resolves to false when `fields` reactivate the shoot and the plan has no room for it. */

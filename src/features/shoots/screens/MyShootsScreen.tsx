@@ -52,7 +52,7 @@ export function MyShootsScreen() {
 
   return (
     <MyShootsView
-{...loadState}
+      {...loadState}
       columns={columns}
       columnName={selectedColumn ?? (isOnlyTodayBooked ? 'today' : 'upcoming')}
       filter={{ boardId, categoryName }}

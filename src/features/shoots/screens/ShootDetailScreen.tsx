@@ -146,6 +146,10 @@ export function ShootDetailScreen({ navigation, route }: ScreenProps<'ShootDetai
   return shoot ? (
     <ShootDetail shoot={shoot} />
   ) : (
-    <MissingShoot {...loadState} isGone={shootsResult.isLoaded && !isFetching} onBack={navigation.goBack} />
+    <MissingShoot
+      {...loadState}
+      isGone={shootsResult.isLoaded && !isFetching}
+      onBack={navigation.goBack}
+    />
   );
 }

@@ -1,6 +1,8 @@
-import { CommonActions, StackActions } from '@react-navigation/native';
-import { useState } from 'react';
-import { Dialog, showToast } from '../../../components/ui';
+import { CommonActions, StackActions, type NavigationAction } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { v4 as createUuid } from 'uuid';
+import { DiscardChangesGuard } from '../../../components/DiscardChangesGuard';
+import { showToast } from '../../../components/ui';
 import { isPastStart } from '../../../domain/shoots';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useNow } from '../../../hooks/useNow';
@@ -13,7 +15,6 @@ import { upsertById } from '../../../utils/upsertById';
 import { useBoards } from '../../boards';
 import { CategoryEditor, useCategories } from '../../categories';
 import { LocationPickerSheet } from '../../locations';
-import { useDiscardPrompt } from '../hooks/useDiscardPrompt';
 import { useRefusals } from '../hooks/useRefusals';
 import { useShootActions } from '../hooks/useShootActions';
 import { useShootForm } from '../hooks/useShootForm';
@@ -55,14 +56,24 @@ export function ShootEditorScreen({ navigation, route }: ScreenProps<'ShootEdito
   });
   const form = useShootForm(initialValues);
   const forecast = useScoredForecast(form.place ?? undefined, form.shootType);
-  const discardPrompt = useDiscardPrompt(form.isDirty);
   const isStartChanged = !shoot || form.range.start !== initialValues.start;
   const hasPastStart = isStartChanged && isPastStart(form.range.start, now);
 
+  // With one id per form, a second tap on Save replays the creation instead of adding a shoot.
+  const [newShootId] = useState(() => createUuid());
+  const [exitAction, setExitAction] = useState<NavigationAction>();
+  const closeEditor = (action: NavigationAction) => setExitAction(current => current ?? action);
+
+  // The screen is left one render later, once the guard against losing changes is off.
+  useEffect(() => {
+    if (exitAction) {
+      navigation.dispatch(exitAction);
+    }
+  }, [exitAction, navigation]);
+
   async function saveNewShoot(values: ValidShootValues) {
-    const newShootId = await actions.createShoot(toNewShootFields(values, locations));
-    if (newShootId) {
-      discardPrompt.leaveWithoutPrompt(
+    if (await actions.createShoot(newShootId, toNewShootFields(values, locations))) {
+      closeEditor(
         StackActions.replace('ShootDetail', { shootId: newShootId }),
       );
       showToast({ tone: 'success', message: 'Added to My Shoots' });
@@ -75,13 +86,10 @@ export function ShootEditorScreen({ navigation, route }: ScreenProps<'ShootEdito
     } else if (!(await actions.updateShoot(editedShoot, changes))) {
       return;
     }
-    discardPrompt.leaveWithoutPrompt(CommonActions.goBack());
+    closeEditor(CommonActions.goBack());
   }
 
   async function saveValues(formValues: ValidShootValues, extraChanges: ShootChanges) {
-    if (discardPrompt.isLeaving()) {
-      return;
-    }
     const values = isStartChanged ? { ...formValues, savedAsDone: hasPastStart } : formValues;
     await (shoot
       ? saveChanges(shoot, {
@@ -98,7 +106,7 @@ export function ShootEditorScreen({ navigation, route }: ScreenProps<'ShootEdito
   function handleDelete() {
     if (shoot) {
       actions.deleteShoot(shoot);
-      discardPrompt.leaveWithoutPrompt(StackActions.popToTop());
+      closeEditor(StackActions.popToTop());
       showToast({ message: 'Shoot deleted' });
     }
   }
@@ -134,16 +142,7 @@ export function ShootEditorScreen({ navigation, route }: ScreenProps<'ShootEdito
           onClose={() => setOpenSheet(undefined)}
         />
       )}
-      <Dialog
-        visible={discardPrompt.isVisible}
-        title="Discard your changes?"
-        message="What you entered here hasn’t been saved."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        destructive
-        onConfirm={discardPrompt.confirmDiscard}
-        onCancel={discardPrompt.cancelDiscard}
-      />
+      <DiscardChangesGuard hasChanges={form.isDirty && !exitAction} />
     </>
   );
 }

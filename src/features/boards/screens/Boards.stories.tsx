@@ -1,0 +1,20 @@
+import type { Meta, StoryObj } from '@storybook/react-native';
+import { ownedBoard, viewedBoard } from '../../../../dev/fixtures/shoots';
+import { BoardsView } from './BoardsScreen.view';
+
+const meta: Meta<typeof BoardsView> = {
+  title: 'Boards/List',
+  component: BoardsView,
+  args: { boards: [ownedBoard, viewedBoard], isPro: true, isOnline: true, onBack() {} },
+};
+export default meta;
+
+type Story = StoryObj<typeof BoardsView>;
+
+export const Boards: Story = {};
+export const EmptyOnFree: Story = { args: { boards: [], isPro: false } };
+export const Loading: Story = { args: { boards: undefined } };
+export const Offline: Story = { args: { isOnline: false } };
+export const Failed: Story = {
+  args: { boards: undefined, errorMessage: 'The server took too long to answer. Try again.' },
+};

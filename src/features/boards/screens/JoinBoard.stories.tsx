@@ -1,0 +1,22 @@
+import type { Meta, StoryObj } from '@storybook/react-native';
+import { JoinBoardView } from './JoinBoardScreen.view';
+
+const submission = { isPending: false, async submit() {} };
+
+const meta: Meta<typeof JoinBoardView> = {
+  title: 'Boards/Join',
+  component: JoinBoardView,
+  args: { initialCode: '', isOnline: true, submission, onBack() {} },
+};
+export default meta;
+
+type Story = StoryObj<typeof JoinBoardView>;
+
+export const Blank: Story = {};
+export const UnknownCode: Story = {
+  args: {
+    initialCode: 'K7QM2XPD',
+    submission: { ...submission, failure: { message: 'No board has this invite code.' } },
+  },
+};
+export const Offline: Story = { args: { isOnline: false } };

@@ -1,0 +1,68 @@
+import type { Meta, StoryObj } from '@storybook/react-native';
+import { FORECAST_NOW } from '../../../../dev/fixtures/forecast';
+import { buildOutlook, listBetterOptions, planLimitRefusal } from '../../../../dev/fixtures/shootOutlook';
+import { categories, clearShoot, distantShoot, ownedBoard, viewedBoard, viewedShoot, wetShoot } from '../../../../dev/fixtures/shoots';
+import { ShootCard } from '../components/list/ShootCard';
+import { RefusalCard } from '../components/RefusalCard';
+import { groupShoots } from '../shootColumns';
+import type { LocalShoot } from '../sync/applyEdits';
+import { MyShootsView } from './MyShootsScreen.view';
+
+const boards = [ownedBoard, viewedBoard];
+const toColumns = (...shoots: LocalShoot[]) => groupShoots(shoots, {}, FORECAST_NOW);
+
+const meta: Meta<typeof MyShootsView> = {
+  title: 'Shoots/My Shoots',
+  component: MyShootsView,
+  args: {
+    columns: toColumns(
+      wetShoot,
+      clearShoot,
+      viewedShoot,
+      distantShoot,
+      { ...clearShoot, id: 'cancelled', title: 'Coastline reel', status: 'cancelled' },
+      { ...wetShoot, id: 'done', start: '2027-10-03T05:00:00Z', end: '2027-10-03T09:00:00Z' },
+    ),
+    columnName: 'upcoming',
+    filter: {},
+    boards,
+    categories,
+    isLoaded: true,
+    hasShoots: true,
+    isOnline: true,
+    isRefreshing: false,
+    onRetry() {},
+    renderCard: shoot => (
+      <ShootCard
+        shoot={shoot}
+        outlook={buildOutlook(shoot)}
+        betterTime={shoot.id === wetShoot.id ? listBetterOptions(shoot, [])[0] : undefined}
+        boardName={boards.find(({ id }) => id === shoot.boardId)?.name}
+        now={FORECAST_NOW}
+        onPress={() => {}}
+      />
+    ),
+  },
+};
+export default meta;
+
+type Story = StoryObj<typeof MyShootsView>;
+
+export const Upcoming: Story = {};
+export const NothingToday: Story = { args: { columnName: 'today' } };
+export const Done: Story = { args: { columnName: 'done' } };
+export const NoMatch: Story = { args: { columns: toColumns(), filter: { categoryName: 'Couples' } } };
+export const Empty: Story = { args: { hasShoots: false } };
+export const Loading: Story = { args: { hasShoots: false, isLoaded: false } };
+export const Failed: Story = {
+  args: { ...Loading.args, errorMessage: 'The server took too long to answer. Try again.' },
+};
+export const OfflineWithEdits: Story = {
+  args: { isOnline: false, columns: toColumns({ ...clearShoot, syncState: 'waiting' }, distantShoot) },
+};
+export const RefusedEdit: Story = {
+  args: {
+    columns: toColumns({ ...clearShoot, syncState: 'refused' }, viewedShoot),
+    refusalCards: <RefusalCard refusal={planLimitRefusal} onEdit={() => {}} />,
+  },
+};

@@ -1,0 +1,69 @@
+import type { Meta, StoryObj } from '@storybook/react-native';
+import { buildScoredForecast, FORECAST_NOW } from '../../../../dev/fixtures/forecast';
+import { categories, clearShoot, distantShoot, ownedBoard, wetShoot } from '../../../../dev/fixtures/shoots';
+import { HOUR_MS } from '../../../domain/time';
+import { useShootForm, type ShootForm } from '../hooks/useShootForm';
+import { getBlankValues, getShootValues, type ShootFormValues } from '../shootForm';
+import { ShootEditorView, type ShootEditorViewProps } from './ShootEditorScreen.view';
+
+interface EditorStoryProps extends Omit<ShootEditorViewProps, 'form'> {
+  values: ShootFormValues;
+  errors?: ShootForm['errors'];
+}
+
+function EditorStory({ values: initialValues, errors = {}, ...viewProps }: EditorStoryProps) {
+  return <ShootEditorView {...viewProps} form={{ ...useShootForm(initialValues), errors }} />;
+}
+
+const values = getShootValues(clearShoot);
+
+const meta: Meta<typeof EditorStory> = {
+  title: 'Shoots/Editor',
+  component: EditorStory,
+  args: {
+    values,
+    isOwnShoot: true,
+    categories,
+    boards: [ownedBoard],
+    forecast: { scored: buildScoredForecast(), isLoading: false, isStale: false },
+    now: FORECAST_NOW,
+    onClose() {},
+  },
+};
+export default meta;
+
+type Story = StoryObj<typeof EditorStory>;
+
+export const Prefilled: Story = {};
+export const Blank: Story = { args: { values: getBlankValues(undefined, FORECAST_NOW), categories: [] } };
+export const EndBeforeStart: Story = {
+  args: {
+    values: { ...values, end: values.start - HOUR_MS },
+    errors: { end: { type: 'custom', message: 'The end must be after the start.' } },
+  },
+};
+export const PastStart: Story = {
+  args: {
+    values: { ...values, start: FORECAST_NOW - 5 * HOUR_MS, end: FORECAST_NOW - 3 * HOUR_MS },
+    hasPastStart: true,
+  },
+};
+export const WetDay: Story = { args: { shoot: wetShoot, values: getShootValues(wetShoot) } };
+export const MonthsAwayInAnotherZone: Story = {
+  args: {
+    shoot: distantShoot,
+    values: {
+      ...getShootValues(distantShoot),
+      place: { name: 'Sarangkot', lat: 28.2439, lon: 83.9486, timezone: 'Asia/Kathmandu' },
+    },
+  },
+};
+export const LoadingForecast: Story = { args: { forecast: { isLoading: true, isStale: false } } };
+export const RefusedWithoutForecast: Story = {
+  args: {
+    shoot: clearShoot,
+    values: { ...values, categoryId: 'deleted' },
+    forecast: { isLoading: false, isStale: false },
+    refusalMessage: 'This category no longer exists.',
+  },
+};

@@ -4,7 +4,7 @@ const INVITE_LINK_PREFIX = 'sunslate://join/';
 
 /** Accepts a code in any case and with separators, an invite link, or a whole pasted invitation. */
 function extractInviteCode(text: string): string {
-  const linkedCode = /\bjoin\/(\w+)/i.exec(text)?.[1];
+  const linkedCode = /sunslate:\/\/join\/([\w-]+)/i.exec(text)?.[1];
   return (linkedCode ?? text).replace(/[^a-z0-9]/gi, '').toUpperCase();
 }
 

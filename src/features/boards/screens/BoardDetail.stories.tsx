@@ -5,7 +5,13 @@ import { BoardDetailView } from './BoardDetailScreen.view';
 const meta: Meta<typeof BoardDetailView> = {
   title: 'Boards/Detail',
   component: BoardDetailView,
-  args: { board: ownedBoard, userId: ownedBoard.ownerId, isLoaded: true, isOnline: true, onBack() {} },
+  args: {
+    board: ownedBoard,
+    userId: ownedBoard.ownerId,
+    isLoaded: true,
+    isOnline: true,
+    onBack() {},
+  },
 };
 export default meta;
 

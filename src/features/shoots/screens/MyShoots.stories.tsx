@@ -1,7 +1,19 @@
 import type { Meta, StoryObj } from '@storybook/react-native';
 import { FORECAST_NOW } from '../../../../dev/fixtures/forecast';
-import { buildOutlook, listBetterOptions, planLimitRefusal } from '../../../../dev/fixtures/shootOutlook';
-import { categories, clearShoot, distantShoot, ownedBoard, viewedBoard, viewedShoot, wetShoot } from '../../../../dev/fixtures/shoots';
+import {
+  buildOutlook,
+  listBetterOptions,
+  planLimitRefusal,
+} from '../../../../dev/fixtures/shootOutlook';
+import {
+  categories,
+  clearShoot,
+  distantShoot,
+  ownedBoard,
+  viewedBoard,
+  viewedShoot,
+  wetShoot,
+} from '../../../../dev/fixtures/shoots';
 import { ShootCard } from '../components/list/ShootCard';
 import { RefusalCard } from '../components/RefusalCard';
 import { groupShoots } from '../shootColumns';
@@ -51,14 +63,19 @@ type Story = StoryObj<typeof MyShootsView>;
 export const Upcoming: Story = {};
 export const NothingToday: Story = { args: { columnName: 'today' } };
 export const Done: Story = { args: { columnName: 'done' } };
-export const NoMatch: Story = { args: { columns: toColumns(), filter: { categoryName: 'Couples' } } };
+export const NoMatch: Story = {
+  args: { columns: toColumns(), filter: { categoryName: 'Couples' } },
+};
 export const Empty: Story = { args: { hasShoots: false } };
 export const Loading: Story = { args: { hasShoots: false, isLoaded: false } };
 export const Failed: Story = {
   args: { ...Loading.args, errorMessage: 'The server took too long to answer. Try again.' },
 };
 export const OfflineWithEdits: Story = {
-  args: { isOnline: false, columns: toColumns({ ...clearShoot, syncState: 'waiting' }, distantShoot) },
+  args: {
+    isOnline: false,
+    columns: toColumns({ ...clearShoot, syncState: 'waiting' }, distantShoot),
+  },
 };
 export const RefusedEdit: Story = {
   args: {

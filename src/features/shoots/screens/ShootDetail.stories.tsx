@@ -1,8 +1,19 @@
 import type { Meta, StoryObj } from '@storybook/react-native';
 import { FORECAST_NOW } from '../../../../dev/fixtures/forecast';
 import { mountTamalpais } from '../../../../dev/fixtures/locations';
-import { buildOutlook, listBetterOptions, planLimitRefusal } from '../../../../dev/fixtures/shootOutlook';
-import { clearShoot, distantShoot, ownedBoard, viewedBoard, viewedShoot, wetShoot } from '../../../../dev/fixtures/shoots';
+import {
+  buildOutlook,
+  listBetterOptions,
+  planLimitRefusal,
+} from '../../../../dev/fixtures/shootOutlook';
+import {
+  clearShoot,
+  distantShoot,
+  ownedBoard,
+  viewedBoard,
+  viewedShoot,
+  wetShoot,
+} from '../../../../dev/fixtures/shoots';
 import { HOUR_MS } from '../../../domain/time';
 import { MissingShoot } from '../components/detail/MissingShoot';
 import type { LocalShoot } from '../sync/applyEdits';

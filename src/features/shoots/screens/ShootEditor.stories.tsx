@@ -1,6 +1,12 @@
 import type { Meta, StoryObj } from '@storybook/react-native';
 import { buildScoredForecast, FORECAST_NOW } from '../../../../dev/fixtures/forecast';
-import { categories, clearShoot, distantShoot, ownedBoard, wetShoot } from '../../../../dev/fixtures/shoots';
+import {
+  categories,
+  clearShoot,
+  distantShoot,
+  ownedBoard,
+  wetShoot,
+} from '../../../../dev/fixtures/shoots';
 import { HOUR_MS } from '../../../domain/time';
 import { useShootForm, type ShootForm } from '../hooks/useShootForm';
 import { getBlankValues, getShootValues, type ShootFormValues } from '../shootForm';
@@ -35,7 +41,9 @@ export default meta;
 type Story = StoryObj<typeof EditorStory>;
 
 export const Prefilled: Story = {};
-export const Blank: Story = { args: { values: getBlankValues(undefined, FORECAST_NOW), categories: [] } };
+export const Blank: Story = {
+  args: { values: getBlankValues(undefined, FORECAST_NOW), categories: [] },
+};
 export const EndBeforeStart: Story = {
   args: {
     values: { ...values, end: values.start - HOUR_MS },

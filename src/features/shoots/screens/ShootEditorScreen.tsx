@@ -73,9 +73,7 @@ export function ShootEditorScreen({ navigation, route }: ScreenProps<'ShootEdito
 
   async function saveNewShoot(values: ValidShootValues) {
     if (await actions.createShoot(newShootId, toNewShootFields(values, locations))) {
-      closeEditor(
-        StackActions.replace('ShootDetail', { shootId: newShootId }),
-      );
+      closeEditor(StackActions.replace('ShootDetail', { shootId: newShootId }));
       showToast({ tone: 'success', message: 'Added to My Shoots' });
     }
   }

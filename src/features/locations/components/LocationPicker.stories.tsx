@@ -1,0 +1,38 @@
+import type { Meta, StoryObj } from '@storybook/react-native';
+import { bakerBeach, savedLocations } from '../../../../dev/fixtures/locations';
+import { LocationPickerSheetView } from './LocationPickerSheet.view';
+
+const doNothing = () => {};
+
+const meta = {
+  title: 'Locations/Picker',
+  component: LocationPickerSheetView,
+  args: {
+    place: bakerBeach,
+    locations: savedLocations.slice(0, 3),
+    isLoading: false,
+    position: { isLocating: false, onLocate: doNothing, onOpenSettings: doNothing },
+    onSelectLocation: doNothing,
+    onSave: doNothing,
+    onSearch: doNothing,
+    onManage: doNothing,
+    onRetry: doNothing,
+    onClose: doNothing,
+  },
+} satisfies Meta<typeof LocationPickerSheetView>;
+
+export default meta;
+type Story = StoryObj<typeof meta>;
+
+export const SavedPlace: Story = {};
+export const UnsavedPlace: Story = { args: { place: savedLocations[3] } };
+export const Empty: Story = { args: { place: undefined, locations: [] } };
+export const Loading: Story = { args: { locations: [], isLoading: true } };
+
+export const Failed: Story = {
+  args: { locations: [], errorMessage: 'No connection. Check your signal and try again.' },
+};
+
+export const PositionUnavailable: Story = {
+  args: { position: { ...meta.args.position, failure: 'unavailable' } },
+};

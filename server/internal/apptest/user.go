@@ -85,3 +85,9 @@ func (u *User) CreateLocation(name string) api.Location {
 	u.server.t.Helper()
 	return Decode[api.Location](u.Post("/locations", NewPlace(name)), http.StatusCreated)
 }
+
+// GetMe returns the user as the API reports them.
+func (u *User) GetMe() api.User {
+	u.server.t.Helper()
+	return Decode[api.User](u.Get("/me"), http.StatusOK)
+}

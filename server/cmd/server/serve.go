@@ -25,6 +25,9 @@ func serveAPI(ctx context.Context, settings config.Config, db *database.DB, outp
 		Logger:     slog.New(slog.NewJSONHandler(output, &slog.HandlerOptions{Level: settings.LogLevel})),
 		BcryptCost: bcryptCost,
 	}
+	if dependencies.WeatherSources, err = app.NewWeatherSources(settings); err != nil {
+		return err
+	}
 	if settings.SMTP.Host != "" {
 		if dependencies.Mailer, err = mail.NewSMTPSender(settings.SMTP); err != nil {
 			return err

@@ -1,7 +1,6 @@
 package google_test
 
 import (
-	"net/http"
 	"testing"
 	"time"
 

@@ -27,6 +27,8 @@ interface SheetProps extends PropsWithChildren {
   /** Called when the user dismisses the sheet. It must set `visible` to false. */
   onClose: () => void;
   title?: string;
+  /** The accessible name of a sheet that draws its own heading instead of `title`. */
+  label?: string;
   /** Pinned below the scrolling content. */
   footer?: ReactNode;
 }
@@ -37,7 +39,13 @@ export function Sheet({ visible, ...sheetProps }: SheetProps) {
   return visible ? <PresentedSheet {...sheetProps} /> : null;
 }
 
-function PresentedSheet({ onClose, title, footer, children }: Omit<SheetProps, 'visible'>) {
+function PresentedSheet({
+  onClose,
+  title,
+  label = title,
+  footer,
+  children,
+}: Omit<SheetProps, 'visible'>) {
   const { colors, radii, spacing } = useTheme();
   const insets = useSafeAreaInsets();
   const bottomInset = insets.bottom + useKeyboardHeight();
@@ -76,7 +84,7 @@ function PresentedSheet({ onClose, title, footer, children }: Omit<SheetProps, '
       handleIndicatorStyle={{ backgroundColor: colors.track }}
       onDismiss={handleDismiss}
     >
-      <Body role="dialog" aria-modal aria-label={title} onAccessibilityEscape={onClose}>
+      <Body role="dialog" aria-modal aria-label={label} onAccessibilityEscape={onClose}>
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <Content $bottomPadding={footer ? footerHeight : bottomInset + spacing.lg}>
             {title ? (

@@ -1,0 +1,113 @@
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Minus from 'lucide-react-native/icons/minus';
+import styled from 'styled-components/native';
+import { ScoreBars } from '../../../components/charts/ScoreBars';
+import { Column, Icon, IconButton, Row, ScoreBadge, Text, Touchable } from '../../../components/ui';
+import type { DaySummary, ScoredHour } from '../../../domain/scoring';
+import { useFormatters } from '../../../hooks/useFormatters';
+import type { DayListProps } from '../types';
+import { describeDay, formatDayName, summarizeDay } from '../utils/dayText';
+import { getWeatherIcon } from '../utils/weatherAppearance';
+
+interface DayRowProps extends DayListProps {
+  day: DaySummary;
+  showSparkline?: boolean;
+}
+
+/** Returns 05:00 to 21:00 (17:00 to 09:00 for astro), or all hours if that cuts the best window. */
+function getSparklineHours(day: DaySummary): ScoredHour[] {
+  const centralHours = day.hours.slice(5, -3);
+  const isWindowShown = day.bestWindow?.hours.every(hour => centralHours.includes(hour)) ?? true;
+  return isWindowShown ? centralHours : day.hours;
+}
+
+/** A day's best window and score. The row opens the day, and its button plans the window. */
+export function DayRow({
+  forecast: { scored, isStale },
+  day,
+  now,
+  showSparkline,
+  onOpenDay,
+  onPlan,
+}: DayRowProps) {
+  const { clock, formatTimeRange } = useFormatters(scored.location.timezone);
+  const { bestWindow, peakHour, score } = day;
+  const name = formatDayName(scored, day, now, showSparkline ? 'weekdayDay' : 'medium');
+  const description = describeDay(day, clock);
+
+  return (
+    <Row>
+      <DayButton
+        aria-label={summarizeDay(name, day, clock)}
+        onPress={() => onOpenDay(day.localDate)}
+      >
+        <Icon icon={peakHour ? getWeatherIcon(peakHour) : Minus} size={22} />
+        <Column flex>
+          <Row gap="sm" justify="space-between" align="flex-end">
+            <Text variant="heading">{name}</Text>
+            {showSparkline && (
+              <Sparkline aria-hidden>
+                <ScoreBars
+                  height={22}
+                  muted={isStale}
+                  summary={description}
+                  bars={getSparklineHours(day).map(hour => ({
+                    score: hour.score,
+                    highlighted: bestWindow?.hours.includes(hour),
+                  }))}
+                />
+              </Sparkline>
+            )}
+          </Row>
+          <Description variant="caption" color="textMuted">
+            {description}
+          </Description>
+        </Column>
+        <Row>
+          <ScoreBadge score={score} muted={isStale || day.isLowConfidence} />
+          {!bestWindow && (
+            <ChevronCell>
+              <Icon icon={ChevronRight} size={18} />
+            </ChevronCell>
+          )}
+        </Row>
+      </DayButton>
+      {bestWindow && (
+        <PlanButton
+          icon={CalendarPlus}
+          color="primary"
+          label={`Plan ${name}, ${formatTimeRange(bestWindow)}`}
+          onPress={() => onPlan(bestWindow)}
+        />
+      )}
+    </Row>
+  );
+}
+
+const TRAILING_WIDTH = 52;
+
+const DayButton = styled(Touchable)`
+  flex: 1;
+  flex-direction: row;
+  align-items: center;
+  gap: ${({ theme }) => theme.spacing.md}px;
+  padding: 10px 0 10px ${({ theme }) => theme.spacing.lg}px;
+`;
+
+const Sparkline = styled.View`
+  width: 92px;
+`;
+
+const Description = styled(Text)`
+  margin-top: 3px;
+`;
+
+const ChevronCell = styled.View`
+  width: ${TRAILING_WIDTH}px;
+  align-items: center;
+`;
+
+const PlanButton = styled(IconButton)`
+  width: ${TRAILING_WIDTH}px;
+`;

@@ -1,0 +1,112 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import styled, { useTheme } from 'styled-components/native';
+import {
+  Column,
+  GradientFill,
+  Icon,
+  IconButton,
+  Row,
+  Text,
+  Touchable,
+} from '../../../components/ui';
+import { getLocalDate } from '../../../domain/time';
+import { useFormatters } from '../../../hooks/useFormatters';
+import type { SkyName } from '../../../theme';
+import type { PlaceForecast } from '../types';
+import { getHomeHeadline } from '../utils/dayText';
+import { describeCurrentHour } from '../utils/hourText';
+import { getGoldenHourHeadline } from '../utils/lightText';
+import { ForecastCaption } from './ForecastCaption';
+import { HeaderSky } from './ForecastPage.styles';
+import { Hero } from './Hero';
+import { LightSummary } from './LightSummary';
+
+export interface HomeHeaderActions {
+  onOpenPicker: () => void;
+  onOpenPreferences: () => void;
+}
+
+interface HomeHeaderProps extends HomeHeaderActions {
+  state: PlaceForecast;
+  sky: SkyName;
+  /** Shows the place alone, without the score and the light. */
+  compact: boolean;
+}
+
+export function HomeHeader({
+  state,
+  sky,
+  compact,
+  onOpenPicker,
+  onOpenPreferences,
+}: HomeHeaderProps) {
+  const { place, now, forecast, onPlan } = state;
+  const { skies } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { clock } = useFormatters(place.timezone);
+
+  const placeBar = (
+    <PlaceBar $topInset={insets.top}>
+      <Row>
+        <Row flex>
+          <PlaceButton aria-label={`${place.name}, change location`} onPress={onOpenPicker}>
+            <Text variant="title" color="onSky" numberOfLines={1}>
+              {place.name}
+            </Text>
+            <Icon icon={ChevronDown} color="onSky" />
+          </PlaceButton>
+        </Row>
+        <IconButton
+          icon={SlidersHorizontal}
+          label="Preferences"
+          color="onSky"
+          onPress={onOpenPreferences}
+        />
+      </Row>
+      <ForecastCaption state={state} />
+    </PlaceBar>
+  );
+
+  if (compact) {
+    return (
+      <Column>
+        <GradientFill colors={skies[sky].slice(0, 2)} />
+        {placeBar}
+      </Column>
+    );
+  }
+
+  const currentHour = forecast?.scored.currentHour ?? null;
+  const headline =
+    (forecast && getHomeHeadline(forecast.scored, now, clock)) ??
+    getGoldenHourHeadline(place, now, clock);
+  return (
+    <>
+      <HeaderSky sky={sky}>
+        {placeBar}
+        <Hero
+          score={currentHour?.score ?? null}
+          caption={forecast ? describeCurrentHour(currentHour) : 'No score yet'}
+          muted={forecast?.isStale}
+          headline={headline}
+          onPlan={onPlan}
+        />
+      </HeaderSky>
+      <LightSummary location={place} localDate={getLocalDate(now, place.timezone)} now={now} />
+    </>
+  );
+}
+
+const PlaceBar = styled.View<{ $topInset: number }>`
+  padding: ${({ theme: { spacing }, $topInset }) => `${$topInset}px ${spacing.sm}px ${spacing.md}px 20px`};
+`;
+
+const PlaceButton = styled(Touchable)`
+  min-height: ${({ theme }) => theme.sizes.touchTarget}px;
+  flex-shrink: 1;
+  flex-direction: row;
+  align-items: center;
+  gap: ${({ theme }) => theme.spacing.xs}px;
+`;

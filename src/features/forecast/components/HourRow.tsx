@@ -1,0 +1,109 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { memo } from 'react';
+import { Icon, ScoreBadge } from '../../../components/ui';
+import type { ScoredHour } from '../../../domain/scoring';
+import {
+  formatPercent,
+  formatTemperature,
+  formatWindValue,
+  type Units,
+} from '../../../domain/units';
+import type { ColorName } from '../../../theme';
+import { describeHour } from '../utils/hourText';
+import { getHourIcon } from '../utils/weatherAppearance';
+import {
+  COLUMN_FLEX,
+  IconCell,
+  RowButton,
+  ScoreCell,
+  TimeCell,
+  ValueCell,
+  WarningMark,
+} from './HourTable.styles';
+
+const HIGHLIGHTS = {
+  none: { fill: 'surface', spokenSuffix: '' },
+  window: { fill: 'windowTint', spokenSuffix: ', in a shooting window' },
+  best: { fill: 'successTint', spokenSuffix: ', in the best window' },
+} as const;
+
+type Highlight = keyof typeof HIGHLIGHTS;
+
+export function getRowFill(highlight: Highlight, isStale: boolean): ColorName {
+  return isStale && highlight !== 'none' ? 'neutralTint' : HIGHLIGHTS[highlight].fill;
+}
+
+interface HourRowProps {
+  hour: ScoredHour;
+  timeLabel: string;
+  highlight: Highlight;
+  units: Units;
+  isStale: boolean;
+  isNarrow: boolean;
+  onPress: (start: number) => void;
+}
+
+export const HourRow = memo(function HourRow({
+  hour,
+  timeLabel,
+  highlight,
+  units,
+  isStale,
+  isNarrow,
+  onPress,
+}: HourRowProps) {
+  const { weather, warnings } = hour;
+  const variant = isNarrow ? 'caption' : 'small';
+  const valueColor = isStale ? 'textMuted' : 'text';
+  const warningColor = isStale ? 'textMuted' : 'danger';
+  // Outside a window, the icon already tells that an hour has no usable light.
+  const hasWarningMark = warnings.some(warning => warning !== 'light' || highlight !== 'none');
+
+  function renderValue(column: keyof typeof COLUMN_FLEX, value: string) {
+    const hasWarning = warnings.some(warning => warning === column);
+    return (
+      <ValueCell
+        $flex={COLUMN_FLEX[column]}
+        variant={variant}
+        weight={hasWarning ? 'semibold' : 'regular'}
+        color={hasWarning ? warningColor : valueColor}
+      >
+        {value}
+      </ValueCell>
+    );
+  }
+
+  return (
+    <RowButton
+      aria-label={`${timeLabel}, ${describeHour(hour, units)}${HIGHLIGHTS[highlight].spokenSuffix}`}
+      $fill={getRowFill(highlight, isStale)}
+      $hasDivider={highlight === 'none'}
+      onPress={() => onPress(hour.start)}
+    >
+      <TimeCell variant={variant} weight="semibold">
+        {timeLabel}
+      </TimeCell>
+      <IconCell>
+        <Icon size={18} {...getHourIcon(hour)} />
+      </IconCell>
+      <ScoreCell>
+        <ScoreBadge
+          size="small"
+          score={hour.score}
+          solid={highlight === 'best'}
+          muted={isStale || hour.isLowConfidence}
+        />
+        {hasWarningMark && (
+          <WarningMark>
+            <Icon icon={TriangleAlert} size={12} color={warningColor} />
+          </WarningMark>
+        )}
+      </ScoreCell>
+      {renderValue('rain', formatPercent(weather.precipProb))}
+      {renderValue('cloud', formatPercent(weather.cloud))}
+      {renderValue('wind', formatWindValue(weather.wind, units))}
+      {renderValue('temp', formatTemperature(weather.temp, units))}
+      {renderValue('humidity', formatPercent(weather.humidity))}
+    </RowButton>
+  );
+});

@@ -1,0 +1,72 @@
+import styled from 'styled-components/native';
+import { Row, Text, Touchable } from '../../../components/ui';
+import type { ColorName } from '../../../theme';
+
+/** The eight columns leave no room for larger text; the hour sheet shows the same values scaled. */
+const MAX_FONT_SCALE = 1.2;
+const TIME_WIDTH = 46;
+const ICON_WIDTH = 26;
+const SCORE_WIDTH = 40;
+
+/** Relative widths of the value columns. */
+export const COLUMN_FLEX = { rain: 1.15, cloud: 1.15, wind: 1, temp: 1.1, humidity: 1.1 };
+
+export const HeadingRow = styled(Row)`
+  padding: ${({ theme }) => `${theme.spacing.sm}px ${theme.spacing.md}px`};
+`;
+
+export const RowButton = styled(Touchable)<{ $fill: ColorName; $hasDivider: boolean }>`
+  min-height: 46px;
+  flex-direction: row;
+  align-items: center;
+  padding: 0 ${({ theme }) => theme.spacing.md}px;
+  border-top-width: ${({ $hasDivider }) => ($hasDivider ? 1 : 0)}px;
+  border-top-color: ${({ theme }) => theme.colors.border};
+  background-color: ${({ theme, $fill }) => theme.colors[$fill]};
+`;
+
+export const WindowButton = styled(RowButton)`
+  min-height: ${({ theme }) => theme.sizes.touchTarget}px;
+  justify-content: space-between;
+  gap: ${({ theme }) => theme.spacing.sm}px;
+`;
+
+const TableText = styled(Text).attrs({ maxFontSizeMultiplier: MAX_FONT_SCALE })``;
+
+export const TimeCell = styled(TableText)`
+  width: ${TIME_WIDTH}px;
+`;
+
+export const DateCell = styled(TableText)`
+  width: ${TIME_WIDTH + ICON_WIDTH}px;
+`;
+
+export const ScoreHeading = styled(TableText)`
+  width: ${SCORE_WIDTH}px;
+  text-align: center;
+`;
+
+export const ValueCell = styled(TableText).attrs({ numberOfLines: 1, adjustsFontSizeToFit: true })<{
+  $flex: number;
+}>`
+  flex: ${({ $flex }) => $flex};
+  text-align: right;
+`;
+
+export const IconCell = styled.View`
+  width: ${ICON_WIDTH}px;
+  padding-left: 2px;
+`;
+
+export const ScoreCell = styled.View`
+  width: ${SCORE_WIDTH}px;
+`;
+
+export const WarningMark = styled.View`
+  position: absolute;
+  top: -7px;
+  right: -7px;
+  padding: 2px;
+  border-radius: ${({ theme }) => theme.radii.pill}px;
+  background-color: ${({ theme }) => theme.colors.surface};
+`;

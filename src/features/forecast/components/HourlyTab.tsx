@@ -1,0 +1,51 @@
+import CloudRain from 'lucide-react-native/icons/cloud-rain';
+import { Banner, Text } from '../../../components/ui';
+import { useFormatters } from '../../../hooks/useFormatters';
+import type { LoadedForecast, PlanHandler } from '../types';
+import { isAstro } from '../utils/dayText';
+import { describeRain } from '../utils/hourText';
+import { HourTable } from './HourTable';
+import { NightCard } from './NightCard';
+
+const ROW_COUNT = 48;
+
+interface HourlyTabProps {
+  forecast: LoadedForecast;
+  now: number;
+  /** Says why official notices may be missing. */
+  noticeFootnote?: string;
+  onPlan: PlanHandler;
+}
+
+export function HourlyTab({ forecast, now, noticeFootnote, onPlan }: HourlyTabProps) {
+  const { scored } = forecast;
+  const { clock } = useFormatters(scored.location.timezone);
+  const rainMessage = describeRain(scored.upcomingHours, now, clock);
+  const [today] = scored.days;
+
+  return (
+    <>
+      {rainMessage && (
+        <Banner
+          icon={CloudRain}
+          tone={forecast.isStale ? 'neutral' : 'primary'}
+          message={rainMessage}
+        />
+      )}
+      {isAstro(scored) && today && (
+        <NightCard title="Tonight" location={scored.location} localDate={today.localDate} />
+      )}
+      <HourTable
+        forecast={forecast}
+        hours={scored.upcomingHours.slice(0, ROW_COUNT)}
+        now={now}
+        onPlan={onPlan}
+      />
+      {noticeFootnote && (
+        <Text variant="caption" color="textMuted" align="center">
+          {noticeFootnote}
+        </Text>
+      )}
+    </>
+  );
+}

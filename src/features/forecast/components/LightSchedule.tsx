@@ -1,0 +1,93 @@
+import { useMemo } from 'react';
+import styled, { useTheme } from 'styled-components/native';
+import { ListGroup, Row, StatTile, Text, TileGrid } from '../../../components/ui';
+import {
+  getLightIntervals,
+  getMoonEvents,
+  getMoonPosition,
+  getSunDay,
+  getSunPosition,
+  type Direction,
+  LIGHT_PHASE_LABELS,
+} from '../../../domain/astronomy';
+import { formatBearing, type GeoLocation } from '../../../domain/geo';
+import { getDayRange } from '../../../domain/time';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { formatInterval } from '../utils/lightText';
+
+/** Every phase of light on `localDate`, and the rises and sets of the sun and the moon. */
+export function LightSchedule({
+  location,
+  localDate,
+}: {
+  location: GeoLocation;
+  localDate: string;
+}) {
+  const { lightPhases } = useTheme();
+  const { clock, formatTime, formatEventTime } = useFormatters(location.timezone);
+  const moonEvents = useMemo(() => getMoonEvents(location, localDate), [location, localDate]);
+  const day = getDayRange(localDate, location.timezone);
+  const { sunrise, sunset } = getSunDay(location, localDate);
+  const intervals = getLightIntervals(location, localDate).filter(({ phase }) => phase !== 'night');
+
+  function renderSunTile(label: string, time: number | null) {
+    return time === null ? (
+      <StatTile label={label} value="None" detail={`No ${label.toLowerCase()} on this day`} />
+    ) : (
+      <StatTile
+        label={label}
+        value={formatEventTime(time, localDate)}
+        detail={formatBearing(getSunPosition(location, time).azimuth)}
+      />
+    );
+  }
+
+  function renderMoonTile(label: string, direction: Direction) {
+    const times = moonEvents.filter(event => event.direction === direction).map(({ time }) => time);
+    const bearings = times.map(time => formatBearing(getMoonPosition(location, time).azimuth));
+    return (
+      <StatTile
+        label={label}
+        value={times.map(formatTime).join(', ') || 'None'}
+        detail={bearings.join(', ') || `No ${label.toLowerCase()} on this day`}
+      />
+    );
+  }
+
+  return (
+    <>
+      {intervals.length > 0 && (
+        <ListGroup>
+          {intervals.map(interval => (
+            <PhaseRow key={interval.start} accessible gap="md">
+              <Dot $color={lightPhases[interval.phase]} />
+              <PhaseName variant="label">{LIGHT_PHASE_LABELS[interval.phase]}</PhaseName>
+              <Text variant="small">{formatInterval(interval, day, clock)}</Text>
+            </PhaseRow>
+          ))}
+        </ListGroup>
+      )}
+      <TileGrid>
+        {renderSunTile('Sunrise', sunrise)}
+        {renderSunTile('Sunset', sunset)}
+        {renderMoonTile('Moonrise', 'rising')}
+        {renderMoonTile('Moonset', 'setting')}
+      </TileGrid>
+    </>
+  );
+}
+
+const PhaseRow = styled(Row)`
+  padding: ${({ theme }) => `${theme.spacing.md}px ${theme.spacing.lg}px`};
+`;
+
+const PhaseName = styled(Text)`
+  flex-grow: 1;
+`;
+
+const Dot = styled.View<{ $color: string }>`
+  width: 10px;
+  height: 10px;
+  border-radius: 5px;
+  background-color: ${({ $color }) => $color};
+`;

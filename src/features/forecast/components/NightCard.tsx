@@ -1,0 +1,83 @@
+import { useMemo } from 'react';
+import styled from 'styled-components/native';
+import { MoonDisc } from '../../../components/MoonDisc';
+import { Sky } from '../../../components/Sky';
+import { Column, Row, Text } from '../../../components/ui';
+import { getNight } from '../../../domain/astronomy';
+import type { GeoLocation } from '../../../domain/geo';
+import { formatDuration, type TimeRange } from '../../../domain/time';
+import { formatPercent } from '../../../domain/units';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { withOpacity } from '../../../theme';
+
+interface NightCardProps {
+  title: string;
+  location: GeoLocation;
+  /** The date of the night's evening. */
+  localDate: string;
+}
+
+export function NightCard({ title, location, localDate }: NightCardProps) {
+  const { formatTimeRange } = useFormatters(location.timezone);
+  const { darkness, moonlessDarkness, milkyWayCore, moon } = useMemo(
+    () => getNight(location, localDate),
+    [location, localDate],
+  );
+  // A waxing moon is lit from the right in the northern hemisphere, and from the left in the southern.
+  const litSideAngle = moon.isWaxing === location.lat >= 0 ? 90 : 270;
+
+  function renderStretch(label: string, range: TimeRange | null, absenceReason: string) {
+    return (
+      <Stretch accessible wrap justify="space-between">
+        <Text variant="small" color="onSkyMuted">
+          {label}
+        </Text>
+        <Text variant="label" color={range ? 'onSky' : 'onSkyBlue'}>
+          {range ? formatTimeRange(range) : absenceReason}
+        </Text>
+      </Stretch>
+    );
+  }
+
+  return (
+    <Container sky="night" ridgeHeight={0}>
+      <Summary gap="lg">
+        <Column flex>
+          <Text variant="caption" weight="semibold" color="onSkyBlue">
+            {title}
+          </Text>
+          <Text role="heading" variant="title" color="onSky">
+            {moonlessDarkness
+              ? `${formatDuration(moonlessDarkness.end - moonlessDarkness.start)} of dark sky`
+              : 'No fully dark sky'}
+          </Text>
+          <Text
+            variant="small"
+            color="onSkyMuted"
+          >{`${moon.name}, ${formatPercent(moon.illumination)} lit`}</Text>
+        </Column>
+        <MoonDisc size={52} illumination={moon.illumination} litSideAngle={litSideAngle} />
+      </Summary>
+      {renderStretch('Darkness', darkness, 'Too bright all night')}
+      {darkness && renderStretch('Dark and moonless', moonlessDarkness, 'Moon up throughout')}
+      {darkness && renderStretch('Milky Way core', milkyWayCore, 'Below the horizon')}
+    </Container>
+  );
+}
+
+const Container = styled(Sky)`
+  padding: ${({ theme }) => `0px ${theme.spacing.lg}px ${theme.spacing.xs}px`};
+  border: 1px solid ${({ theme }) => theme.colors.border};
+  border-radius: ${({ theme }) => theme.radii.card}px;
+`;
+
+const Summary = styled(Row)`
+  padding: 14px 0;
+`;
+
+const Stretch = styled(Row)`
+  column-gap: ${({ theme }) => theme.spacing.sm}px;
+  padding: 10px 0;
+  border-top-width: 1px;
+  border-top-color: ${({ theme }) => withOpacity(theme.colors.onSky, 0.14)};
+`;

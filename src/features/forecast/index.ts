@@ -1,0 +1,2 @@
+export { DayScreen } from './screens/DayScreen';
+export { ForecastScreen } from './screens/ForecastScreen';

@@ -1,0 +1,74 @@
+import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { getErrorMessage } from '../../../api/errors';
+import type { Place } from '../../../api/generated';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useSelectedPlace } from '../../../hooks/useSelectedPlace';
+import { useSkyStatusBar } from '../../../hooks/useSkyStatusBar';
+import { LocationPickerSheet, useSavePlace } from '../../locations';
+import { FORECAST_TABS, ForecastTabBar } from '../components/ForecastTabBar';
+import { NoPlaceView } from '../components/NoPlaceView';
+import { usePlaceForecast } from '../hooks/usePlaceForecast';
+import { useWeatherNotices } from '../hooks/useWeatherNotices';
+import type { ForecastTab } from '../types';
+import { ForecastView } from './ForecastScreen.view';
+
+const Tabs = createBottomTabNavigator<Record<ForecastTab, undefined>>();
+
+function renderTabBar({ state, navigation }: BottomTabBarProps) {
+  return <ForecastTabBar selectedIndex={state.index} onSelect={tab => navigation.navigate(tab)} />;
+}
+
+export function ForecastScreen() {
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const { place, locationId, isLoading, error, refetch } = useSelectedPlace();
+
+  if (place) {
+    return <ForecastTabs place={place} isSaved={locationId !== undefined} />;
+  }
+  return (
+    <NoPlaceView
+      isLoading={isLoading}
+      isOnline={isOnline}
+      errorMessage={error ? getErrorMessage(error) : undefined}
+      onRetry={refetch}
+      onSearch={() => navigation.navigate('LocationSearch')}
+    />
+  );
+}
+
+function ForecastTabs({ place, isSaved }: { place: Place; isSaved: boolean }) {
+  const navigation = useNavigation();
+  const state = usePlaceForecast(place);
+  const notices = useWeatherNotices(place);
+  const { savePlace, isSaving } = useSavePlace();
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
+  useSkyStatusBar();
+
+  const viewProps = {
+    state: { ...state, onRefresh: () => Promise.all([state.onRefresh(), notices.refetch()]) },
+    noticeList: notices.data,
+    hasNoticeError: notices.isError,
+    isSaved,
+    isSaving,
+    onSave: () => savePlace(place),
+    onOpenDay: (date: string) => navigation.navigate('Day', { place, date }),
+    onOpenPicker: () => setIsPickerVisible(true),
+    onOpenPreferences: () => navigation.navigate('Preferences'),
+  };
+
+  return (
+    <>
+      <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
+        {FORECAST_TABS.map(({ name }) => (
+          <Tabs.Screen key={name} name={name}>
+            {() => <ForecastView tab={name} {...viewProps} />}
+          </Tabs.Screen>
+        ))}
+      </Tabs.Navigator>
+      <LocationPickerSheet visible={isPickerVisible} onClose={() => setIsPickerVisible(false)} />
+    </>
+  );
+}

@@ -1,0 +1,113 @@
+import { LIGHT_PHASE_LABELS, type LightPhase } from '../../../domain/astronomy';
+import {
+  type DaySummary,
+  getHints,
+  NO_WINDOW_LABELS,
+  type ScoredForecast,
+  type ShootingWindow,
+  WARNING_LABELS,
+} from '../../../domain/scoring';
+import {
+  type ClockFormat,
+  type DateStyle,
+  formatDate,
+  formatDayLabel,
+  formatTimeRange,
+  getLocalDate,
+} from '../../../domain/time';
+
+/** The three lines beside the score ring, and the window that its button plans. */
+export interface Headline {
+  label: string;
+  title: string;
+  detail: string;
+  window?: ShootingWindow;
+}
+
+const PHASE_PHRASES: Record<LightPhase, string> = {
+  night: 'after dark',
+  blue: 'in blue hour',
+  golden: 'in golden hour',
+  day: 'in daylight',
+};
+
+export function isAstro({ profile }: ScoredForecast): boolean {
+  return profile.shootType === 'astro';
+}
+
+/** "Today", "Tomorrow" or the date. For astro, "Tonight" or the date of the night's evening. */
+export function formatDayName(
+  scored: ScoredForecast,
+  day: DaySummary,
+  now: number,
+  style?: DateStyle,
+): string {
+  if (isAstro(scored)) {
+    return day === scored.days[0] ? 'Tonight' : formatDate(day.localDate, style);
+  }
+  return formatDayLabel(day.localDate, getLocalDate(now, scored.location.timezone), style);
+}
+
+function describeNoWindow(day: DaySummary): string {
+  return NO_WINDOW_LABELS[day.noWindowReason ?? 'noData'];
+}
+
+/** "4 – 7 PM · Vivid sunset" or "No window · Rain likely". */
+export function describeDay(day: DaySummary, clock: ClockFormat): string {
+  const { bestWindow, peakHour } = day;
+  if (bestWindow) {
+    const hint = bestWindow.hours.flatMap(getHints).find(({ headline }) => headline);
+    const highlight = hint?.headline ?? LIGHT_PHASE_LABELS[bestWindow.peakHour.phase];
+    return `${formatTimeRange(bestWindow, clock)} · ${highlight}`;
+  }
+  if (day.isLowConfidence) {
+    return describeNoWindow(day);
+  }
+  // The day's score is that of its peak hour, so it is never shown without that hour's warning.
+  const warning = peakHour?.warnings[0];
+  return `No window · ${warning ? WARNING_LABELS[warning] : describeNoWindow(day)}`;
+}
+
+/** What a screen reader says for the day called `name`. */
+export function summarizeDay(name: string, day: DaySummary, clock: ClockFormat): string {
+  const score = day.score === null ? 'no score' : `best score ${day.score}`;
+  return `${name}, ${score}, ${describeDay(day, clock)}`;
+}
+
+export function getDayHeadline(day: DaySummary, clock: ClockFormat): Headline {
+  const window = day.bestWindow;
+  if (window) {
+    const detail = `Peaks at ${window.peakScore} ${PHASE_PHRASES[window.peakHour.phase]}`;
+    return { label: 'Best window', title: formatTimeRange(window, clock), detail, window };
+  }
+  return day.isLowConfidence
+    ? { label: 'Low confidence', title: 'Too far out', detail: 'Windows appear 15 days ahead' }
+    : { label: 'Best window', title: 'None', detail: describeNoWindow(day) };
+}
+
+/** Describes today's best window, or else says why there is none and names the next one. */
+export function getHomeHeadline(
+  scored: ScoredForecast,
+  now: number,
+  clock: ClockFormat,
+): Headline | undefined {
+  const [today] = scored.days;
+  if (!today) {
+    return undefined;
+  }
+  const period = isAstro(scored) ? 'tonight' : 'today';
+  if (today.bestWindow) {
+    return { ...getDayHeadline(today, clock), label: `Best window ${period}` };
+  }
+
+  const detail =
+    today.noWindowReason === 'light' && !isAstro(scored)
+      ? 'Not enough light left today'
+      : `None ${period}: ${describeNoWindow(today).toLowerCase()}`;
+  const nextDay = scored.days.find(day => day.bestWindow);
+  if (!nextDay) {
+    return { label: 'Next window', title: 'None in sight', detail };
+  }
+  const label = `Next window · ${formatDayName(scored, nextDay, now)}`;
+  return { ...getDayHeadline(nextDay, clock), label, detail };
+}

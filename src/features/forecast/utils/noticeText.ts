@@ -1,0 +1,29 @@
+import type { WeatherNotice } from '../../../api/generated';
+import { type ClockFormat, formatDate, formatHour, getLocalDate } from '../../../domain/time';
+
+/** "Until 9 PM", "From Wed 4 AM until Wed 9 PM" or "In effect now". */
+export function describeNoticePeriod(
+  { start, end }: Pick<WeatherNotice, 'start' | 'end'>,
+  now: number,
+  clock: ClockFormat,
+): string {
+  function formatInstant(instant: string) {
+    const localDate = getLocalDate(instant, clock.timezone);
+    const time = formatHour(instant, clock);
+    return localDate === getLocalDate(now, clock.timezone)
+      ? time
+      : `${formatDate(localDate, 'weekday')} ${time}`;
+  }
+
+  if (Date.parse(start) <= now) {
+    return end ? `Until ${formatInstant(end)}` : 'In effect now';
+  }
+  return end
+    ? `From ${formatInstant(start)} until ${formatInstant(end)}`
+    : `From ${formatInstant(start)}`;
+}
+
+/** Joins the lines that agencies wrap at a fixed column, and keeps paragraphs and list items. */
+export function unwrapLines(text: string): string {
+  return text.replace(/([^\n])\n(?![\n*-])/g, '$1 ');
+}

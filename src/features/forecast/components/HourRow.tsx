@@ -43,7 +43,7 @@ interface HourRowProps {
   onPress: (start: number) => void;
 }
 
-export const HourRow = memo(function HourRow({
+function HourRowContent({
   hour,
   timeLabel,
   highlight,
@@ -106,4 +106,6 @@ export const HourRow = memo(function HourRow({
       {renderValue('humidity', formatPercent(weather.humidity))}
     </RowButton>
   );
-});
+}
+
+export const HourRow = memo(HourRowContent);

@@ -23,10 +23,12 @@ function renderTabBar({ state, navigation }: BottomTabBarProps) {
 export function ForecastScreen() {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const { place, locationId, isLoading, error, refetch } = useSelectedPlace();
+  const { place, locationId, selectPlace, isLoading, error, refetch } = useSelectedPlace();
 
   if (place) {
-    return <ForecastTabs place={place} isSaved={locationId !== undefined} />;
+    return (
+      <ForecastTabs place={place} isSaved={locationId !== undefined} onSelectPlace={selectPlace} />
+    );
   }
   return (
     <NoPlaceView
@@ -39,7 +41,13 @@ export function ForecastScreen() {
   );
 }
 
-function ForecastTabs({ place, isSaved }: { place: Place; isSaved: boolean }) {
+interface ForecastTabsProps {
+  place: Place;
+  isSaved: boolean;
+  onSelectPlace: (place: Place) => void;
+}
+
+function ForecastTabs({ place, isSaved, onSelectPlace }: ForecastTabsProps) {
   const navigation = useNavigation();
   const state = usePlaceForecast(place);
   const notices = useWeatherNotices(place);
@@ -68,7 +76,12 @@ function ForecastTabs({ place, isSaved }: { place: Place; isSaved: boolean }) {
           </Tabs.Screen>
         ))}
       </Tabs.Navigator>
-      <LocationPickerSheet visible={isPickerVisible} onClose={() => setIsPickerVisible(false)} />
+      <LocationPickerSheet canManage
+        visible={isPickerVisible}
+        place={place}
+        onSelect={onSelectPlace}
+        onClose={() => setIsPickerVisible(false)}
+      />
     </>
   );
 }

@@ -380,10 +380,11 @@ paths:
   /boards/join:
     post:
       operationId: joinBoard
+      x-rate-limited: true
       tags:
         - boards
       summary: Join a board as a viewer. A member keeps their role.
-      description: An unknown code gives 404, and too many unknown codes give 429.
+      description: An unknown code gives 404, and too many attempts give 429.
       security:
         - bearerAuth: []
       requestBody:
@@ -593,6 +594,7 @@ paths:
   /feeds/{token}/shoots.ics:
     get:
       operationId: exportCalendarFeed
+      x-gzip: true
       tags:
         - calendar
       summary: >-
@@ -1013,6 +1015,7 @@ paths:
   /shoots:
     get:
       operationId: listShoots
+      x-gzip: true
       tags:
         - shoots
       summary: List the caller's personal shoots and those on their boards, by start.

@@ -36,10 +36,11 @@ paths:
   /boards/join:
     post:
       operationId: joinBoard
+      x-rate-limited: true
       tags: [boards]
       summary: Join a board as a viewer. A member keeps their role.
       description: >-
-        An unknown code gives 404, and too many unknown codes give 429.
+        An unknown code gives 404, and too many attempts give 429.
       security: [{ bearerAuth: [] }]
       requestBody:
         required: true

@@ -56,6 +56,7 @@ paths:
   /feeds/{token}/shoots.ics:
     get:
       operationId: exportCalendarFeed
+      x-gzip: true
       tags: [calendar]
       summary: Export shoots as iCalendar. The token in the path is the only credential.
       security: []

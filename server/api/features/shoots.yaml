@@ -4,6 +4,7 @@ paths:
   /shoots:
     get:
       operationId: listShoots
+      x-gzip: true
       tags: [shoots]
       summary: List the caller's personal shoots and those on their boards, by start.
       security: [{ bearerAuth: [] }]

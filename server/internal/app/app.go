@@ -9,7 +9,9 @@ import (
 
 	"sunslate.app/server/internal/auth"
 	"sunslate.app/server/internal/billing"
+	"sunslate.app/server/internal/board"
 	"sunslate.app/server/internal/cache"
+	"sunslate.app/server/internal/category"
 	"sunslate.app/server/internal/clock"
 	"sunslate.app/server/internal/config"
 	"sunslate.app/server/internal/database"
@@ -19,6 +21,7 @@ import (
 	"sunslate.app/server/internal/place"
 	"sunslate.app/server/internal/plan"
 	"sunslate.app/server/internal/preference"
+	"sunslate.app/server/internal/shoot"
 	"sunslate.app/server/internal/user"
 )
 
@@ -54,6 +57,9 @@ type App struct {
 	Cache       *cache.Store
 	Forecasts   *forecast.Service
 	Positions   *place.PositionService
+	Categories  *category.Service
+	Shoots      *shoot.Service
+	Boards      *board.Service
 }
 
 // New wires every feature. It starts nothing; see Serve.
@@ -68,6 +74,8 @@ func New(dependencies Dependencies) (*App, error) {
 		a.wireLocations,
 		a.wireProviderCache,
 		a.wireWeather,
+		a.wireShoots,
+		a.wireSharing,
 	}
 	for _, wire := range steps {
 		if err := wire(); err != nil {

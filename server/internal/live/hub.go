@@ -19,18 +19,19 @@ type subscriber struct {
 	sessionChecks chan struct{}
 }
 
-// hub fans events out to the sockets of this replica. None of its methods blocks on a subscriber.
-type hub struct {
+// Hub fans events out to the sockets of this replica. None of its methods blocks on a subscriber.
+type Hub struct {
 	mutex       sync.Mutex
 	subscribers map[uuid.UUID]map[*subscriber]struct{}
 }
 
-func newHub() *hub {
-	return &hub{subscribers: map[uuid.UUID]map[*subscriber]struct{}{}}
+// NewHub returns a Hub without subscribers.
+func NewHub() *Hub {
+	return &Hub{subscribers: map[uuid.UUID]map[*subscriber]struct{}{}}
 }
 
 // subscribe registers a subscriber whose first event is ready.
-func (h *hub) subscribe(userID uuid.UUID) *subscriber {
+func (h *Hub) subscribe(userID uuid.UUID) *subscriber {
 	added := &subscriber{
 		userID:        userID,
 		events:        make(chan api.LiveEvent, eventBufferSize),
@@ -47,19 +48,19 @@ func (h *hub) subscribe(userID uuid.UUID) *subscriber {
 	return added
 }
 
-func (h *hub) unsubscribe(target *subscriber) {
+func (h *Hub) unsubscribe(target *subscriber) {
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
 	h.removeLocked(target)
 }
 
-func (h *hub) sendToUser(userID uuid.UUID, event api.LiveEvent) {
+func (h *Hub) sendToUser(userID uuid.UUID, event api.LiveEvent) {
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
 	h.sendLocked(userID, event)
 }
 
-func (h *hub) sendToAll(event api.LiveEvent) {
+func (h *Hub) sendToAll(event api.LiveEvent) {
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
 	for userID := range h.subscribers {
@@ -67,7 +68,7 @@ func (h *hub) sendToAll(event api.LiveEvent) {
 	}
 }
 
-func (h *hub) requestSessionCheck(userID uuid.UUID) {
+func (h *Hub) requestSessionCheck(userID uuid.UUID) {
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
 	for target := range h.subscribers[userID] {
@@ -78,7 +79,7 @@ func (h *hub) requestSessionCheck(userID uuid.UUID) {
 	}
 }
 
-func (h *hub) sendLocked(userID uuid.UUID, event api.LiveEvent) {
+func (h *Hub) sendLocked(userID uuid.UUID, event api.LiveEvent) {
 	for target := range h.subscribers[userID] {
 		select {
 		case target.events <- event:
@@ -89,7 +90,7 @@ func (h *hub) sendLocked(userID uuid.UUID, event api.LiveEvent) {
 	}
 }
 
-func (h *hub) removeLocked(target *subscriber) {
+func (h *Hub) removeLocked(target *subscriber) {
 	delete(h.subscribers[target.userID], target)
 	if len(h.subscribers[target.userID]) == 0 {
 		delete(h.subscribers, target.userID)

@@ -11,14 +11,14 @@ import (
 
 var shootsChanged = api.LiveEvent{Type: api.LiveEventTypeShootsChanged}
 
-func subscribeAndSkipReady(target *hub, userID uuid.UUID) *subscriber {
+func subscribeAndSkipReady(target *Hub, userID uuid.UUID) *subscriber {
 	added := target.subscribe(userID)
 	<-added.events
 	return added
 }
 
 func TestHubSendsOnlyToTheGivenUser(t *testing.T) {
-	eventHub := newHub()
+	eventHub := NewHub()
 	recipient := subscribeAndSkipReady(eventHub, uuid.New())
 	other := subscribeAndSkipReady(eventHub, uuid.New())
 
@@ -29,7 +29,7 @@ func TestHubSendsOnlyToTheGivenUser(t *testing.T) {
 }
 
 func TestHubDropsASlowSubscriberAndKeepsServingTheOthers(t *testing.T) {
-	eventHub := newHub()
+	eventHub := NewHub()
 	slow := subscribeAndSkipReady(eventHub, uuid.New())
 	fast := subscribeAndSkipReady(eventHub, slow.userID)
 
@@ -46,7 +46,7 @@ func TestHubDropsASlowSubscriberAndKeepsServingTheOthers(t *testing.T) {
 }
 
 func TestHubKeepsNoEntryForAUserWithoutSubscribers(t *testing.T) {
-	eventHub := newHub()
+	eventHub := NewHub()
 
 	eventHub.unsubscribe(eventHub.subscribe(uuid.New()))
 

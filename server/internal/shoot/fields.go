@@ -55,9 +55,13 @@ func (s Schedule) normalize() Schedule {
 	return s
 }
 
-func (f Fields) hasSameScoreInputs(other Fields) bool {
-	return f.Schedule == other.Schedule &&
-		f.Location.Lat == other.Location.Lat &&
-		f.Location.Lon == other.Location.Lon &&
-		f.ShootType == other.ShootType
+// needsNewBaseline reports whether the score of previous says nothing about f. A cancelled shoot
+// is not refreshed, so its score is outdated when it is restored.
+func (f Fields) needsNewBaseline(previous Fields) bool {
+	return !f.Schedule.StartAt.Equal(previous.Schedule.StartAt) ||
+		!f.Schedule.EndAt.Equal(previous.Schedule.EndAt) ||
+		f.Location.Lat != previous.Location.Lat ||
+		f.Location.Lon != previous.Location.Lon ||
+		f.ShootType != previous.ShootType ||
+		(previous.Cancelled && !f.Cancelled)
 }

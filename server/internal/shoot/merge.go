@@ -31,6 +31,11 @@ type Edit struct {
 	NotifyScoreChange *bool
 }
 
+func (e Edit) hasSharedFields() bool {
+	return e.Title != nil || e.Notes != nil || e.CategoryID != nil || e.BoardID != nil ||
+		e.ShootType != nil || e.Cancelled != nil || e.Location != nil || e.Schedule != nil
+}
+
 // getEffectiveTime caps the edit time at now, so that a device whose clock runs ahead cannot
 // block later edits.
 func (e Edit) getEffectiveTime(now time.Time) time.Time {

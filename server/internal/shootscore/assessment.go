@@ -4,7 +4,6 @@ package shootscore
 import (
 	"math"
 	"slices"
-	"time"
 
 	"sunslate.app/server/internal/astronomy"
 	"sunslate.app/server/internal/scoring"
@@ -90,6 +89,11 @@ func (c Change) Delta() int {
 	return c.Current.Score - c.Previous.Score
 }
 
+// CompareReadings returns the two readings of factor.
+func (c Change) CompareReadings(factor scoring.Factor) FactorChange {
+	return FactorChange{Factor: factor, From: c.Previous.Readings[factor].Value, To: c.Current.Readings[factor].Value}
+}
+
 // FindCause returns the factor that pushed the score furthest in the direction it moved.
 func (c Change) FindCause() (cause FactorChange, exists bool) {
 	var largestEffect float64
@@ -97,7 +101,7 @@ func (c Change) FindCause() (cause FactorChange, exists bool) {
 		previous, current := c.Previous.Readings[factor], c.Current.Readings[factor]
 		effect := (current.Contribution - previous.Contribution) * float64(c.Delta())
 		if effect > largestEffect {
-			largestEffect, cause = effect, FactorChange{factor, previous.Value, current.Value}
+			largestEffect, cause = effect, c.CompareReadings(factor)
 		}
 	}
 	return cause, largestEffect > 0

@@ -34,6 +34,10 @@ type observation struct {
 	forecastFetchedAt time.Time
 }
 
+func (o observation) startsBaseline(previous *State) bool {
+	return previous == nil || previous.ProfileHash != o.profileHash
+}
+
 // noticeTiming holds the instants that decide whether a notice may be sent.
 type noticeTiming struct {
 	now        time.Time
@@ -46,7 +50,7 @@ type noticeTiming struct {
 // previous is nil for a shoot without a score.
 func advanceState(previous *State, observed observation, timing noticeTiming) (State, *Change) {
 	current := observed.assessment
-	if previous == nil || previous.ProfileHash != observed.profileHash {
+	if observed.startsBaseline(previous) {
 		return State{
 			ProfileHash:       observed.profileHash,
 			ForecastFetchedAt: observed.forecastFetchedAt,

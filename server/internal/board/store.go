@@ -1,0 +1,151 @@
+package board
+
+import (
+	"context"
+	"errors"
+	"fmt"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"sunslate.app/server/internal/apperror"
+	"sunslate.app/server/internal/database"
+)
+
+const membershipColumns = `boards.*, own.role, (
+	SELECT json_agg(json_build_object('userId', users.id, 'displayName', display_name, 'role', role) ORDER BY join_order)
+	FROM board_members JOIN users ON users.id = user_id
+	WHERE board_id = boards.id
+) AS members`
+
+// transferShootsQuery also unlinks the member's categories, which the board may no longer show.
+const transferShootsQuery = `
+	UPDATE shoots SET
+		owner_id = CASE owner_id WHEN @member THEN @owner ELSE owner_id END,
+		category_id = (SELECT id FROM categories WHERE id = category_id AND user_id <> @member)
+	WHERE board_id = @board
+		AND (owner_id = @member OR category_id IN (SELECT id FROM categories WHERE user_id = @member))`
+
+// makeShootsPersonalQuery keeps a category only if it belongs to the shoot's owner.
+const makeShootsPersonalQuery = `
+	UPDATE shoots SET
+		board_id = NULL,
+		category_id = (SELECT id FROM categories WHERE id = category_id AND user_id = owner_id)
+	WHERE board_id = ?`
+
+var (
+	errNotFound       = apperror.NotFound("This board is no longer available to you.")
+	errMemberNotFound = apperror.NotFound("This person is no longer on the board.")
+	errUnknownCode    = apperror.NotFound("No board has this code. Check its 8 characters, or ask the owner for the current one.")
+)
+
+type store struct {
+	db *database.DB
+}
+
+func (s store) queryMemberships(ctx context.Context, userID uuid.UUID) *gorm.DB {
+	return s.db.WithContext(ctx).Table("boards").Select(membershipColumns).
+		Joins("JOIN board_members AS own ON own.board_id = boards.id AND own.user_id = ?", userID)
+}
+
+func (s store) listMemberships(ctx context.Context, userID uuid.UUID) ([]membership, error) {
+	var memberships []membership
+	if err := s.queryMemberships(ctx, userID).Order("own.join_order").Find(&memberships).Error; err != nil {
+		return nil, fmt.Errorf("select boards: %w", err)
+	}
+	return memberships, nil
+}
+
+func (s store) getMembership(ctx context.Context, userID, id uuid.UUID) (membership, error) {
+	var found membership
+	err := s.queryMemberships(ctx, userID).Take(&found, "boards.id = ?", id).Error
+	return found, translateLookupError(err, errNotFound)
+}
+
+// lock serializes changes to a board's members with each other and with adding shoots to it.
+func (s store) lock(ctx context.Context, id uuid.UUID) error {
+	return translateLookupError(s.queryForUpdate(ctx).Take(&board{}, "id = ?", id).Error, errNotFound)
+}
+
+func (s store) lockByInviteCode(ctx context.Context, inviteCode string) (uuid.UUID, error) {
+	var found board
+	err := s.queryForUpdate(ctx).Take(&found, "invite_code = ?", inviteCode).Error
+	return found.ID, translateLookupError(err, errUnknownCode)
+}
+
+func (s store) queryForUpdate(ctx context.Context) *gorm.DB {
+	return s.db.WithContext(ctx).Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate})
+}
+
+func translateLookupError(err, notFoundError error) error {
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return notFoundError
+	}
+	if err != nil {
+		return fmt.Errorf("select board: %w", err)
+	}
+	return nil
+}
+
+func (s store) insert(ctx context.Context, created board) error {
+	if err := s.db.WithContext(ctx).Create(&created).Error; err != nil {
+		return fmt.Errorf("insert board: %w", err)
+	}
+	return nil
+}
+
+// update writes the non-zero fields of changes.
+func (s store) update(ctx context.Context, changes board) error {
+	if err := s.db.WithContext(ctx).Updates(&changes).Error; err != nil {
+		return fmt.Errorf("update board: %w", err)
+	}
+	return nil
+}
+
+func (s store) delete(ctx context.Context, id uuid.UUID) error {
+	if err := s.db.WithContext(ctx).Exec(makeShootsPersonalQuery, id).Error; err != nil {
+		return fmt.Errorf("make shoots personal: %w", err)
+	}
+	if err := s.db.WithContext(ctx).Delete(&board{ID: id}).Error; err != nil {
+		return fmt.Errorf("delete board: %w", err)
+	}
+	return nil
+}
+
+func (s store) insertMemberIfAbsent(ctx context.Context, member boardMember) error {
+	if err := s.db.WithContext(ctx).Clauses(clause.OnConflict{DoNothing: true}).Create(&member).Error; err != nil {
+		return fmt.Errorf("insert board member: %w", err)
+	}
+	return nil
+}
+
+func (s store) updateMember(ctx context.Context, member boardMember) error {
+	return requireMemberAffected(s.queryMember(ctx, member.BoardID, member.UserID).Update("role", member.Role))
+}
+
+// deleteMember removes memberID and transfers their shoots on the board to ownerID.
+func (s store) deleteMember(ctx context.Context, boardID, memberID, ownerID uuid.UUID) error {
+	if err := requireMemberAffected(s.queryMember(ctx, boardID, memberID).Delete(&boardMember{})); err != nil {
+		return err
+	}
+	arguments := map[string]any{"board": boardID, "member": memberID, "owner": ownerID}
+	if err := s.db.WithContext(ctx).Exec(transferShootsQuery, arguments).Error; err != nil {
+		return fmt.Errorf("transfer shoots: %w", err)
+	}
+	return nil
+}
+
+func (s store) queryMember(ctx context.Context, boardID, userID uuid.UUID) *gorm.DB {
+	return s.db.WithContext(ctx).Model(&boardMember{}).Where("board_id = ? AND user_id = ?", boardID, userID)
+}
+
+func requireMemberAffected(result *gorm.DB) error {
+	if result.Error != nil {
+		return fmt.Errorf("write board member: %w", result.Error)
+	}
+	if result.RowsAffected == 0 {
+		return errMemberNotFound
+	}
+	return nil
+}

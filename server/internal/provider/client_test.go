@@ -51,7 +51,7 @@ func TestGetRejectsOversizedBody(t *testing.T) {
 }
 
 func TestTimeoutErrorOmitsQuery(t *testing.T) {
-	server := providertest.NewServer(t, providertest.BlockUntilCleanup(t))
+	server := providertest.NewServer(t, providertest.BlockUntilDisconnect())
 	client := provider.NewClient(server.Source, provider.Limits{Timeout: 10 * time.Millisecond})
 
 	_, err := client.Get(t.Context(), provider.Request{Path: "/data", Query: url.Values{"q": {"private"}}})

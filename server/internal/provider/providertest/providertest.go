@@ -78,9 +78,9 @@ func RespondWith(status int, body string) http.Handler {
 	})
 }
 
-// BlockUntilCleanup returns a handler that does not answer before the test ends.
-func BlockUntilCleanup(t testing.TB) http.Handler {
-	return http.HandlerFunc(func(http.ResponseWriter, *http.Request) { <-t.Context().Done() })
+// BlockUntilDisconnect returns a handler that never answers.
+func BlockUntilDisconnect() http.Handler {
+	return http.HandlerFunc(func(_ http.ResponseWriter, request *http.Request) { <-request.Context().Done() })
 }
 
 // RespondWithSample returns a handler that sends the recorded response at name, which is relative

@@ -11,6 +11,8 @@ tags:
     x-displayName: health
   - name: account
     x-displayName: account
+  - name: assistant
+    x-displayName: assistant
   - name: auth
     x-displayName: auth
   - name: billing
@@ -101,6 +103,50 @@ paths:
       responses:
         '204':
           description: The account is deleted.
+        default:
+          $ref: '#/components/responses/Failure'
+  /assistant/messages:
+    post:
+      operationId: sendAssistantMessage
+      tags:
+        - assistant
+      summary: Answer a question from the user's own forecast and shoots.
+      description: >-
+        Every reply counts against the daily limit, and a failed request does
+        not. At the limit the answer is 403 `plan_limit`. A follow-up such as
+        "and Sunday?" continues the user's last question of the past 12 hours.
+      security:
+        - bearerAuth: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AssistantMessage'
+      responses:
+        '200':
+          description: The reply.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AssistantReply'
+        default:
+          $ref: '#/components/responses/Failure'
+  /assistant/usage:
+    get:
+      operationId: getAssistantUsage
+      tags:
+        - assistant
+      summary: Get the number of messages used in the current UTC day.
+      security:
+        - bearerAuth: []
+      responses:
+        '200':
+          description: The usage.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AssistantUsage'
         default:
           $ref: '#/components/responses/Failure'
   /auth/register:
@@ -1293,6 +1339,173 @@ components:
         - astro
         - drone
         - video
+    AssistantMessage:
+      type: object
+      required:
+        - text
+        - lat
+        - lon
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: >-
+            Repeating the id of the last message returns its reply without
+            counting again.
+        text:
+          type: string
+          minLength: 1
+          maxLength: 500
+        lat:
+          type: number
+          format: double
+          minimum: -90
+          maximum: 90
+        lon:
+          type: number
+          format: double
+          minimum: -180
+          maximum: 180
+        placeName:
+          type: string
+          maxLength: 80
+          description: >-
+            Defaults to the name of a saved location within 1 km, or else the
+            coordinates.
+        is24Hour:
+          type: boolean
+          description: Write times as 18:37 instead of 6:37 PM.
+    AssistantIntent:
+      type: string
+      enum:
+        - best_time
+        - best_location
+        - rain
+        - wind
+        - cloud
+        - temperature
+        - light_times
+        - night_sky
+        - explain_score
+        - compare_days
+        - shoot_status
+        - conditions
+        - unsupported
+    AssistantReply:
+      type: object
+      required:
+        - text
+        - intent
+        - windows
+        - shoots
+        - suggestions
+        - attributions
+        - usage
+      properties:
+        text:
+          type: string
+        intent:
+          $ref: '#/components/schemas/AssistantIntent'
+        windows:
+          type: array
+          items:
+            $ref: '#/components/schemas/AssistantWindow'
+        shoots:
+          type: array
+          description: The shoots that the reply is about.
+          items:
+            $ref: '#/components/schemas/AssistantShoot'
+        suggestions:
+          type: array
+          description: Questions to offer when this one could not be answered.
+          items:
+            type: string
+        attributions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Attribution'
+        usage:
+          $ref: '#/components/schemas/AssistantUsage'
+    AssistantWindow:
+      type: object
+      required:
+        - place
+        - start
+        - end
+        - peakScore
+      properties:
+        place:
+          $ref: '#/components/schemas/Place'
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        peakScore:
+          type: integer
+        shootType:
+          $ref: '#/components/schemas/ShootType'
+    AssistantShoot:
+      type: object
+      required:
+        - id
+        - title
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+    AssistantUsage:
+      type: object
+      description: The limit is the user's `limits.assistantMessagesPerDay`.
+      required:
+        - messageCount
+        - resetsAt
+      properties:
+        messageCount:
+          type: integer
+        resetsAt:
+          type: string
+          format: date-time
+    Place:
+      type: object
+      description: A named position, saved or not.
+      required:
+        - name
+        - lat
+        - lon
+        - timezone
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        lat:
+          type: number
+          format: double
+          minimum: -90
+          maximum: 90
+        lon:
+          type: number
+          format: double
+          minimum: -180
+          maximum: 180
+        timezone:
+          type: string
+          description: IANA time zone name.
+          maxLength: 64
+    Attribution:
+      type: object
+      description: A credit that must be shown beside the data it belongs to.
+      required:
+        - text
+      properties:
+        text:
+          type: string
+        url:
+          type: string
     Credentials:
       type: object
       required:
@@ -1709,16 +1922,6 @@ components:
       items:
         type: number
         format: double
-    Attribution:
-      type: object
-      description: A credit that must be shown beside the data it belongs to.
-      required:
-        - text
-      properties:
-        text:
-          type: string
-        url:
-          type: string
     LiveCredentials:
       type: object
       required:
@@ -1812,33 +2015,6 @@ components:
           items:
             type: string
             format: uuid
-    Place:
-      type: object
-      description: A named position, saved or not.
-      required:
-        - name
-        - lat
-        - lon
-        - timezone
-      properties:
-        name:
-          type: string
-          minLength: 1
-          maxLength: 80
-        lat:
-          type: number
-          format: double
-          minimum: -90
-          maximum: 90
-        lon:
-          type: number
-          format: double
-          minimum: -180
-          maximum: 180
-        timezone:
-          type: string
-          description: IANA time zone name.
-          maxLength: 64
     ScoreNotice:
       type: object
       required:

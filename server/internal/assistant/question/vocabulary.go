@@ -1,0 +1,98 @@
+package question
+
+import (
+	_ "embed"
+	"slices"
+	"strings"
+
+	"github.com/agnivade/levenshtein"
+)
+
+var (
+	//go:embed vocabulary/keywords.txt
+	keywordFile string
+	//go:embed vocabulary/neutral.txt
+	neutralFile string
+	//go:embed vocabulary/ordinary.txt
+	ordinaryFile string
+)
+
+var (
+	keywordBySpelling = indexByFirstWord(keywordFile)
+	neutralWords      = indexByFirstWord(neutralFile)
+	ordinaryWords     = indexByFirstWord(ordinaryFile)
+	// correctionTargets lists keywords first, so that they win a tie.
+	correctionTargets = slices.Concat(slices.Concat(readLines(keywordFile)...), slices.Concat(readLines(neutralFile)...))
+)
+
+func readLines(file string) [][]string {
+	var lines [][]string
+	for line := range strings.Lines(file) {
+		if words := strings.Fields(line); len(words) > 0 && words[0] != "#" {
+			lines = append(lines, words)
+		}
+	}
+	return lines
+}
+
+// indexByFirstWord maps each word of file to the first word of its line.
+func indexByFirstWord(file string) map[string]string {
+	index := map[string]string{}
+	for _, words := range readLines(file) {
+		for _, word := range words {
+			index[word] = words[0]
+		}
+	}
+	return index
+}
+
+// isOnTopic reports whether word is a keyword, a neutral word, a number or a placeholder.
+func isOnTopic(word string) bool {
+	return keywordBySpelling[word] != "" || neutralWords[word] != "" || strings.ContainsAny(word, "0123456789_")
+}
+
+func isKnown(word string) bool {
+	return isOnTopic(word) || ordinaryWords[word] != ""
+}
+
+func isTransposition(a, b string) bool {
+	for index := 0; len(a) == len(b) && index < len(a)-1; index++ {
+		if a[index] != b[index] {
+			return a[index] == b[index+1] && a[index+1] == b[index] && a[index+2:] == b[index+2:]
+		}
+	}
+	return false
+}
+
+// measureTypo returns a cost that is lower for likelier typos, and false when typed is too far
+// from intended. Short words tolerate less, because most of their neighbours are other words.
+func measureTypo(typed, intended string) (cost int, isTypo bool) {
+	if len(typed) >= 3 && isTransposition(typed, intended) {
+		return 0, true
+	}
+	length := max(len(typed), len(intended))
+	if length < 4 || length-min(len(typed), len(intended)) > 2 || (typed[0] != intended[0] && length < 7) {
+		return 0, false
+	}
+	distance := levenshtein.ComputeDistance(typed, intended)
+	if length == 4 {
+		// Only a dropped vowel, as in "wnd", or a doubled letter, as in "fogg".
+		isDoubled := string(slices.Compact([]byte(typed))) == intended
+		return distance, distance == 1 && (isDoubled || !strings.ContainsAny(typed, "aeiou"))
+	}
+	return distance, distance == 1 || (distance == 2 && length >= 8 && typed[:2] == intended[:2])
+}
+
+// correctSpelling returns the vocabulary word that an unknown word is a typo of, or else word.
+func correctSpelling(word string) string {
+	if isKnown(word) {
+		return word
+	}
+	best, bestCost := word, 3
+	for _, target := range correctionTargets {
+		if cost, isTypo := measureTypo(word, target); isTypo && cost < bestCost {
+			best, bestCost = target, cost
+		}
+	}
+	return best
+}

@@ -7,6 +7,7 @@ export const CONTROLS_STORAGE_KEY = 'sunslate.controls';
 export interface PreviewBridge {
   setControl(label: string, option: string): void;
   runAction(label: string): Promise<void>;
+  openLink(url: string): void;
   getActivities(): Activity[];
 }
 

@@ -3,6 +3,7 @@ import { httpClient } from '../../src/api/httpClient';
 import { useActivityStore, useControlStore } from '../controls';
 import { actionDefinitions, controlDefinitions } from '../controls/registry';
 import { networkControl } from '../fakes/connectivity';
+import { openLink } from '../fakes/incomingLinks';
 import { CONTROLS_STORAGE_KEY, type PreviewBridge } from './bridge';
 
 const previewBridge: PreviewBridge = {
@@ -19,6 +20,7 @@ const previewBridge: PreviewBridge = {
     }
     await action.run();
   },
+  openLink,
   getActivities: () => useActivityStore.getState().activities,
 };
 

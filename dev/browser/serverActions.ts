@@ -1,7 +1,10 @@
 import { signInWithPassword } from '../../src/api/generated';
+import { sendRequest } from '../../src/api/httpClient';
+import { queryClient } from '../../src/api/queryClient';
 import { signOut, startSession } from '../../src/api/session';
 import { defineAction } from '../controls';
 import { testLogins } from '../testLogins';
+import { weatherScenarios } from '../weatherScenarios';
 
 /** Adds the panel entries that act on the dev server. */
 export function defineServerActions(): void {
@@ -9,6 +12,12 @@ export function defineServerActions(): void {
     defineAction(`Sign in as ${planName}`, async () => {
       await signOut();
       startSession(await signInWithPassword(credentials));
+    });
+  }
+  for (const scenario of weatherScenarios) {
+    defineAction(`Weather: ${scenario}`, async () => {
+      await sendRequest({ method: 'POST', url: '/dev/weather', data: { scenario } });
+      await queryClient.invalidateQueries();
     });
   }
 }

@@ -6,6 +6,7 @@ import { fakeDirections } from './directions';
 import { fakeGeolocation } from './geolocation';
 import { fakeGoogleSignIn } from './googleSignIn';
 import { fakeHaptics } from './haptics';
+import { fakeIncomingLinks } from './incomingLinks';
 import { fakeRegionalSettings } from './regionalSettings';
 import { fakeSharing } from './sharing';
 import { SvgLinearGradient } from './SvgLinearGradient';
@@ -22,6 +23,7 @@ export const fakeServices: Services = {
   geolocation: fakeGeolocation,
   googleSignIn: fakeGoogleSignIn,
   haptics: fakeHaptics,
+  incomingLinks: fakeIncomingLinks,
   LinearGradient: SvgLinearGradient,
   regionalSettings: fakeRegionalSettings,
   sharing: fakeSharing,

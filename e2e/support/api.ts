@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { AxiosRequestConfig } from 'axios';
+import type { WeatherScenario } from '../../dev/weatherScenarios';
 import {
   getMe,
   registerUser,
@@ -8,8 +9,6 @@ import {
   type Session,
 } from '../../src/api/generated';
 import { sendRequest } from '../../src/api/httpClient';
-
-const PRO_DURATION_MS = 365 * 24 * 60 * 60 * 1000;
 
 export interface TestAccount {
   email: string;
@@ -37,6 +36,19 @@ export function callDevRoute<ResponseBody = void>(
   return sendRequest<ResponseBody>({ baseURL: getApiUrl(), ...request });
 }
 
+interface WeatherOverride {
+  scenario: WeatherScenario;
+  /** Tests share one server, so each changes the weather only around a position of its own. */
+  near: { lat: number; lon: number };
+  from?: Date | string;
+  to?: Date | string;
+}
+
+export function setWeather({ near: { lat, lon }, ...override }: WeatherOverride): Promise<void> {
+  const data = { ...override, near: { lat, lon } };
+  return callDevRoute({ method: 'POST', url: '/dev/weather', data });
+}
+
 /** Registers a new user through the API: Free, onboarded and with imperial units by default. */
 export async function createAccount({
   plan = 'free',
@@ -55,10 +67,7 @@ export async function createAccount({
   const session = await registerUser(registration, { baseURL });
   const requestOptions = { baseURL, headers: { Authorization: `Bearer ${session.accessToken}` } };
   await updateMe({ onboarded }, requestOptions);
-  if (plan === 'pro') {
-    const proExpiresAt = new Date(Date.now() + PRO_DURATION_MS);
-    await callDevRoute({ baseURL, method: 'PUT', url: '/dev/plan', data: { email, proExpiresAt } });
-  }
+  await callDevRoute({ baseURL, method: 'PUT', url: '/dev/plan', data: { email, plan } });
   const user = await getMe(requestOptions);
   return { email, password, session: { ...session, user }, requestOptions };
 }

@@ -5,8 +5,13 @@ export * from './phone';
 export { startDevServer } from './devServer';
 export { expect };
 
-/** Chromium's own reports of failed requests, which flows with refusals and outages expect. */
-const NETWORK_MESSAGE_PATTERN = /^(Failed to load resource|WebSocket connection to)/;
+const EXPECTED_MESSAGE_PREFIXES = [
+  // Chromium's own reports of failed requests, which flows with refusals and outages cause.
+  'Failed to load resource',
+  'WebSocket connection to',
+  // The tests run with reduced motion.
+  '[Reanimated] Reduced motion setting is enabled',
+];
 
 /** Playwright's `test`, which also fails when the app logs an error or a warning. */
 export const test = base.extend({
@@ -15,7 +20,10 @@ export const test = base.extend({
     page.on('pageerror', error => messages.push(error.stack ?? error.message));
     page.on('console', message => {
       const isProblem = ['error', 'warning'].includes(message.type());
-      if (isProblem && !NETWORK_MESSAGE_PATTERN.test(message.text())) {
+      if (
+        isProblem &&
+        !EXPECTED_MESSAGE_PREFIXES.some(prefix => message.text().startsWith(prefix))
+      ) {
         messages.push(message.text());
       }
     });

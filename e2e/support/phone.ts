@@ -66,6 +66,10 @@ export async function pressActivity(page: Page, kind: string): Promise<void> {
   );
 }
 
+export async function openLink(page: Page, url: string): Promise<void> {
+  await page.evaluate(link => window.sunslatePreview.openLink(link), url);
+}
+
 export async function openTab(page: Page, name: string): Promise<void> {
   await page.getByRole('tab', { name, exact: true }).click();
 }

@@ -1,6 +1,6 @@
 import { isAxiosError } from 'axios';
 import { useSessionStore } from '../store/useSessionStore';
-import { getErrorBody, getErrorStatus } from './errors';
+import { getErrorBody } from './errors';
 import { refreshSession, type Session } from './generated';
 import { httpClient } from './httpClient';
 import { endSession } from './session';
@@ -13,6 +13,11 @@ declare module 'axios' {
 }
 
 let pendingRefresh: Promise<void> | null = null;
+
+/** False for the 401 of a wrong password or of a captive portal. */
+function isTokenRefusal(error: unknown): boolean {
+  return getErrorBody(error)?.code === 'unauthenticated';
+}
 
 export function getAccessToken(): string | undefined {
   return useSessionStore.getState().session?.accessToken;
@@ -27,8 +32,7 @@ async function exchangeRefreshToken({ refreshToken }: Session): Promise<void> {
       useSessionStore.setState({ session });
     }
   } catch (error) {
-    // Only the server's own refusal ends the session, not the 401 of a captive portal.
-    if (getErrorStatus(error) === 401 && getErrorBody(error) && isCurrentSession()) {
+    if (isTokenRefusal(error) && isCurrentSession()) {
       await endSession('expired');
     }
     throw error;
@@ -49,7 +53,7 @@ export async function refreshTokens(): Promise<void> {
 async function retryAfterRefresh(error: unknown) {
   const request = isAxiosError(error) ? error.config : undefined;
   const accessToken = getAccessToken();
-  if (getErrorStatus(error) !== 401 || !request || request.skipTokenRefresh || !accessToken) {
+  if (!isTokenRefusal(error) || !request || request.skipTokenRefresh || !accessToken) {
     throw error;
   }
   if (request.headers.Authorization === `Bearer ${accessToken}`) {

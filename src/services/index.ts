@@ -6,6 +6,7 @@ import type { Directions } from './directions';
 import type { Geolocation } from './geolocation';
 import type { GoogleSignIn } from './googleSignIn';
 import type { Haptics } from './haptics';
+import type { IncomingLinks } from './incomingLinks';
 import type { LinearGradientProps } from './linearGradient';
 import type { RegionalSettings } from './regionalSettings';
 import type { Sharing } from './sharing';
@@ -23,6 +24,7 @@ export interface Services {
   geolocation: Geolocation;
   googleSignIn: GoogleSignIn;
   haptics: Haptics;
+  incomingLinks: IncomingLinks;
   LinearGradient: ComponentType<LinearGradientProps>;
   regionalSettings: RegionalSettings;
   sharing: Sharing;

@@ -5,7 +5,7 @@ import { installAuthInterceptors } from '../authentication';
 import { getMe } from '../generated';
 import { endSession } from '../session';
 
-const refusal = { status: 401, body: { code: 'unauthorized', message: 'Sign in again.' } };
+const refusal = { status: 401, body: { code: 'unauthenticated', message: 'Sign in again.' } };
 const renewedSession = { ...buildSession(), accessToken: 'renewed', refreshToken: 'rotated' };
 
 function mockExpiredAccessToken(respondToRefresh: () => MockResponse | Promise<MockResponse>) {

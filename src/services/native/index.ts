@@ -3,6 +3,7 @@ import { getTimeZone, uses24HourClock, usesMetricSystem } from 'react-native-loc
 import type { Services } from '..';
 import { unavailableBilling } from './billing';
 import { createNativeConnectivity } from './connectivity';
+import { nativeIncomingLinks } from './incomingLinks';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { nativeDirections } from './directions';
 import { nativeGeolocation } from './geolocation';
@@ -22,6 +23,7 @@ export function createNativeServices(apiUrl: string): Services {
     geolocation: nativeGeolocation,
     googleSignIn: nativeGoogleSignIn,
     haptics: nativeHaptics,
+    incomingLinks: nativeIncomingLinks,
     LinearGradient,
     regionalSettings: { getTimeZone, uses24HourClock, usesMetricSystem },
     sharing: nativeSharing,

@@ -1,0 +1,10 @@
+import 'react-native-get-random-values';
+import { AppRegistry } from 'react-native';
+import Config from 'react-native-config';
+import { name as appName } from './app.json';
+import { App } from './src/App';
+import { createNativeServices } from './src/services/native';
+
+const services = createNativeServices(Config.API_URL);
+
+AppRegistry.registerComponent(appName, () => () => <App services={services} />);

@@ -1,0 +1,11 @@
+import { usePlanSync } from '../features/paywall';
+import { useShootSync } from '../features/shoots';
+import { useUserRefresh } from '../hooks/useUserRefresh';
+
+/** Runs while a user is signed in. It is a leaf so that its updates re-render no screen. */
+export function BackgroundTasks() {
+  useUserRefresh();
+  usePlanSync();
+  useShootSync();
+  return null;
+}

@@ -1,0 +1,66 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Scan from 'lucide-react-native/icons/scan';
+import Settings from 'lucide-react-native/icons/settings';
+import Sunset from 'lucide-react-native/icons/sunset';
+import styled from 'styled-components/native';
+import { Icon, Text, Touchable, type IconComponent } from '../components/ui';
+import type { MainTabParamList } from '../types/routes';
+
+type TabName = keyof MainTabParamList;
+
+const tabs: Record<TabName, { label: string; icon: IconComponent }> = {
+  Forecast: { label: 'Forecast', icon: Sunset },
+  MyShoots: { label: 'My Shoots', icon: CalendarDays },
+  SunScout: { label: 'SunScout', icon: Scan },
+  Tools: { label: 'Tools', icon: LayoutGrid },
+  Settings: { label: 'Settings', icon: Settings },
+};
+
+const Bar = styled.View<{ $bottomInset: number; $hasBorder: boolean }>`
+  flex-direction: row;
+  padding-bottom: ${({ $bottomInset }) => $bottomInset}px;
+  border-top-width: ${({ $hasBorder }) => ($hasBorder ? 1 : 0)}px;
+  border-top-color: ${({ theme }) => theme.colors.border};
+  background-color: ${({ theme }) => theme.colors.surface};
+`;
+
+const Tab = styled(Touchable)`
+  flex: 1;
+  align-items: center;
+  gap: 2px;
+  padding: ${({ theme }) => theme.spacing.sm}px 0;
+`;
+
+export function MainTabBar({ state, navigation, insets }: BottomTabBarProps) {
+  // The Forecast tab docks its own bar, with the border, on top of this one.
+  const hasBorder = state.routeNames[state.index] !== 'Forecast';
+  return (
+    <Bar role="tablist" $hasBorder={hasBorder} $bottomInset={insets.bottom}>
+      {state.routes.map((route, index) => {
+        const { label, icon } = tabs[route.name as TabName];
+        const isSelected = index === state.index;
+        const color = isSelected ? 'primary' : 'textMuted';
+        const openTab = () => {
+          navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+          navigation.navigate(route.name);
+        };
+        return (
+          <Tab key={route.key} role="tab" aria-selected={isSelected} onPress={openTab}>
+            <Icon icon={icon} size={24} color={color} />
+            <Text
+              variant="caption"
+              weight="semibold"
+              color={color}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
+              {label}
+            </Text>
+          </Tab>
+        );
+      })}
+    </Bar>
+  );
+}

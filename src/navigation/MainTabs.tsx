@@ -1,0 +1,24 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { ForecastScreen } from '../features/forecast';
+import { SettingsScreen } from '../features/settings';
+import { MyShootsScreen } from '../features/shoots';
+import type { MainTabParamList } from '../types/routes';
+import { usePendingInviteNavigation } from './inviteLinks';
+import { MainTabBar } from './MainTabBar';
+
+const Tabs = createBottomTabNavigator<MainTabParamList>();
+
+function renderTabBar(props: BottomTabBarProps) {
+  return <MainTabBar {...props} />;
+}
+
+export function MainTabs() {
+  usePendingInviteNavigation();
+  return (
+    <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
+      <Tabs.Screen name="Forecast" component={ForecastScreen} />
+      <Tabs.Screen name="MyShoots" component={MyShootsScreen} />
+      <Tabs.Screen name="Settings" component={SettingsScreen} />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,18 @@
+import {
+  CreateAccountScreen,
+  LinkGoogleScreen,
+  ResetPasswordScreen,
+  SignInScreen,
+} from '../features/auth';
+import { RootStack } from './RootStack';
+
+export function SignedOutStack() {
+  return (
+    <RootStack.Navigator screenOptions={{ headerShown: false }}>
+      <RootStack.Screen name="SignIn" component={SignInScreen} />
+      <RootStack.Screen name="CreateAccount" component={CreateAccountScreen} />
+      <RootStack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+      <RootStack.Screen name="LinkGoogle" component={LinkGoogleScreen} />
+    </RootStack.Navigator>
+  );
+}

@@ -1,8 +1,10 @@
 import CloudSun from 'lucide-react-native/icons/cloud-sun';
 import Globe from 'lucide-react-native/icons/globe';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import styled from 'styled-components/native';
 import { IconList, type IconListItem } from './IconList';
 import { PageIntro } from './PageIntro';
+import { Sky } from './Sky';
 import { Card } from './ui';
 
 const CAVEATS: IconListItem[] = [
@@ -32,9 +34,17 @@ export function Disclaimer() {
         title="Before you head out"
         message="Sunslate is a planning aid, not a safety or navigation service."
       />
+      <Landscape aria-hidden sky="blue" ridgeHeight={16} />
       <Card>
         <IconList items={CAVEATS} />
       </Card>
     </>
   );
 }
+
+const Landscape = styled(Sky)`
+  flex-grow: 1;
+  min-height: 112px;
+  max-height: 240px;
+  border-radius: ${({ theme }) => theme.radii.card}px;
+`;

@@ -10,7 +10,7 @@ export const DATA_CREDIT_SECTIONS: { title: string; credits: DataCredit[] }[] = 
     credits: [
       {
         name: 'Weather data by Open-Meteo.com',
-        detail: 'Forecasts from national weather services. CC BY 4.0',
+        detail: 'Forecasts. CC BY 4.0',
         url: 'https://open-meteo.com/',
       },
       { name: 'ECMWF', detail: 'The 30-day outlook. CC BY 4.0', url: 'https://www.ecmwf.int/' },

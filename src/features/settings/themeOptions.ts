@@ -7,7 +7,7 @@ export const THEME_OPTIONS: Record<ThemeName, { label: string; description: stri
   system: { label: 'System', description: 'Follows your phone' },
   light: { label: 'Light', description: 'Bright and clean' },
   dark: { label: 'Dark', description: 'Easy on the eyes' },
-  nightVision: { label: 'Night Vision', description: 'Red on black, for dark-adapted eyes' },
+  nightVision: { label: 'Night Vision', description: 'Red on black, for dark skies' },
   goldenHour: { label: 'Golden Hour', description: 'Warm tones all day' },
   fullSun: { label: 'Full Sun', description: 'Maximum contrast for glare' },
 };

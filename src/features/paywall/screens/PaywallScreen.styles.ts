@@ -7,7 +7,7 @@ export const Hero = styled(Sky)`
 `;
 
 export const Headline = styled.View`
-  padding: 0 ${({ theme }) => theme.spacing.lg}px 56px;
+  padding: 0 ${({ theme }) => theme.spacing.lg}px 72px;
 `;
 
 export const Body = styled.View`

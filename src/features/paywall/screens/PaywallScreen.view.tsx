@@ -45,7 +45,7 @@ export function PaywallView({
   );
 
   return (
-    <Screen padded={false} footer={notice}>
+    <Screen background="surface" padded={false} footer={notice}>
       <Hero sky="golden" ridgeHeight={10} sceneryScale={0.7}>
         <ScreenHeader onSky action={proStatus ? undefined : restoreAction} onClose={onClose} />
         <Headline>

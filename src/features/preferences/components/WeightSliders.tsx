@@ -47,12 +47,12 @@ const WeightRow = styled(Row)`
 `;
 
 const FactorLabel = styled(Row)`
-  min-width: 132px;
+  min-width: 138px;
 `;
 
 // With large text the slider wraps below its label instead of shrinking.
 const Control = styled(Row)`
-  flex: 1 1 120px;
+  flex: 1 1 112px;
 `;
 
 const Weight = styled(Text)`

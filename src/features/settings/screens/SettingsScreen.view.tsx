@@ -1,11 +1,14 @@
 import Database from 'lucide-react-native/icons/database';
 import Info from 'lucide-react-native/icons/info';
 import LogOut from 'lucide-react-native/icons/log-out';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import Palette from 'lucide-react-native/icons/palette';
 import Ruler from 'lucide-react-native/icons/ruler';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import Tags from 'lucide-react-native/icons/tags';
 import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
+import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import type { ThemeName, Units, User } from '../../../api/generated';
 import { SHOOT_TYPE_OPTIONS } from '../../../components/shootTypes';
@@ -30,11 +33,14 @@ const UNIT_OPTIONS = {
 export type SettingsRouteName =
   | 'Account'
   | 'Appearance'
+  | 'Boards'
+  | 'Categories'
   | 'DataCredits'
   | 'DeleteAccount'
   | 'Disclaimer'
   | 'Paywall'
-  | 'Preferences';
+  | 'Preferences'
+  | 'SavedLocations';
 
 interface SettingsViewProps {
   user: User;
@@ -75,6 +81,9 @@ export function SettingsView({
           value={SHOOT_TYPE_OPTIONS[user.shootType].label}
           onPress={() => onOpen('Preferences')}
         />
+        <ListRow icon={MapPin} title="Saved locations" onPress={() => onOpen('SavedLocations')} />
+        <ListRow icon={Tags} title="Categories" onPress={() => onOpen('Categories')} />
+        <ListRow icon={Users} title="Shared boards" onPress={() => onOpen('Boards')} />
       </ListGroup>
 
       <SectionTitle title="Display" />

@@ -60,13 +60,8 @@ func run(ctx context.Context, flags options) (err error) {
 		BcryptCost: bcrypt.MinCost,
 	}
 	features := newFeatures(flags)
-	for _, feature := range features {
-		if feature.configure == nil {
-			continue
-		}
-		if err := feature.configure(ctx, &dependencies); err != nil {
-			return err
-		}
+	if err := configureFeatures(ctx, &dependencies, features); err != nil {
+		return err
 	}
 	application, err := app.New(dependencies)
 	if err != nil {
@@ -76,4 +71,16 @@ func run(ctx context.Context, flags options) (err error) {
 		return fmt.Errorf("seed database: %w", err)
 	}
 	return application.Serve(ctx, newHandler(application, features))
+}
+
+func configureFeatures(ctx context.Context, dependencies *app.Dependencies, features []feature) error {
+	for _, feature := range features {
+		if feature.configure == nil {
+			continue
+		}
+		if err := feature.configure(ctx, dependencies); err != nil {
+			return err
+		}
+	}
+	return nil
 }

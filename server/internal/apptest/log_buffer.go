@@ -1,9 +1,18 @@
 package apptest
 
 import (
+	"regexp"
 	"strings"
 	"sync"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/require"
 )
+
+const startupTimeout = 30 * time.Second
+
+var listeningPattern = regexp.MustCompile(`listening.*(127\.0\.0\.1:\d+)`)
 
 // LogBuffer collects a server's log. It can be read while the server writes to it.
 type LogBuffer struct {
@@ -21,4 +30,12 @@ func (b *LogBuffer) String() string {
 	b.mutex.Lock()
 	defer b.mutex.Unlock()
 	return b.content.String()
+}
+
+// WaitForServerURL returns the loopback URL that the server logs once it listens.
+func (b *LogBuffer) WaitForServerURL(t testing.TB) string {
+	t.Helper()
+	isListening := func() bool { return listeningPattern.MatchString(b.String()) }
+	require.Eventually(t, isListening, startupTimeout, 10*time.Millisecond, "the server did not start")
+	return "http://" + listeningPattern.FindStringSubmatch(b.String())[1]
 }

@@ -25,7 +25,7 @@ export function CurrentPositionButton({
     <>
       <Button
         label={isLocating ? 'Finding your position' : 'Use current position'}
-        variant="tinted"
+        variant="secondary"
         icon={LocateFixed}
         loading={isLocating}
         onPress={onLocate}

@@ -47,7 +47,7 @@ export function LocationPickerSheetView({
   const selectedLocation = place && findSamePosition(locations, place);
   return (
     <Sheet visible title="Choose a location" onClose={onClose}>
-      <Button label="Search for a place" variant="secondary" icon={Search} onPress={onSearch} />
+      <Button label="Search for a place" variant="tinted" icon={Search} onPress={onSearch} />
       <CurrentPositionButton {...position} />
 
       {isLoaded && place && !selectedLocation && (

@@ -11,17 +11,25 @@ import {
   Column,
   EmptyState,
   ErrorState,
+  IconTile,
   ListGroup,
-  ListRow,
   ListSkeleton,
   OfflineState,
+  Row,
   SearchField,
   SectionTitle,
+  Text,
 } from '../../../components/ui';
 import { findSamePosition } from '../../../domain/coordinates';
 import type { SearchState } from '../hooks/usePlaceSearch';
 import { CurrentPositionButton, type CurrentPositionProps } from './CurrentPositionButton';
 import { PlaceRow } from './PlaceRow';
+
+const SEARCH_TIPS = [
+  { icon: Mountain, title: 'A name', example: 'Moab, Utah' },
+  { icon: Crosshair, title: 'Coordinates', example: '37.79, -122.48 or 37°47′N 122°29′W' },
+  { icon: Link, title: 'A map link', example: 'From Google Maps or Apple Maps' },
+];
 
 interface PlaceListProps {
   savedLocations: Location[];
@@ -132,15 +140,17 @@ function SearchTips() {
   return (
     <>
       <SectionTitle title="Ways to search" />
-      <ListGroup>
-        <ListRow icon={Mountain} title="A name" subtitle="Moab, Utah" />
-        <ListRow
-          icon={Crosshair}
-          title="Coordinates"
-          subtitle="37.79, -122.48 or 37°47′N 122°29′W"
-        />
-        <ListRow icon={Link} title="A map link" subtitle="From Google Maps or Apple Maps" />
-      </ListGroup>
+      {SEARCH_TIPS.map(({ icon, title, example }) => (
+        <Row key={title} gap="md">
+          <IconTile icon={icon} />
+          <Column flex>
+            <Text variant="label">{title}</Text>
+            <Text variant="small" color="textMuted">
+              {example}
+            </Text>
+          </Column>
+        </Row>
+      ))}
     </>
   );
 }

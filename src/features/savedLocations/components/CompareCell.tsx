@@ -8,12 +8,12 @@ import type { DayCell } from '../dayCells';
 import { describePeak } from '../describePeak';
 import { GRID_MAX_FONT_SCALE } from './WeekdayLabels';
 
-const SOLID_MIN_SCORE = 90;
-
 interface CompareCellProps {
   cell: DayCell;
   locationName: string;
   isStale: boolean;
+  /** Whether this is the best day of its location. */
+  isBestDay: boolean;
   formatters: Formatters;
   onPress: () => void;
 }
@@ -22,11 +22,12 @@ export function CompareCell({
   cell: { date, peak },
   locationName,
   isStale,
+  isBestDay,
   formatters,
   onPress,
 }: CompareCellProps) {
   const tone = isStale ? 'neutral' : getScoreTone(peak?.score ?? null);
-  const isSolid = !isStale && peak?.recommendedRange !== undefined && peak.score >= SOLID_MIN_SCORE;
+  const isSolid = isBestDay && !isStale && peak?.recommendedRange !== undefined;
   const summary = peak ? `score ${peak.score}, ${describePeak(peak, formatters)}` : 'no score';
   return (
     <Target
@@ -42,7 +43,11 @@ export function CompareCell({
         >
           {peak?.score ?? '–'}
         </Text>
-        {peak?.warning && <Icon icon={TriangleAlert} size={12} color={tone} />}
+        {peak?.warning && (
+          <Corner>
+            <Icon icon={TriangleAlert} size={11} color={tone} />
+          </Corner>
+        )}
       </Tile>
     </Target>
   );
@@ -60,4 +65,10 @@ const Tile = styled.View<{ $fill: ColorName }>`
   justify-content: center;
   border-radius: ${({ theme }) => theme.radii.badge}px;
   background-color: ${({ theme, $fill }) => theme.colors[$fill]};
+`;
+
+const Corner = styled.View`
+  position: absolute;
+  top: 3px;
+  right: 4px;
 `;

@@ -1,6 +1,6 @@
 import styled from 'styled-components/native';
 
-// The grid is a virtualized list, so its card is drawn in pieces: a top, each row and a bottom.
+// The grid is a virtualized list, so its card is drawn in pieces: the top and each row.
 const CardSection = styled.View`
   padding: 0 10px;
   border-color: ${({ theme }) => theme.colors.border};

@@ -4,7 +4,7 @@ import type { Location } from '../../../api/generated';
 import { Row, Skeleton, SkeletonBlock, Text } from '../../../components/ui';
 import { getLocalDate } from '../../../domain/time';
 import { useFormatters } from '../../../hooks/useFormatters';
-import type { ComparisonRow } from '../comparison';
+import { findBestPick, type ComparisonRow } from '../comparison';
 import { CompareCell } from './CompareCell';
 import { CardRow, Inset, Unavailable } from './CompareGrid.styles';
 import { RowCaption } from './RowCaption';
@@ -31,6 +31,7 @@ function CompareRowContent({
   const { sizes } = useTheme();
   const formatters = useFormatters(location.timezone);
   const firstDate = cells?.[0]?.date ?? headerDate;
+  const bestDate = findBestPick([{ location, cells }])?.date;
   return (
     <CardRow $isLast={isLast}>
       <Inset>
@@ -50,6 +51,7 @@ function CompareRowContent({
               cell={cell}
               locationName={location.name}
               isStale={Boolean(staleFetchedAt)}
+              isBestDay={cell.date === bestDate}
               formatters={formatters}
               onPress={() => onOpenDay(location, cell.date)}
             />

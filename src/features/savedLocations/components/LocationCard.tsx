@@ -68,11 +68,6 @@ export function LocationCard({
         }}
         onPress={() => onOpen(location)}
       >
-        {cells || hasFailed ? (
-          <ScoreBadge score={cells?.[0]?.peak?.score ?? null} muted={Boolean(staleFetchedAt)} />
-        ) : (
-          <SkeletonBlock width={42} height={30} />
-        )}
         <Column flex>
           <Text variant="heading" numberOfLines={2}>
             {location.name}
@@ -82,6 +77,11 @@ export function LocationCard({
           </Text>
           <RowCaption timezone={location.timezone} staleFetchedAt={staleFetchedAt} now={now} />
         </Column>
+        {cells || hasFailed ? (
+          <ScoreBadge score={cells?.[0]?.peak?.score ?? null} muted={Boolean(staleFetchedAt)} />
+        ) : (
+          <SkeletonBlock width={42} height={30} />
+        )}
       </Summary>
       <IconButton
         icon={Ellipsis}
@@ -116,5 +116,5 @@ const Summary = styled(Touchable)`
   flex-direction: row;
   align-items: center;
   gap: ${({ theme }) => theme.spacing.md}px;
-  padding: 14px 0 14px 14px;
+  padding: 14px 0 14px ${({ theme }) => theme.spacing.lg}px;
 `;

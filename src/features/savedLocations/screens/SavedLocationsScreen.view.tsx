@@ -2,6 +2,7 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Attribution as AttributionSource, Location } from '../../../api/generated';
 import {
   Attribution,
@@ -23,7 +24,7 @@ import { LightFilterChip } from '../components/LightFilterChip';
 import type { LocationHandlers } from '../components/LocationCard';
 import { LocationList } from '../components/LocationList';
 import type { LightFilter } from '../dayCells';
-import { Footer } from './SavedLocationsScreen.styles';
+import { Footer, ListArea } from './SavedLocationsScreen.styles';
 
 export type ViewMode = 'list' | 'compare';
 
@@ -50,7 +51,7 @@ interface SavedLocationsViewProps extends LocationHandlers {
 }
 
 const NIGHT_NOTE =
-  'Your preferences give no points for darkness, so nights score low. The Astro shoot type does.';
+  'Nights score low with your preferences. Choose the Astro shoot type to score dark, clear skies.';
 
 export function SavedLocationsView(props: SavedLocationsViewProps) {
   const addButton = (
@@ -96,12 +97,13 @@ function NoLocations({
 
 function Locations(props: SavedLocationsViewProps) {
   const { mode, filter, rows, now, errorMessage, isOnline, onChangeMode, onRefresh } = props;
+  const insets = useSafeAreaInsets();
   const footer = (
-    <Footer>
+    <Footer $bottomInset={insets.bottom}>
       <Text variant="caption" color="textMuted" align="center">
         {mode === 'list'
           ? 'Scores are the best of what is left today.'
-          : 'Tap a score to see that day’s hours.'}
+          : 'A filled score is that location’s best window. Tap any score for its hours.'}
       </Text>
       <Attribution sources={props.attributions} />
     </Footer>
@@ -146,27 +148,29 @@ function Locations(props: SavedLocationsViewProps) {
         />
       ) : null}
 
-      {mode === 'list' ? (
-        <LocationList
-          rows={rows}
-          now={now}
-          footer={footer}
-          onOpen={props.onOpen}
-          onOpenMenu={props.onOpenMenu}
-          onAction={props.onAction}
-          onMove={props.onMove}
-        />
-      ) : (
-        <CompareGrid
-          rows={rows}
-          now={now}
-          note={filter === 'night' && !props.scoresNightLight ? NIGHT_NOTE : undefined}
-          footer={footer}
-          isRefreshing={props.isRefreshing}
-          onRefresh={onRefresh}
-          onOpenDay={props.onOpenDay}
-        />
-      )}
+      <ListArea $bottomInset={insets.bottom}>
+        {mode === 'list' ? (
+          <LocationList
+            rows={rows}
+            now={now}
+            footer={footer}
+            onOpen={props.onOpen}
+            onOpenMenu={props.onOpenMenu}
+            onAction={props.onAction}
+            onMove={props.onMove}
+          />
+        ) : (
+          <CompareGrid
+            rows={rows}
+            now={now}
+            note={filter === 'night' && !props.scoresNightLight ? NIGHT_NOTE : undefined}
+            footer={footer}
+            isRefreshing={props.isRefreshing}
+            onRefresh={onRefresh}
+            onOpenDay={props.onOpenDay}
+          />
+        )}
+      </ListArea>
     </>
   );
 }

@@ -76,6 +76,7 @@ func New(dependencies Dependencies) (*App, error) {
 		a.wireWeather,
 		a.wireShoots,
 		a.wireSharing,
+		a.wireAssistant,
 	}
 	for _, wire := range steps {
 		if err := wire(); err != nil {

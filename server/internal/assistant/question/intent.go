@@ -27,6 +27,8 @@ var offTopicWord = compilePattern(`tides?|surf|swell|waves|aurora|northern light
 	`permits?|legal|allowed|licen[cs]e|lens|lenses|iso|aperture|shutter|settings|lightroom|photoshop|edit|editing|presets?|pose|poses|` +
 	`buy|price|cost|charge|invoice|subscription|password|account|upgrade|refund|joke|poem|recipe|restaurants?|coffee|hotels?|eat|directions|email`)
 
+var shootReference = compilePattern(`shoot_|my( (next|planned|day_|days_|time_|place_|photo|portrait|landscape|product|astro|drone|video|` + sunWords + `))* shoots?`)
+
 // evidenceTable weighs a topic word 5, a phrase that states the task 6 or more, and a mere hint 3
 // or less. On a tie, the intent that is listed first wins.
 var evidenceTable = []evidence{
@@ -39,8 +41,7 @@ var evidenceTable = []evidence{
 	{ExplainScore, 7, compilePattern(`why` + anyWords + `(low|high|lower|higher|bad|poor|terrible|good|best|better|worse|only|\d+|window|drop|dropped|warning|number)|(makes|making)` + anyWords + `(\d+|bad|good|low)`)},
 	{ExplainScore, 4, compilePattern(`why|explain`)},
 
-	{ShootStatus, 9, compilePattern(shootToken)},
-	{ShootStatus, 9, compilePattern(`my( (next|planned|day_|days_|time_|place_|photo|portrait|landscape|product|astro|drone|video|` + sunWords + `))* shoots?`)},
+	{ShootStatus, 9, shootReference},
 	{ShootStatus, 7, compilePattern(`(my|the) ([^t]\S* )?shoots?|(is|for|about|how|of|on|does) days?_ shoots?|shoots|(have|got) (a|any)` + fewWords + `shoot|next shoot`)},
 	{ShootStatus, 6, compilePattern(`(i|anything|what|my|shoot)` + fewWords + `planned|reschedule|(am i|are we) photo|(do i have|have i got) (anything|on|coming)`)},
 

@@ -36,6 +36,8 @@ type Question struct {
 	// PlaceIDs and ShootIDs are those of the Context entries that the message names.
 	PlaceIDs []string
 	ShootIDs []string
+	// IsAboutShoot marks a reference to a planned shoot, by title or as "my shoot".
+	IsAboutShoot bool
 	// ShootType is empty unless the message names one.
 	ShootType string
 	// UnknownPlace is a name that reads as a place and matches none of the user's.
@@ -81,6 +83,7 @@ func Parse(text string, context Context) Question {
 		Subjects:     findSubjects(times.remainder),
 		PlaceIDs:     places,
 		ShootIDs:     shootIDs,
+		IsAboutShoot: shootReference.MatchString(times.remainder),
 		ShootType:    findShootType(sentence),
 		UnknownPlace: unknownPlace,
 	}
@@ -127,11 +130,8 @@ func (q *Question) inherit(previous Question, isElliptical bool, times timeMenti
 		q.Intent, q.Subjects = previous.Intent, previous.Subjects
 	}
 	// "And Sunday?" after a question about one shoot asks about Sunday's shoots.
-	if len(q.ShootIDs) == 0 && len(times.dates) == 0 && len(q.PlaceIDs) == 0 && previous.Intent == ShootStatus {
-		q.ShootIDs = previous.ShootIDs
-		if slices.Contains([]Intent{Rain, Wind, Cloud, Temperature, Conditions}, q.Intent) {
-			q.Intent = ShootStatus
-		}
+	if len(q.ShootIDs) == 0 && len(times.dates) == 0 && len(q.PlaceIDs) == 0 && previous.IsAboutShoot {
+		q.ShootIDs, q.IsAboutShoot = previous.ShootIDs, true
 	}
 	if len(q.PlaceIDs) == 0 && (q.Intent != BestLocation || isElliptical) {
 		q.PlaceIDs = previous.PlaceIDs

@@ -1,0 +1,126 @@
+package answer
+
+import (
+	"cmp"
+	"slices"
+	"time"
+
+	"sunslate.app/server/internal/assistant/question"
+	"sunslate.app/server/internal/astronomy"
+	"sunslate.app/server/internal/localdate"
+	"sunslate.app/server/internal/scoring"
+)
+
+// lunationDayCount is the number of nights that always includes a full and a new moon.
+const lunationDayCount = 30
+
+// Night describes the sky from noon on Date to the next noon. An absent interval is zero.
+type Night struct {
+	Date localdate.Date
+	// Darkness has the sun below −18°. Moonless and MilkyWayCore are its longest such parts.
+	Darkness, Moonless, MilkyWayCore astronomy.Interval
+	// MoonIllumination is the percentage at midnight.
+	MoonIllumination  float64
+	IsWaxing          bool
+	Moonrise, Moonset time.Time
+	// Cloud is nil when the night is outside the forecast.
+	Cloud *Measurement
+}
+
+// MoonDate is the next night on which the moon is fullest or newest.
+type MoonDate struct {
+	Phase question.Subject
+	Date  localdate.Date
+}
+
+func findLongestStretch(interval astronomy.Interval, condition func(time.Time) bool) (longest astronomy.Interval) {
+	for _, stretch := range astronomy.FindStretches(interval, condition) {
+		if stretch.Duration() > longest.Duration() {
+			longest = stretch
+		}
+	}
+	return longest
+}
+
+func (s Site) midnightAfter(date localdate.Date) time.Time {
+	return (date + 1).At(0, s.Zone)
+}
+
+func computeNight(site Site, date localdate.Date) Night {
+	bounds := astronomy.Interval{Start: date.At(12*time.Hour, site.Zone), End: (date + 1).At(12*time.Hour, site.Zone)}
+	isMoonUp := func(instant time.Time) bool { return astronomy.IsMoonVisible(site.Point, instant) }
+	midnight := site.midnightAfter(date)
+
+	night := Night{Date: date, MoonIllumination: astronomy.MoonIllumination(midnight)}
+	night.IsWaxing = astronomy.MoonIllumination(midnight.Add(time.Hour)) > night.MoonIllumination
+	night.Darkness = findLongestStretch(bounds, func(instant time.Time) bool {
+		return astronomy.SunAltitude(site.Point, instant) < astronomy.DarknessAltitude
+	})
+	night.Moonless = findLongestStretch(night.Darkness, func(instant time.Time) bool { return !isMoonUp(instant) })
+	night.MilkyWayCore = findLongestStretch(night.Darkness, func(instant time.Time) bool {
+		return astronomy.IsGalacticCenterVisible(site.Point, instant)
+	})
+	for _, stretch := range astronomy.FindStretches(bounds, isMoonUp) {
+		if stretch.Start.After(bounds.Start) {
+			night.Moonrise = stretch.Start
+		}
+		if stretch.End.Before(bounds.End) {
+			night.Moonset = stretch.End
+		}
+	}
+	return night
+}
+
+func findMoonDate(site Site, phase question.Subject) MoonDate {
+	nights := question.NewPeriod(site.today(), lunationDayCount, question.Night)
+	compareIllumination := func(a, b question.Slot) int {
+		return cmp.Compare(astronomy.MoonIllumination(site.midnightAfter(a.Date)), astronomy.MoonIllumination(site.midnightAfter(b.Date)))
+	}
+	if phase == question.SubjectFullMoon {
+		return MoonDate{phase, slices.MaxFunc(nights, compareIllumination).Date}
+	}
+	return MoonDate{phase, slices.MinFunc(nights, compareIllumination).Date}
+}
+
+// listNights returns the nights of a.Period. A time before dawn belongs to the night before.
+func (a *Answer) listNights() question.Period {
+	nights := make(question.Period, len(a.Period))
+	for index, slot := range a.Period {
+		nights[index] = question.Slot{Date: slot.Date, Hours: question.Night}
+		if slot.To <= 12*time.Hour {
+			nights[index].Date--
+		}
+	}
+	return slices.Compact(nights)
+}
+
+// describeNight describes the night of the period with the best window. Without one, that is the
+// night with the least moon.
+func (a *Answer) describeNight() (Finding, []Window) {
+	for _, phase := range []question.Subject{question.SubjectFullMoon, question.SubjectNewMoon} {
+		if a.Question.Mentions(phase) && len(a.Question.Period) != 1 {
+			return findMoonDate(a.Site, phase), nil
+		}
+	}
+
+	a.Period = a.listNights()
+	outlooks := make([]Outlook, len(a.Period))
+	for index, slot := range a.Period {
+		outlooks[index] = Outlook{Place: a.Site.Place, Slot: slot}
+		if window, found := scoring.FindBestWindow(a.Site.ScoreDay(slot.Date), a.Site.Profile.TimeBands); found {
+			outlooks[index].Window, outlooks[index].Peak = &window, window.Peak
+		}
+	}
+	illuminationOf := func(outlook Outlook) float64 {
+		return astronomy.MoonIllumination(a.Site.midnightAfter(outlook.Slot.Date))
+	}
+	slices.SortFunc(outlooks, func(first, second Outlook) int {
+		return cmp.Or(second.rank()-first.rank(), cmp.Compare(illuminationOf(first), illuminationOf(second)))
+	})
+
+	night := computeNight(a.Site, outlooks[0].Slot.Date)
+	if hours := a.Site.ScoreHours(night.Darkness.Start, night.Darkness.End); len(hours) > 0 && !hours[0].IsLowConfidence {
+		night.Cloud = measure(CloudCover, hours)
+	}
+	return night, listWindows(outlooks)
+}

@@ -1,0 +1,203 @@
+package wording
+
+import (
+	"fmt"
+	"math"
+	"strconv"
+	"time"
+
+	"sunslate.app/server/internal/assistant/answer"
+	"sunslate.app/server/internal/assistant/question"
+	"sunslate.app/server/internal/astronomy"
+	"sunslate.app/server/internal/localdate"
+)
+
+const (
+	maxListedSpellCount = 2
+	// possibleRainPercent is the chance from which rain is no longer called unlikely.
+	possibleRainPercent = 25
+)
+
+var quantityNames = map[answer.Quantity]string{
+	answer.RainChance:  "the chance of rain",
+	answer.WindSpeed:   "wind",
+	answer.CloudCover:  "cloud cover",
+	answer.Temperature: "the temperature",
+	answer.Humidity:    "humidity",
+	answer.UVIndex:     "the UV index",
+}
+
+// convertValue returns a whole number in the user's units, rounded as the app rounds it.
+func (s Style) convertValue(quantity answer.Quantity, value float64) (number, unit string) {
+	isSpeed := quantity == answer.WindSpeed || quantity == answer.GustSpeed
+	switch {
+	case isSpeed && s.IsImperial:
+		value, unit = value*3600/1609.344, " mph"
+	case isSpeed:
+		value, unit = value*3600/1000, " km/h"
+	case quantity == answer.Temperature && s.IsImperial:
+		value, unit = value*9/5+32, "°F"
+	case quantity == answer.Temperature:
+		unit = "°C"
+	case quantity != answer.UVIndex:
+		unit = "%"
+	}
+	return strconv.Itoa(int(math.Floor(value + 0.5))), unit
+}
+
+func (s Style) formatValue(quantity answer.Quantity, value float64) string {
+	number, unit := s.convertValue(quantity, value)
+	return number + unit
+}
+
+// formatExtent returns "12 to 16°C", or "16°C" when both ends read the same.
+func (s Style) formatExtent(measurement answer.Measurement) string {
+	low, _ := s.convertValue(measurement.Quantity, measurement.Low.Value)
+	high, unit := s.convertValue(measurement.Quantity, measurement.High.Value)
+	if low == high {
+		return high + unit
+	}
+	return low + " to " + high + unit
+}
+
+// formatSummary returns "12 to 16°C, 40% cloud, wind up to 20 km/h and a rain chance of 10%".
+func (s Style) formatSummary(measurements []answer.Measurement) string {
+	parts := make([]string, len(measurements))
+	for index, measurement := range measurements {
+		switch highest := s.formatValue(measurement.Quantity, measurement.High.Value); measurement.Quantity {
+		case answer.CloudCover:
+			parts[index] = s.formatExtent(measurement) + " cloud"
+		case answer.WindSpeed:
+			parts[index] = "wind up to " + highest
+		case answer.RainChance:
+			parts[index] = "a rain chance of " + highest
+		default:
+			parts[index] = s.formatExtent(measurement)
+		}
+	}
+	return joinWords(parts)
+}
+
+func (w *writer) spansSeveralDays() bool {
+	first, last := w.Period[0], w.Period[len(w.Period)-1]
+	return first.Date != last.Date || first.To-first.From > 24*time.Hour
+}
+
+// formatSpan writes an interval within the period, with its day when the period has several.
+func (w *writer) formatSpan(interval astronomy.Interval) string {
+	switch {
+	case w.spansSeveralDays():
+		return w.formatDatedRange(interval)
+	case interval.Duration() >= 23*time.Hour:
+		return "all day"
+	default:
+		return w.formatRange(interval)
+	}
+}
+
+func (w *writer) formatSpells(spells []astronomy.Interval) string {
+	var parts []string
+	for _, spell := range spells[:min(len(spells), maxListedSpellCount)] {
+		parts = append(parts, w.formatSpan(spell))
+	}
+	if len(spells) > maxListedSpellCount {
+		parts = append(parts, "again later")
+	}
+	return joinWords(parts)
+}
+
+func (w *writer) formatReading(quantity answer.Quantity, reading answer.Reading) string {
+	text := w.formatValue(quantity, reading.Value) + " at " + w.formatHour(reading.Time)
+	if w.spansSeveralDays() {
+		text += " " + w.formatOnDay(localdate.Of(reading.Time, w.zone))
+	}
+	return text
+}
+
+func (w *writer) writeMeasurement(m answer.Measurement) string {
+	subject := capitalize(quantityNames[m.Quantity]) + " " + w.formatScope()
+	if low := w.formatValue(m.Quantity, m.Low.Value); low == w.formatValue(m.Quantity, m.High.Value) {
+		return subject + " is " + low
+	}
+	return fmt.Sprintf("%s ranges from %s to %s", subject, w.formatReading(m.Quantity, m.Low), w.formatReading(m.Quantity, m.High))
+}
+
+func (w *writer) writeRainfall(rainfall answer.Rainfall) (first, second string) {
+	peak := rainfall.Chance.High
+	if len(rainfall.Spells) == 0 && peak.Value < possibleRainPercent {
+		return fmt.Sprintf("Rain is unlikely %s: the highest chance is %s", w.formatScope(), w.formatValue(answer.RainChance, peak.Value)), ""
+	}
+	second = "The chance peaks at " + w.formatReading(answer.RainChance, peak)
+	if len(rainfall.Spells) == 0 {
+		return "Rain is possible " + w.formatScope(), second
+	}
+
+	amount := fmt.Sprintf("%.1f mm", rainfall.TotalMm)
+	if w.IsImperial {
+		amount = fmt.Sprintf("%.2f in", rainfall.TotalMm/25.4)
+	}
+	second += ", with " + amount + " in all"
+	if rainfall.HasThunderstorm {
+		second += ", and thunderstorms are forecast"
+	}
+	return fmt.Sprintf("Rain is likely %s: %s", w.formatScope(), w.formatSpells(rainfall.Spells)), second
+}
+
+func (w *writer) writeWind(wind answer.Wind) (first, second string) {
+	first = w.writeMeasurement(wind.Speed)
+	if wind.Gust != nil {
+		first += ", with gusts up to " + w.formatValue(answer.GustSpeed, wind.Gust.High.Value)
+	}
+	limit := fmt.Sprintf("your %slimit of %s", w.formatShootType(), w.formatValue(answer.WindSpeed, w.Site.Profile.MaxWind))
+	if len(wind.WarningSpells) == 0 {
+		return first, "That raises no warning against " + limit
+	}
+	return first, fmt.Sprintf("It's too windy or gusty for %s: %s", limit, w.formatSpells(wind.WarningSpells))
+}
+
+func (w *writer) writeFog(cloud answer.Cloud) string {
+	switch {
+	case len(cloud.LikelyFog) > 0:
+		return "By my estimate, fog is likely " + w.formatSpells(cloud.LikelyFog)
+	case !w.Question.Mentions(question.SubjectFog):
+		return ""
+	case len(cloud.PossibleFog) > 0:
+		return "By my estimate, fog is possible " + w.formatSpells(cloud.PossibleFog)
+	default:
+		return "By my estimate, fog is unlikely"
+	}
+}
+
+func (w *writer) writeConditions(conditions answer.Conditions) (first, second string) {
+	first = fmt.Sprintf("%s, expect %s", capitalize(w.formatScope()), w.formatSummary(conditions.Measurements))
+	switch outlook := conditions.Outlook; {
+	case outlook.Window != nil:
+		return first, fmt.Sprintf("The best %swindow is %s", w.formatShootType(), w.formatWindow(*outlook.Window))
+	case !outlook.Peak.HasScore:
+		return first, ""
+	case outlook.Slot.IsMoment():
+		return first, fmt.Sprintf("That scores %d %s", outlook.Peak.Score, formatWarnings(outlook.Peak.Warnings))
+	default:
+		return first, fmt.Sprintf("There's no %swindow because %s", w.formatShootType(), noWindowReasons[outlook.Reason])
+	}
+}
+
+func (w *writer) writeWeatherRanking(ranking answer.WeatherRanking) string {
+	formatValue := func(extreme answer.Extreme) string {
+		if ranking.Quantity == answer.CloudCover {
+			return w.formatValue(ranking.Quantity, extreme.Value) + " on average"
+		}
+		return "up to " + w.formatValue(ranking.Quantity, extreme.Value)
+	}
+	scope, each := w.formatScope(), "on each day"
+	lowest, highest := w.formatSlot(ranking.Lowest.Slot), w.formatSlot(ranking.Highest.Slot)
+	if w.Question.Intent == question.BestLocation {
+		scope, each = w.formatWhen(), "at each place"
+		lowest, highest = "at "+ranking.Lowest.Place.Name, "at "+ranking.Highest.Place.Name
+	}
+	subject := capitalize(scope) + ", " + quantityNames[ranking.Quantity]
+	if formatValue(ranking.Lowest) == formatValue(ranking.Highest) {
+		return fmt.Sprintf("%s is %s %s", subject, formatValue(ranking.Lowest), each)
+	}
+	return fmt.Sprintf("%s is lowest %s (%s) and highest %s (%s)", subject, lowest, formatValue(ranking.Lowest), highest, formatValue(ranking.Highest))
+}

@@ -109,6 +109,7 @@ func TestServerRefusesInvalidSetting(t *testing.T) {
 		{"JWT_SECRET", "change-me"},
 		{"JWT_SECRET", strings.Repeat("secret", 8)},
 		{"AUTH_REQUESTS_PER_MINUTE", "0"},
+		{"SMTP_PORT", "submission"},
 		{"TRUSTED_PROXIES", "the-proxy"},
 	} {
 		environment := maps.Clone(validEnvironment)

@@ -2,7 +2,6 @@
 package config
 
 import (
-	"fmt"
 	"log/slog"
 	"net"
 	"strconv"
@@ -30,7 +29,7 @@ type Config struct {
 func Load(environment map[string]string) (Config, error) {
 	config, err := env.ParseAsWithOptions[Config](env.Options{Environment: environment})
 	if err != nil {
-		return Config{}, fmt.Errorf("read settings: %w", err)
+		return Config{}, nameUnparsableVariable(environment, err)
 	}
 	trimEntries(config.TrustedProxies)
 	trimEntries(config.GoogleClientIDs)

@@ -5,6 +5,8 @@ import (
 	"fmt"
 	"slices"
 	"strings"
+
+	"github.com/caarlos0/env/v11"
 )
 
 const (
@@ -22,6 +24,18 @@ func (c Config) validate() error {
 		return errors.New("AUTH_REQUESTS_PER_MINUTE must be at least 1")
 	}
 	return nil
+}
+
+// nameUnparsableVariable finds the variable behind loadErr by parsing each one alone, because an
+// env.ParseError names only the struct field.
+func nameUnparsableVariable(environment map[string]string, loadErr error) error {
+	for name, value := range environment {
+		_, err := env.ParseAsWithOptions[Config](env.Options{Environment: map[string]string{name: value}})
+		if parseErr, ok := errors.AsType[env.ParseError](err); ok {
+			return fmt.Errorf("parse %s: %w", name, parseErr.Err)
+		}
+	}
+	return fmt.Errorf("read settings: %w", loadErr)
 }
 
 func isWeakSecret(secret string) bool {

@@ -42,16 +42,33 @@ function isHealthy(url: string): Promise<boolean> {
  * Starts the dev server on an empty database of its own, whose name ends in `serverName`.
  * Its log is build/<serverName>.log.
  */
-export async function startDevServer(
+export function startDevServer(
   serverName: string,
   environment: Record<string, string> = {},
 ): Promise<DevServer> {
+  return spawnServer({ serverName, logName: serverName, flags: ['-reset'], environment });
+}
+
+/** Starts a second process on the database of the running server named `serverName`. */
+export function startDevReplica(serverName: string): Promise<DevServer> {
+  return spawnServer({ serverName, logName: `${serverName}-replica`, flags: [] });
+}
+
+interface SpawnOptions {
+  serverName: string;
+  logName: string;
+  flags: string[];
+  environment?: Record<string, string>;
+}
+
+async function spawnServer(options: SpawnOptions): Promise<DevServer> {
+  const { serverName, logName, flags, environment } = options;
   const databaseUrl = new URL(process.env.E2E_DATABASE_URL ?? DEFAULT_DATABASE_URL);
   databaseUrl.pathname += `_${serverName}`;
   const port = await findFreePort();
-  const logPath = path.join(rootDirectory, `build/${serverName}.log`);
+  const logPath = path.join(rootDirectory, `build/${logName}.log`);
   const logFile = openSync(logPath, 'w');
-  const serverProcess = spawn(binaryPath, ['-reset'], {
+  const serverProcess = spawn(binaryPath, flags, {
     cwd: path.join(rootDirectory, 'server'),
     env: { ...process.env, DATABASE_URL: databaseUrl.href, PORT: String(port), ...environment },
     stdio: ['ignore', logFile, logFile],

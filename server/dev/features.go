@@ -27,5 +27,6 @@ func newFeatures(flags options) []feature {
 		{configure: configureBilling, addControls: addPlanControls},
 		{addControls: addJobControls},
 		{seed: seedLocations},
+		{seed: seedShoots},
 	}
 }

@@ -139,7 +139,7 @@ func TestAShootKeepsItsScoreDuringAProviderOutage(t *testing.T) {
 
 func TestAShootIsSavedWhileTheProviderHangs(t *testing.T) {
 	server := weathertest.New(t)
-	server.Upstream.SetHandler("/v1/forecast", providertest.BlockUntilCleanup(t))
+	server.Upstream.SetHandler("/v1/forecast", providertest.BlockUntilDisconnect())
 
 	assert.Nil(t, server.NewFreeUser().CreateShoot().LastScore)
 }

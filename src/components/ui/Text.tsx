@@ -29,7 +29,8 @@ export function Text({
     ...metrics,
     color: theme.colors[color],
     fontFamily: theme.fonts[weight ?? variantWeight],
-    fontVariant: ['tabular-nums'],
+    // Tabular digits align columns, but leave visible gaps around a 1 in a headline.
+    fontVariant: metrics.fontSize < theme.typography.title.fontSize ? ['tabular-nums'] : undefined,
     textAlign: align,
     flexShrink: 1,
   };

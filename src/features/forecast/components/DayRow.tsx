@@ -65,7 +65,7 @@ export function DayRow({
           </Description>
         </Column>
         <Row>
-          <ScoreBadge score={score} muted={isStale || day.isLowConfidence} />
+          <ScoreBadge score={score} muted={isStale || !bestWindow} />
           {!bestWindow && (
             <ChevronCell>
               <Icon icon={ChevronRight} size={18} />

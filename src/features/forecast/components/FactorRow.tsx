@@ -1,20 +1,8 @@
-import Cloud from 'lucide-react-native/icons/cloud';
-import CloudRain from 'lucide-react-native/icons/cloud-rain';
-import Sunset from 'lucide-react-native/icons/sunset';
-import Thermometer from 'lucide-react-native/icons/thermometer';
-import Wind from 'lucide-react-native/icons/wind';
 import styled from 'styled-components/native';
-import { Column, getScoreTone, Icon, type IconComponent, Row, Text } from '../../../components/ui';
-import { type Factor, FACTOR_LABELS, type FactorExplanation } from '../../../domain/scoring';
+import { FACTOR_ICONS } from '../../../components/factorIcons';
+import { Column, getScoreTone, Icon, Row, Text } from '../../../components/ui';
+import { FACTOR_LABELS, type FactorExplanation } from '../../../domain/scoring';
 import { Meter } from './Meter';
-
-const FACTOR_ICONS: Record<Factor, IconComponent> = {
-  light: Sunset,
-  cloud: Cloud,
-  rain: CloudRain,
-  wind: Wind,
-  temp: Thermometer,
-};
 
 export function FactorRow({
   explanation,

@@ -56,8 +56,9 @@ function HourRowContent({
   const variant = isNarrow ? 'caption' : 'small';
   const valueColor = isStale ? 'textMuted' : 'text';
   const warningColor = isStale ? 'textMuted' : 'danger';
-  // Outside a window, the icon already tells that an hour has no usable light.
-  const hasWarningMark = warnings.some(warning => warning !== 'light' || highlight !== 'none');
+  // Half of all hours have no usable light. Outside a window they get a grey score and no mark.
+  const isUnlit = highlight === 'none' && warnings.includes('light');
+  const hasWarningMark = warnings.some(warning => warning !== 'light' || !isUnlit);
 
   function renderValue(column: keyof typeof COLUMN_FLEX, value: string) {
     const hasWarning = warnings.some(warning => warning === column);
@@ -91,7 +92,7 @@ function HourRowContent({
           size="small"
           score={hour.score}
           solid={highlight === 'best'}
-          muted={isStale || hour.isLowConfidence}
+          muted={isStale || isUnlit || hour.isLowConfidence}
         />
         {hasWarningMark && (
           <WarningMark>

@@ -15,7 +15,7 @@ import { explainScore, type ScoredHour, WARNING_LABELS } from '../../../domain/s
 import { formatDayLabel } from '../../../domain/time';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { LoadedForecast, PlanHandler } from '../types';
-import { getPlanRange, isInBestWindow } from '../utils/hourSections';
+import { getHourPlanRange, isInBestWindow } from '../utils/hourSections';
 import { getHourStats } from '../utils/hourStats';
 import { describeHourLight } from '../utils/lightText';
 import { CloudLayers } from './CloudLayers';
@@ -44,7 +44,7 @@ export function HourSheet({
 
   function planShoot() {
     onClose();
-    onPlan(getPlanRange(scored, hour));
+    onPlan(getHourPlanRange(scored, hour));
   }
 
   return (

@@ -35,6 +35,7 @@ const TableText = styled(Text).attrs({ maxFontSizeMultiplier: MAX_FONT_SCALE })`
 
 export const TimeCell = styled(TableText)`
   width: ${TIME_WIDTH}px;
+  font-variant: proportional-nums;
 `;
 
 export const DateCell = styled(TableText)`

@@ -33,7 +33,14 @@ export function HourTable({ forecast, hours, now, onPlan }: HourTableProps) {
     const runHighlight = run.window ? 'window' : 'none';
     return (
       <Fragment key={run.start}>
-        {run.window && <WindowHeading window={run.window} forecast={forecast} onPlan={onPlan} />}
+        {run.window && (
+          <WindowHeading
+            window={run.window}
+            hours={run.hours}
+            forecast={forecast}
+            onPlan={onPlan}
+          />
+        )}
         {run.hours.map(hour => (
           <HourRow
             key={hour.start}

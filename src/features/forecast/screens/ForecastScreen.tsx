@@ -76,7 +76,8 @@ function ForecastTabs({ place, isSaved, onSelectPlace }: ForecastTabsProps) {
           </Tabs.Screen>
         ))}
       </Tabs.Navigator>
-      <LocationPickerSheet canManage
+      <LocationPickerSheet
+        canManage
         visible={isPickerVisible}
         place={place}
         onSelect={onSelectPlace}

@@ -48,13 +48,30 @@ export function groupHours(scored: ScoredForecast, hours: readonly ScoredHour[])
   });
 }
 
+/** Returns the day's best window that includes any of `hours`. */
+function findBestWindowOf(scored: ScoredForecast, hours: readonly ScoredHour[]) {
+  return scored.days.find(day => day.bestWindow?.hours.some(hour => hours.includes(hour)))
+    ?.bestWindow;
+}
+
 export function isInBestWindow(scored: ScoredForecast, hour: ScoredHour): boolean {
-  return scored.days.some(day => day.bestWindow?.hours.includes(hour));
+  return Boolean(findBestWindowOf(scored, [hour]));
+}
+
+/** Returns the part of `window` to plan from `hours`, which are the rows of it that were pressed. */
+export function getWindowPlanRange(
+  scored: ScoredForecast,
+  window: ShootingWindow,
+  hours: readonly ScoredHour[],
+): ShootingWindow {
+  return (
+    findBestWindowOf(scored, hours) ?? findBestPart(window, scored.profile.preferences.timeBands)
+  );
 }
 
 /** Returns the best part of the window of `hour` when `hour` is in that part, and else `hour`. */
-export function getPlanRange(scored: ScoredForecast, hour: ScoredHour): TimeRange {
+export function getHourPlanRange(scored: ScoredForecast, hour: ScoredHour): TimeRange {
   const window = findWindowOf(scored, hour);
-  const bestPart = window && findBestPart(window, scored.profile.preferences.timeBands);
+  const bestPart = window && getWindowPlanRange(scored, window, [hour]);
   return bestPart?.hours.includes(hour) ? bestPart : hour;
 }

@@ -1,0 +1,41 @@
+import {
+  ASTRO_PROFILE,
+  buildForecast,
+  FORECAST_NOW,
+  FORECAST_PLACE,
+  LANDSCAPE_PROFILE,
+} from '../../../dev/fixtures/forecast';
+import { HOUR_MS, MINUTE_MS } from '../../domain/time';
+import { getScoredForecast } from '../scoredForecastCache';
+
+const forecast = buildForecast();
+
+function scoreAt(now: number, profile = LANDSCAPE_PROFILE) {
+  return getScoredForecast({ ...FORECAST_PLACE }, forecast, { ...profile }, now);
+}
+
+it('reuses the result within an hour', () => {
+  expect(scoreAt(FORECAST_NOW + MINUTE_MS)).toBe(scoreAt(FORECAST_NOW));
+});
+
+it('keeps the result while another shoot type is scored', () => {
+  const landscape = scoreAt(FORECAST_NOW);
+
+  scoreAt(FORECAST_NOW, ASTRO_PROFILE);
+
+  expect(scoreAt(FORECAST_NOW)).toBe(landscape);
+});
+
+it('rescores when the hour changes', () => {
+  const { currentHour } = scoreAt(FORECAST_NOW);
+
+  expect(scoreAt(FORECAST_NOW + HOUR_MS).currentHour?.start).toBe(currentHour?.end);
+});
+
+it('rescores when a weight changes', () => {
+  scoreAt(FORECAST_NOW);
+  const weights = { light: 10, cloud: 0, rain: 0, wind: 0, temp: 0 };
+  const preferences = { ...LANDSCAPE_PROFILE.preferences, weights };
+
+  expect(scoreAt(FORECAST_NOW, { ...LANDSCAPE_PROFILE, preferences }).currentHour?.score).toBe(50);
+});

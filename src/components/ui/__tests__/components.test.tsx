@@ -53,14 +53,14 @@ it('toggles a switch when its title is pressed', () => {
   expect(onValueChange).toHaveBeenCalledWith(true);
 });
 
-it('reports the pressed option of an option sheet', () => {
+it('reports the pressed option of an option sheet', async () => {
   const onSelect = jest.fn();
   const options = [{ value: 'metric', label: 'Metric' }];
   renderWithProviders(
     <OptionSheet visible title="Units" options={options} onSelect={onSelect} onClose={jest.fn()} />,
   );
 
-  fireEvent.press(screen.getByText('Metric'));
+  fireEvent.press(await screen.findByText('Metric'));
 
   expect(onSelect).toHaveBeenCalledWith('metric');
 });

@@ -31,8 +31,8 @@ function renderHome(
   return { onPlan };
 }
 
-function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getAllByRole('button', { name })[0]!);
+function pressFirstRow(label: RegExp) {
+  fireEvent.press(screen.getAllByLabelText(label)[0]!);
 }
 
 function getLabels(pattern: RegExp): string[] {
@@ -43,7 +43,7 @@ describe('header', () => {
   it('plans the best window of today', () => {
     const { onPlan } = renderHome();
 
-    pressButton('Plan this shoot');
+    fireEvent.press(screen.getByText('Plan this shoot'));
 
     expect(onPlan).toHaveBeenCalledWith(expect.objectContaining(TODAYS_BEST_WINDOW));
   });
@@ -85,7 +85,7 @@ describe('Hourly', () => {
   it('plans the best part of a pressed window', () => {
     const { onPlan } = renderHome();
 
-    pressButton(/^Shooting window/);
+    pressFirstRow(/^Shooting window/);
 
     expect(onPlan).toHaveBeenCalledWith(expect.objectContaining(TODAYS_BEST_WINDOW));
   });
@@ -114,12 +114,12 @@ describe('Hourly', () => {
     expect(getLabels(/humidity/)[1]).toMatch(/^03:30,/);
   });
 
-  it('opens the full text of an official notice', () => {
+  it('opens the full text of an official notice', async () => {
     renderHome({}, { noticeList: HIGH_SURF_NOTICES });
 
-    pressButton('Details');
+    fireEvent.press(screen.getByText('Details'));
 
-    expect(screen.getByText(/never turn your back on the ocean/)).toBeOnTheScreen();
+    expect(await screen.findByText(/never turn your back on the ocean/)).toBeOnTheScreen();
   });
 
   it('hides a cached notice that has ended', () => {
@@ -165,28 +165,28 @@ describe('a forecast fetched eight hours ago, before midnight', () => {
 });
 
 describe('hour sheet', () => {
-  it('labels the sunset colour as an estimate', () => {
+  it('labels the sunset colour as an estimate', async () => {
     renderHome();
 
-    pressButton(/^18:00,/);
+    pressFirstRow(/^18:00,/);
 
-    expect(screen.getByText('Sunset colour (estimate)')).toBeOnTheScreen();
+    expect(await screen.findByText('Sunset colour (estimate)')).toBeOnTheScreen();
   });
 
-  it('plans the best window from one of its hours', () => {
+  it('plans the best window from one of its hours', async () => {
     const { onPlan } = renderHome();
 
-    pressButton(/^18:00,/);
-    pressButton('Plan a shoot');
+    pressFirstRow(/^18:00,/);
+    fireEvent.press(await screen.findByText('Plan a shoot'));
 
     expect(onPlan).toHaveBeenCalledWith(expect.objectContaining(TODAYS_BEST_WINDOW));
   });
 
-  it('plans an hour outside any window by itself', () => {
+  it('plans an hour outside any window by itself', async () => {
     const { onPlan } = renderHome();
 
-    pressButton(/^21:00,/);
-    pressButton('Plan a shoot');
+    pressFirstRow(/^21:00,/);
+    fireEvent.press(await screen.findByText('Plan a shoot'));
 
     const start = Date.parse('2027-10-12T21:00-07:00');
     expect(onPlan).toHaveBeenCalledWith(expect.objectContaining({ start, end: start + HOUR_MS }));
@@ -213,7 +213,7 @@ describe('7-day', () => {
   it("plans a day's best window", () => {
     const { onPlan } = renderHome({}, { tab: 'Week' });
 
-    pressButton('Plan Today, 17:00 – 19:00');
+    fireEvent.press(screen.getByLabelText('Plan Today, 17:00 – 19:00'));
 
     expect(onPlan).toHaveBeenCalledWith(expect.objectContaining(TODAYS_BEST_WINDOW));
   });

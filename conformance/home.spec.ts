@@ -2,7 +2,6 @@ import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import path from 'node:path';
 import {
   createAccount,
   expect,
@@ -13,6 +12,7 @@ import {
 } from '../e2e/support';
 import type { DevServer } from '../e2e/support/devServer';
 import { createLocation, getForecast } from '../src/api/generated';
+import { getReferencePath } from './referenceData';
 
 const RECORDING_PATH = 'samples/open_meteo/forecast_16_days_unixtime.json';
 /** 8:05 AM in Paris on the day of the recording. */
@@ -34,7 +34,7 @@ const EXPECTED_ROWS = [
   '10 PM, score 66, Night, No usable light, rain 0%, cloud 55%, wind 14 km/h, temperature 18°',
 ];
 
-const recording = readFileSync(path.join(process.env.REFERENCE_DATA_DIR!, RECORDING_PATH));
+const recording = readFileSync(getReferencePath(RECORDING_PATH));
 const provider = createServer((_request, response) => {
   response.setHeader('Content-Type', 'application/json').end(recording);
 });

@@ -1,15 +1,7 @@
 import type { Page } from '@playwright/test';
 import { createLocation } from '../src/api/generated';
 import { HOUR_MS } from '../src/domain/time';
-import {
-  callDevRoute,
-  createAccount,
-  expect,
-  launchApp,
-  openTab,
-  setControl,
-  test,
-} from './support';
+import { createAccount, expect, launchApp, openTab, setControl, setWeather, test } from './support';
 
 // No other flow uses this region, so fixing its weather affects no other test.
 const PLACE = { name: 'Cannon Beach', lat: 45.89, lon: -123.96, timezone: 'America/Los_Angeles' };
@@ -37,10 +29,7 @@ async function restartAfter(page: Page, hourCount: number) {
   await page.reload();
 }
 
-test.beforeAll(async () => {
-  const near = { lat: PLACE.lat, lon: PLACE.lon };
-  await callDevRoute({ method: 'POST', url: '/dev/weather', data: { scenario: 'fine', near } });
-});
+test.beforeAll(() => setWeather({ scenario: 'fine', near: PLACE }));
 
 test('Hourly scores 48 hours and highlights every run that reaches 70', async ({ page }) => {
   await openHome(page);

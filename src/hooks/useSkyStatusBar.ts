@@ -1,12 +1,15 @@
 import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { StatusBar } from 'react-native';
-
-function applyLightStatusBar() {
-  const entry = StatusBar.pushStackEntry({ barStyle: 'light-content' });
-  return () => StatusBar.popStackEntry(entry);
-}
+import { useTheme } from 'styled-components/native';
 
 /** Keeps the status bar light while a screen with a sky behind it has the focus. */
 export function useSkyStatusBar(): void {
-  useFocusEffect(applyLightStatusBar);
+  const { isDark } = useTheme();
+  useFocusEffect(
+    useCallback(() => {
+      StatusBar.setBarStyle('light-content');
+      return () => StatusBar.setBarStyle(isDark ? 'light-content' : 'dark-content');
+    }, [isDark]),
+  );
 }

@@ -3,9 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { getErrorMessage } from '../../../api/errors';
 import type { Place } from '../../../api/generated';
+import { SkyStatusBar } from '../../../components/SkyStatusBar';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useSelectedPlace } from '../../../hooks/useSelectedPlace';
-import { useSkyStatusBar } from '../../../hooks/useSkyStatusBar';
 import { LocationPickerSheet, useSavePlace } from '../../locations';
 import { FORECAST_TABS, ForecastTabBar } from '../components/ForecastTabBar';
 import { NoPlaceView } from '../components/NoPlaceView';
@@ -53,7 +53,6 @@ function ForecastTabs({ place, isSaved, onSelectPlace }: ForecastTabsProps) {
   const notices = useWeatherNotices(place);
   const { savePlace, isSaving } = useSavePlace();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
-  useSkyStatusBar();
 
   const viewProps = {
     state: { ...state, onRefresh: () => Promise.all([state.onRefresh(), notices.refetch()]) },
@@ -69,6 +68,7 @@ function ForecastTabs({ place, isSaved, onSelectPlace }: ForecastTabsProps) {
 
   return (
     <>
+      <SkyStatusBar />
       <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
         {FORECAST_TABS.map(({ name }) => (
           <Tabs.Screen key={name} name={name}>

@@ -105,6 +105,10 @@ func (a *Answer) findLightTimes() LightTimes {
 		subjects = []question.Subject{question.SubjectSunrise, question.SubjectSunset}
 	}
 	first, last := a.Period[0], a.Period[len(a.Period)-1]
+	// The sunrise of "tonight" is the one that ends it.
+	if first.Hours == question.Night && !slices.ContainsFunc(subjects, func(subject question.Subject) bool { return !sunEvents[subject].isRising }) {
+		first.Date, last.Date = first.Date+1, last.Date+1
+	}
 	days := []LightDay{describeLightDay(a.Site, first, subjects)}
 	// Asked without a date after it has passed, "when is sunrise?" also gets tomorrow's.
 	if len(a.Question.Period) == 0 && days[0].isOver(a.Site.Now) {

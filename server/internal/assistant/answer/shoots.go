@@ -73,6 +73,8 @@ func SelectShoots(q question.Question, shoots []api.Shoot) []api.Shoot {
 	switch {
 	case len(both) > 0:
 		return both
+	case len(dated) > 0 && q.Mentions(question.SubjectNextShoot):
+		return dated[:1]
 	case len(dated) > 0:
 		return dated
 	default:

@@ -58,7 +58,8 @@ var evidenceTable = []evidence{
 
 	{BestTime, 7, compilePattern(`(best|good|better|highest score)( \S+){0,2} (time|hour|window|moment|part|stretch)|(best|good) light|window`)},
 	{BestTime, 6, compilePattern(`(when|(what|which) (time|hour|part))` + anyWords + `(best|better|good|(score|weather|light) (peak|highest)|highest score|(should|can|could|to|do)` + fewWords + activityWords + `)`)},
-	{BestTime, 4, compilePattern(`time_ or` + fewWords + `time_|when should|(when|time)` + anyWords + `(shoot|photo|portrait|landscape|product|drone|video)|` + activityWords + anyWords + `(when|what time)`)},
+	{BestTime, 4, compilePattern(`time_ or` + fewWords + `time_|(when|what time) should|(when|time)` + anyWords + `(shoot|photo|portrait|landscape|product|drone|video)|` + activityWords + anyWords + `(when|what time)`)},
+	{BestTime, 5, compilePattern(`(pick|find|suggest|recommend|choose|need)` + fewWords + `(a time|hour)`)},
 	{BestTime, 3, compilePattern(`best|when`)},
 
 	{NightSky, 8, compilePattern(`moon|stars|milkyway`)},

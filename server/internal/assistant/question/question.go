@@ -91,7 +91,7 @@ func Parse(text string, context Context) Question {
 	parsed.Intent = intent
 
 	var previousPeriod Period
-	if previous := context.Previous; previous != nil && intent != Unsupported && (isElliptical || isFollowUp(sentence)) {
+	if previous := context.Previous; previous != nil && intent != Unsupported && (isElliptical || isFollowUp(sentence, times.remainder)) {
 		parsed.inherit(*previous, isElliptical, times)
 		previousPeriod = previous.Period
 	}
@@ -110,8 +110,10 @@ func (q *Question) Mentions(subjects ...Subject) bool {
 	return slices.ContainsFunc(subjects, func(subject Subject) bool { return slices.Contains(q.Subjects, subject) })
 }
 
-func isFollowUp(sentence string) bool {
-	isFragment := !strings.Contains(sentence, " ") || (strings.HasPrefix(sentence, "why") && strings.Count(sentence, " ") < 5)
+// isFollowUp reports whether sentence refers back, or is a fragment such as "any rain?" or "why not?".
+func isFollowUp(sentence, remainder string) bool {
+	wordCount := len(strings.Fields(remainder))
+	isFragment := !detailWord.MatchString(remainder) && (wordCount <= 2 || (strings.HasPrefix(sentence, "why") && wordCount <= 5))
 	return isFragment || followUpOpening.MatchString(sentence) || backReference.MatchString(sentence)
 }
 

@@ -117,6 +117,7 @@ func TestParseReadsIntents(t *testing.T) {
 		"will it rain at the wedding":             question.ShootStatus,
 		"how is my sunrise shoot looking":         question.ShootStatus,
 		"how does Golden Gate Park look tomorrow": question.Conditions,
+		"wether today":                            question.Conditions,
 		"who won the game last night":             question.Unsupported,
 		"what is the best pizza":                  question.Unsupported,
 		"when is high tide":                       question.Unsupported,
@@ -165,6 +166,7 @@ func TestFollowUpsKeepWhatTheyLeaveOut(t *testing.T) {
 		"Lands End?":             "wind drone Land's End Mar 13 04:00-12:00",
 		"and for video":          "wind video Baker Beach Mar 13 04:00-12:00",
 		"will it rain then":      "rain drone Baker Beach Mar 13 04:00-12:00",
+		"any rain?":              "rain drone Baker Beach Mar 13 04:00-12:00",
 		"will it rain today":     "rain   Mar 10",
 	}
 	for text, expected := range cases {

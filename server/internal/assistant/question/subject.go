@@ -30,6 +30,7 @@ const (
 	SubjectTemperature Subject = "temperature"
 	SubjectHumidity    Subject = "humidity"
 	SubjectUV          Subject = "uv"
+	SubjectNextShoot   Subject = "next shoot"
 	SubjectTide        Subject = "tide"
 	SubjectAurora      Subject = "aurora"
 )
@@ -37,7 +38,8 @@ const (
 var allSubjects = []Subject{
 	SubjectSunrise, SubjectSunset, SubjectDawn, SubjectDusk, SubjectTwilight, SubjectGoldenHour, SubjectBlueHour,
 	SubjectDaylight, SubjectMoon, SubjectFullMoon, SubjectNewMoon, SubjectMilkyWay, SubjectStars, SubjectRain,
-	SubjectWind, SubjectCloud, SubjectFog, SubjectTemperature, SubjectHumidity, SubjectUV, SubjectTide, SubjectAurora,
+	SubjectWind, SubjectCloud, SubjectFog, SubjectTemperature, SubjectHumidity, SubjectUV, SubjectNextShoot,
+	SubjectTide, SubjectAurora,
 }
 
 // subjectAliases replaces the words that differ as evidence of an intent but name the same subject.

@@ -2,6 +2,7 @@ package question
 
 import (
 	_ "embed"
+	"math"
 	"slices"
 	"strings"
 
@@ -21,6 +22,7 @@ var (
 	keywordBySpelling = indexByFirstWord(keywordFile)
 	neutralWords      = indexByFirstWord(neutralFile)
 	ordinaryWords     = indexByFirstWord(ordinaryFile)
+	patternWords      = listPatternWords()
 	// correctionTargets lists keywords first, so that they win a tie.
 	correctionTargets = slices.Concat(slices.Concat(readLines(keywordFile)...), slices.Concat(readLines(neutralFile)...))
 )
@@ -52,7 +54,23 @@ func isOnTopic(word string) bool {
 }
 
 func isKnown(word string) bool {
-	return isOnTopic(word) || ordinaryWords[word] != ""
+	return isOnTopic(word) || ordinaryWords[word] != "" || patternWords[word]
+}
+
+// listPatternWords returns the words that phrases and evidence spell out, which are never typos.
+func listPatternWords() map[string]bool {
+	var sources []string
+	for _, rule := range slices.Concat(phraseRewrites, timeRewrites) {
+		sources = append(sources, rule.pattern.String())
+	}
+	for _, entry := range evidenceTable {
+		sources = append(sources, entry.pattern.String())
+	}
+	words := map[string]bool{}
+	for _, word := range wordPattern.FindAllString(strings.Join(sources, " "), -1) {
+		words[word] = true
+	}
+	return words
 }
 
 func isTransposition(a, b string) bool {
@@ -75,12 +93,17 @@ func measureTypo(typed, intended string) (cost int, isTypo bool) {
 		return 0, false
 	}
 	distance := levenshtein.ComputeDistance(typed, intended)
+	cost = 2 * distance
+	// A dropped letter is likelier than a wrong one: "wether" is "weather", not "wetter".
+	if len(typed) < len(intended) {
+		cost--
+	}
 	if length == 4 {
 		// Only a dropped vowel, as in "wnd", or a doubled letter, as in "fogg".
 		isDoubled := string(slices.Compact([]byte(typed))) == intended
-		return distance, distance == 1 && (isDoubled || !strings.ContainsAny(typed, "aeiou"))
+		return cost, distance == 1 && (isDoubled || !strings.ContainsAny(typed, "aeiou"))
 	}
-	return distance, distance == 1 || (distance == 2 && length >= 8 && typed[:2] == intended[:2])
+	return cost, distance == 1 || (distance == 2 && length >= 8 && typed[:2] == intended[:2])
 }
 
 // correctSpelling returns the vocabulary word that an unknown word is a typo of, or else word.
@@ -88,7 +111,7 @@ func correctSpelling(word string) string {
 	if isKnown(word) {
 		return word
 	}
-	best, bestCost := word, 3
+	best, bestCost := word, math.MaxInt
 	for _, target := range correctionTargets {
 		if cost, isTypo := measureTypo(word, target); isTypo && cost < bestCost {
 			best, bestCost = target, cost

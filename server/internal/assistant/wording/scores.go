@@ -103,6 +103,9 @@ func (w *writer) formatOutlook(outlook answer.Outlook) string {
 func (w *writer) writeRanking(ranking answer.Ranking) (first, second string) {
 	scope, noun := w.formatScope(), "day"
 	formatName := func(outlook answer.Outlook) string { return strings.TrimPrefix(w.formatSlot(outlook.Slot), "on ") }
+	if w.Period[0].Hours != question.WholeDay {
+		noun = "option"
+	}
 	if w.Question.Intent == question.BestLocation {
 		scope, noun = w.formatWhen(), "place"
 		formatName = func(outlook answer.Outlook) string { return outlook.Place.Name }
@@ -114,7 +117,7 @@ func (w *writer) writeRanking(ranking answer.Ranking) (first, second string) {
 			fmt.Sprintf("I have no other %s to compare it with", noun)
 	}
 	// Two days are both named anyway.
-	if noun == "day" && len(ranking.Outlooks) == 2 && len(w.Anchors()) == 0 {
+	if w.Question.Intent == question.CompareDays && len(ranking.Outlooks) == 2 && len(w.Anchors()) == 0 {
 		scope = "at " + w.Site.Place.Name
 	}
 	next := ranking.Outlooks[1]

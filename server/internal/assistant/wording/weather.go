@@ -70,7 +70,7 @@ func (s Style) formatSummary(measurements []answer.Measurement) string {
 		case answer.WindSpeed:
 			parts[index] = "wind up to " + highest
 		case answer.RainChance:
-			parts[index] = "a rain chance of " + highest
+			parts[index] = "a rain chance of " + s.formatExtent(measurement)
 		default:
 			parts[index] = s.formatExtent(measurement)
 		}

@@ -1,0 +1,82 @@
+import type { Meta, StoryObj } from '@storybook/react-native';
+import { buildExchange, buildReply, weekendReply } from '../../../../dev/fixtures/assistant';
+import { FORECAST_NOW, FORECAST_PLACE } from '../../../../dev/fixtures/forecast';
+import { DAY_MS } from '../../../domain/time';
+import { AssistantView } from './AssistantScreen.view';
+
+const allowance = { remainingCount: 3, limit: 5, resetsAt: '2027-10-13T00:00:00Z' };
+const sunset = buildExchange('When is sunset?', { reply: buildReply() });
+const weekend = buildExchange('Saturday or Sunday?', { reply: weekendReply });
+
+const meta: Meta<typeof AssistantView> = {
+  title: 'Assistant/Chat',
+  component: AssistantView,
+  args: {
+    placeName: FORECAST_PLACE.name,
+    exchanges: [sunset, weekend],
+    allowance,
+    draft: '',
+    now: FORECAST_NOW,
+    isOnline: true,
+    onChangeDraft() {},
+    onAsk() {},
+    onRetry() {},
+    onPlan() {},
+    onOpenShoot() {},
+    onChoosePlace() {},
+    onClear() {},
+    onUpgrade() {},
+    onBack() {},
+  },
+};
+export default meta;
+
+type Story = StoryObj<typeof AssistantView>;
+
+export const Answers: Story = {};
+export const Empty: Story = {
+  args: { exchanges: [], allowance: { ...allowance, remainingCount: 5 } },
+};
+export const Sending: Story = { args: { exchanges: [sunset, buildExchange('And tomorrow?')] } };
+export const Failed: Story = {
+  args: {
+    exchanges: [
+      sunset,
+      buildExchange('And tomorrow?', {
+        errorMessage: 'The server took too long to answer. Try again.',
+      }),
+    ],
+  },
+};
+export const ShootAndOutOfScope: Story = {
+  args: {
+    exchanges: [
+      buildExchange('How is my shoot on Friday?', {
+        reply: buildReply({
+          text: '“Lookbook” (Baker Beach, 2 – 4 PM on Fri, Oct 15) scores 83 with no warnings.',
+          shoots: [{ id: 'lookbook', title: 'Lookbook' }],
+        }),
+      }),
+      buildExchange('Which lens should I bring?', {
+        reply: buildReply({
+          text: "I can't answer that. Ask me when or where to shoot, or about rain, wind, cloud, temperature, light, the night sky or your shoots.",
+          suggestions: ['When should I shoot tomorrow?', 'When is golden hour?'],
+        }),
+      }),
+    ],
+  },
+};
+export const FreeLimit: Story = { args: { allowance: { ...allowance, remainingCount: 0 } } };
+export const ProLimit: Story = {
+  args: { allowance: { ...allowance, remainingCount: 0, limit: 100 }, onUpgrade: undefined },
+};
+export const OfflineDaysLater: Story = {
+  args: { isOnline: false, now: FORECAST_NOW + 6 * DAY_MS },
+};
+export const LongText: Story = {
+  args: {
+    placeName: 'Point Reyes National Seashore, Chimney Rock overlook',
+    draft: 'Will it rain? '.repeat(40),
+  },
+};
+export const NoPlace: Story = { args: { placeName: undefined } };

@@ -5,21 +5,15 @@ import {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import {
-  type PropsWithChildren,
-  type ReactNode,
-  useEffect,
-  useEffectEvent,
-  useRef,
-  useState,
-} from 'react';
-import { BackHandler, Keyboard } from 'react-native';
+import { type PropsWithChildren, type ReactNode, useEffect, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled, { useTheme } from 'styled-components/native';
 import { Row } from './Flex';
 import { IconButton } from './IconButton';
 import { Footer } from './Screen';
 import { Text } from './Text';
+import { useAndroidBack } from './useAndroidBack';
 import { useKeyboardHeight } from './useKeyboardHeight';
 
 interface SheetProps extends PropsWithChildren {
@@ -52,16 +46,11 @@ function PresentedSheet({
   const modalRef = useRef<BottomSheetModal>(null);
   const [footerHeight, setFooterHeight] = useState(0);
 
-  const handleBackPress = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
+  useAndroidBack(onClose);
 
   useEffect(() => {
     Keyboard.dismiss();
     modalRef.current?.present();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
   }, []);
 
   function handleDismiss() {

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 import {
   Button,
   ErrorBoundary,
@@ -66,6 +66,7 @@ it('reports the pressed option of an option sheet', async () => {
 });
 
 it('closes a sheet on the Android back button', () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
   const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
   const onClose = jest.fn();
   const { rerender } = renderWithProviders(<Sheet visible={false} onClose={onClose} />);

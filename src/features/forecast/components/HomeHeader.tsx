@@ -1,4 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled, { useTheme } from 'styled-components/native';
@@ -25,6 +26,7 @@ import { LightSummary } from './LightSummary';
 
 export interface HomeHeaderActions {
   onOpenPicker: () => void;
+  onOpenAssistant: () => void;
   onOpenPreferences: () => void;
 }
 
@@ -40,6 +42,7 @@ export function HomeHeader({
   sky,
   compact,
   onOpenPicker,
+  onOpenAssistant,
   onOpenPreferences,
 }: HomeHeaderProps) {
   const { place, now, forecast, onPlan } = state;
@@ -58,6 +61,12 @@ export function HomeHeader({
             <Icon icon={ChevronDown} color="onSky" />
           </PlaceButton>
         </Row>
+        <IconButton
+          icon={MessageCircle}
+          label="Assistant"
+          color="onSky"
+          onPress={onOpenAssistant}
+        />
         <IconButton
           icon={SlidersHorizontal}
           label="Preferences"

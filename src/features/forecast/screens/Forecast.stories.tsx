@@ -28,6 +28,7 @@ const meta = {
     onSave: noop,
     onOpenDay: noop,
     onOpenPicker: noop,
+    onOpenAssistant: noop,
     onOpenPreferences: noop,
   },
   render: args => (

@@ -63,6 +63,7 @@ function ForecastTabs({ place, isSaved, onSelectPlace }: ForecastTabsProps) {
     onSave: () => savePlace(place),
     onOpenDay: (date: string) => navigation.navigate('Day', { place, date }),
     onOpenPicker: () => setIsPickerVisible(true),
+    onOpenAssistant: () => navigation.navigate('Assistant'),
     onOpenPreferences: () => navigation.navigate('Preferences'),
   };
 

@@ -1,3 +1,4 @@
+import { AssistantScreen } from '../features/assistant';
 import { ChangePasswordScreen } from '../features/auth';
 import { BoardDetailScreen, BoardsScreen, JoinBoardScreen } from '../features/boards';
 import { CategoriesScreen } from '../features/categories';
@@ -45,6 +46,7 @@ export function SignedInStack() {
             <RootStack.Screen name="Boards" component={BoardsScreen} />
             <RootStack.Screen name="BoardDetail" component={BoardDetailScreen} />
             <RootStack.Screen name="JoinBoard" component={JoinBoardScreen} />
+            <RootStack.Screen name="Assistant" component={AssistantScreen} />
             <RootStack.Screen name="Preferences" component={PreferencesScreen} />
             <RootStack.Screen name="Appearance" component={AppearanceScreen} />
             <RootStack.Screen name="Account" component={AccountScreen} />

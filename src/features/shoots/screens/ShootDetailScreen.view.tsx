@@ -105,20 +105,18 @@ function ScoreSection({
   userId,
   now,
 }: ShootDetailViewProps) {
-  const isActive = isShootActive(shoot, now);
   if (outlook.score !== null) {
     return (
       <ScoreCard
-        score={outlook.score}
+shoot={shoot} score={outlook.score}
         outlook={outlook}
         history={scoreHistory}
-        isActive={isActive}
         isOwnShoot={shoot.ownerId === userId}
         now={now}
       />
     );
   }
-  if (!isActive) {
+  if (!isShootActive(shoot, now)) {
     return null;
   }
   return noScoreReason === 'loading' ? (

@@ -40,11 +40,12 @@ function selectDate(picker: BaseProps | undefined, date: Date) {
   act(() => picker?.onValueChange?.(event, date));
 }
 
-test('iOS shows the given zone and confirms the selection on Done', () => {
+test('iOS shows the given zone and confirms the selection on Done', async () => {
   const { onConfirm } = renderPicker('ios');
+  const doneButton = await screen.findByRole('button', { name: 'Done' });
 
   selectDate(getInlinePicker(), SELECTED_DATE_TIME);
-  fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+  fireEvent.press(doneButton);
 
   expect(getInlinePicker()).toMatchObject({ timeZoneName: 'Pacific/Auckland' });
   expect(onConfirm.mock.calls).toEqual([[SELECTED_DATE_TIME.getTime()]]);

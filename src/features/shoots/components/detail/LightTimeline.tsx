@@ -44,5 +44,5 @@ const EntryRow = styled(Row)`
 `;
 
 const EntryTime = styled(Text)`
-  min-width: 38px;
+  min-width: 42px;
 `;

@@ -1,21 +1,23 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import type { Shoot } from '../../../../api/generated';
 import { Badge, Card, Column, IconTile, Row, Text } from '../../../../components/ui';
 import { WINDOW_MIN_SCORE } from '../../../../domain/scoring';
-import { describeFactorChange, formatScoreDelta } from '../../../../domain/shoots';
+import { describeFactorChange, formatScoreDelta, isShootActive } from '../../../../domain/shoots';
 import { formatUpdatedAgo, isStale } from '../../../../domain/time';
 import type { Units } from '../../../../domain/units';
 import { useFormatters } from '../../../../hooks/useFormatters';
 import type { ShootOutlook } from '../../outlook';
 import { ShootBadges } from '../ShootLabels';
 import { ScoreSparkline } from './ScoreSparkline';
+import { SkyThumbnail } from './SkyThumbnail';
 
 interface ScoreCardProps {
+  shoot: Shoot;
   score: number;
   outlook: ShootOutlook;
   /** Earlier scores, oldest first. */
   history: number[];
-  isActive: boolean;
   isOwnShoot: boolean;
   now: number;
 }
@@ -25,14 +27,15 @@ function describeOutlook(score: number, { trend, warnings }: ShootOutlook, units
     return describeFactorChange(trend.cause, units);
   }
   if (warnings.length > 0) {
-    return 'Conditions are beyond the limits set for this shoot';
+    return 'Some of its hours need a second look';
   }
-  return score >= WINDOW_MIN_SCORE ? 'Conditions look good' : 'Workable, but not at its best';
+  return score >= WINDOW_MIN_SCORE ? 'Conditions look good' : 'Short of a good window';
 }
 
-export function ScoreCard({ score, outlook, history, isActive, isOwnShoot, now }: ScoreCardProps) {
+export function ScoreCard({ shoot, score, outlook, history, isOwnShoot, now }: ScoreCardProps) {
   const { units } = useFormatters();
   const { trend, warnings, fetchedAt } = outlook;
+  const isActive = isShootActive(shoot, now);
   const isCurrent = isActive && !isStale(fetchedAt ?? now, now);
   const scores = history.at(-1) === score ? history : [...history, score];
   const deltaTone = (trend?.delta ?? 0) < 0 ? 'danger' : 'success';
@@ -54,7 +57,7 @@ export function ScoreCard({ score, outlook, history, isActive, isOwnShoot, now }
               </Text>
               {trend && <Badge label={formatScoreDelta(trend.delta)} tone={tone} />}
             </Row>
-            {scores.length > 1 && <ScoreSparkline scores={scores} tone={tone} />}
+            {scores.length > 1 ? <ScoreSparkline scores={scores} tone={tone} /> : <SkyThumbnail shoot={shoot} isWet={warnings.includes('rain')} />}
           </Row>
           <Text color="textMuted">
             {isActive ? describeOutlook(score, outlook, units) : 'The last score it had'}

@@ -1,5 +1,19 @@
-import { createBoard, joinBoard, listBoards, listShoots, setBoardMemberRole } from '../src/api/generated';
-import { getButton, getField, getVisibleText, openEditor, openMyShoots, renameShoot, seedShoot } from './shootHelpers';
+import {
+  createBoard,
+  joinBoard,
+  listBoards,
+  listShoots,
+  setBoardMemberRole,
+} from '../src/api/generated';
+import {
+  getButton,
+  getField,
+  getVisibleText,
+  openEditor,
+  openMyShoots,
+  renameShoot,
+  seedShoot,
+} from './shootHelpers';
 import { createAccount, expect, getActivityTexts, openLink, setControl, test } from './support';
 
 async function seedSharedBoard() {
@@ -11,7 +25,10 @@ async function seedSharedBoard() {
   return { owner, member, board };
 }
 
-test('a new board is joined through its invitation, and its shoots appear live', async ({ page, browser }) => {
+test('a new board is joined through its invitation, and its shoots appear live', async ({
+  page,
+  browser,
+}) => {
   const owner = await createAccount({ plan: 'pro' });
   const memberPage = await browser.newPage();
   await seedShoot(owner);
@@ -26,7 +43,9 @@ test('a new board is joined through its invitation, and its shoots appear live',
   await getButton(page, 'Share').click();
   const [inviteCode] = await getActivityTexts(page, 'Clipboard');
   const inviteLink = `sunslate://join/${inviteCode}`;
-  expect(await getActivityTexts(page, 'Share sheet')).toEqual([expect.stringContaining(inviteLink)]);
+  expect(await getActivityTexts(page, 'Share sheet')).toEqual([
+    expect.stringContaining(inviteLink),
+  ]);
 
   await openLink(memberPage, inviteLink);
   await getButton(memberPage, 'Join board').click();
@@ -92,7 +111,12 @@ test('the board filter separates personal shoots from a board’s', async ({ pag
 
 test('a member who leaves passes their shoots to the owner', async ({ page }) => {
   const { owner, member, board } = await seedSharedBoard();
-  await setBoardMemberRole(board.id, member.session.user.id, { role: 'editor' }, owner.requestOptions);
+  await setBoardMemberRole(
+    board.id,
+    member.session.user.id,
+    { role: 'editor' },
+    owner.requestOptions,
+  );
   const { id } = await seedShoot(member, { boardId: board.id });
   await openMyShoots(page, member);
   await getButton(page, 'Shared boards').click();

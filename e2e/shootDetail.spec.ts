@@ -1,7 +1,15 @@
 import type { Page } from '@playwright/test';
 import { createLocation, getShoot, type Place } from '../src/api/generated';
 import { getButton, getVisibleText, openMyShoots, seedShoot, SMITH_ROCK } from './shootHelpers';
-import { callDevRoute, createAccount, expect, getActivityTexts, setWeather, test, type TestAccount } from './support';
+import {
+  callDevRoute,
+  createAccount,
+  expect,
+  getActivityTexts,
+  setWeather,
+  test,
+  type TestAccount,
+} from './support';
 
 const refreshScores = () => callDevRoute({ method: 'POST', url: '/dev/jobs/refresh-shoot-scores' });
 
@@ -21,12 +29,20 @@ async function openShootAndForecastRain(page: Page, account: TestAccount, locati
   return { shoot, getServerShoot };
 }
 
-test('when the weather turns, the shoot moves to a better time and Undo moves it back', async ({ page }) => {
+test('when the weather turns, the shoot moves to a better time and Undo moves it back', async ({
+  page,
+}) => {
   const location = { ...SMITH_ROCK, name: 'Painted Hills', lat: 44.6615, lon: -120.2731 };
-  const { shoot, getServerShoot } = await openShootAndForecastRain(page, await createAccount(), location);
+  const { shoot, getServerShoot } = await openShootAndForecastRain(
+    page,
+    await createAccount(),
+    location,
+  );
   await expect(getButton(page, /^Move to/)).toHaveCount(3);
 
-  await getButton(page, /^Move to/).first().click();
+  await getButton(page, /^Move to/)
+    .first()
+    .click();
   await expect(getVisibleText(page, 'Conditions look good')).toBeVisible();
   await expect.poll(getServerShoot).not.toMatchObject({ start: shoot.start });
 

@@ -1,6 +1,16 @@
 import type { Page } from '@playwright/test';
 import { createLocation, getShoot, listShoots, updateShoot } from '../src/api/generated';
-import { getButton, getField, getLocalHour, getVisibleText, openEditor, openMyShoots, pickTime, seedShoot, SMITH_ROCK } from './shootHelpers';
+import {
+  getButton,
+  getField,
+  getLocalHour,
+  getVisibleText,
+  openEditor,
+  openMyShoots,
+  pickTime,
+  seedShoot,
+  SMITH_ROCK,
+} from './shootHelpers';
 import { createAccount, expect, launchApp, setWeather, test, type TestAccount } from './support';
 
 let account: TestAccount;
@@ -33,7 +43,10 @@ test('a shoot needs a title and a location', async ({ page }) => {
 
   await getButton(page, 'Save').click();
 
-  await expect(page.getByRole('alert')).toHaveText(['Give the shoot a title.', 'Choose a location.']);
+  await expect(page.getByRole('alert')).toHaveText([
+    'Give the shoot a title.',
+    'Choose a location.',
+  ]);
 });
 
 test('an end before the start shows an inline error and saves nothing', async ({ page }) => {

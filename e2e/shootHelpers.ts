@@ -13,7 +13,11 @@ export const SMITH_ROCK: Place = {
 
 /** Returns a clock hour at SMITH_ROCK, `dayOffset` days from today. */
 export function getLocalHour(dayOffset: number, hour: number): DateTime {
-  return DateTime.now().setZone(SMITH_ROCK.timezone).plus({ days: dayOffset }).set({ hour }).startOf('hour');
+  return DateTime.now()
+    .setZone(SMITH_ROCK.timezone)
+    .plus({ days: dayOffset })
+    .set({ hour })
+    .startOf('hour');
 }
 
 /** Creates a shoot through the API, by default from 1 to 3 PM in three days. */

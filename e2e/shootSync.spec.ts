@@ -8,7 +8,11 @@ import { findEndError, toTimeRange } from '../src/domain/shoots';
 import { DAY_MS, HOUR_MS } from '../src/domain/time';
 import { applyEdits } from '../src/features/shoots/sync/applyEdits';
 import { drainQueue, type Replica } from '../src/features/shoots/sync/drainQueue';
-import { appendEdit, type QueuedEdit, type ShootOperation } from '../src/features/shoots/sync/editQueue';
+import {
+  appendEdit,
+  type QueuedEdit,
+  type ShootOperation,
+} from '../src/features/shoots/sync/editQueue';
 import { SMITH_ROCK } from './shootHelpers';
 import { createAccount, expect, test } from './support';
 
@@ -82,7 +86,9 @@ const arbitraryAction = fc.oneof(
     weight: 2,
     arbitrary: fc.record({
       type: fc.constant('sync'),
-      faults: fc.array(fc.constantFrom<Fault>('none', 'requestLost', 'responseLost'), { maxLength: 2 }),
+      faults: fc.array(fc.constantFrom<Fault>('none', 'requestLost', 'responseLost'), {
+        maxLength: 2,
+      }),
     }),
   },
   fc.record({ type: fc.constant('deliverLate'), requestIndex: fc.nat() }),

@@ -1,5 +1,14 @@
 import { createLocation, deleteShoot, listShoots } from '../src/api/generated';
-import { getButton, getField, getVisibleText, openEditor, openMyShoots, renameShoot, seedShoot, SMITH_ROCK } from './shootHelpers';
+import {
+  getButton,
+  getField,
+  getVisibleText,
+  openEditor,
+  openMyShoots,
+  renameShoot,
+  seedShoot,
+  SMITH_ROCK,
+} from './shootHelpers';
 import { createAccount, expect, openTab, setControl, test } from './support';
 
 test('edits made offline survive a restart and sync on reconnection', async ({ page }) => {
@@ -33,7 +42,9 @@ test('edits made offline survive a restart and sync on reconnection', async ({ p
   expect(await listServerTitles()).toEqual(['Proposal', 'Trail run']);
 });
 
-test('a shoot refused after reconnection stays with its reason until there is room', async ({ page }) => {
+test('a shoot refused after reconnection stays with its reason until there is room', async ({
+  page,
+}) => {
   const account = await createAccount();
   await createLocation(SMITH_ROCK, account.requestOptions);
   await openMyShoots(page, account);

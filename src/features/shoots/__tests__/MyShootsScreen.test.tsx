@@ -12,7 +12,9 @@ import { updateQueue } from '../sync/useEditQueueStore';
 const advanceTime = (durationMs: number) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 async function renderScreen(shoots: Shoot[]) {
-  const requests = mockServer(({ route }) => (route === 'GET /shoots' ? { body: shoots } : 'networkError'));
+  const requests = mockServer(({ route }) =>
+    route === 'GET /shoots' ? { body: shoots } : 'networkError',
+  );
   renderWithProviders(<MyShootsScreen />);
   // The first advance loads the list, and the second settles the queries of its cards.
   await advanceTime(100);

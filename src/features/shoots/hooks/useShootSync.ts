@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { startLiveUpdates } from '../../../api/liveUpdates';
+import { MINUTE_MS } from '../../../domain/time';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useNow } from '../../../hooks/useNow';
@@ -8,6 +9,8 @@ import { prefetchForecasts } from '../sync/prefetchForecasts';
 import { startLiveInvalidation } from '../sync/startLiveInvalidation';
 import { startQueueSync } from '../sync/startQueueSync';
 import { useShoots } from './useShoots';
+
+const PREFETCH_INTERVAL_MS = 15 * MINUTE_MS;
 
 /**
  * Sends queued edits, follows live updates and prefetches forecasts. Call it once while signed in,
@@ -18,14 +21,14 @@ export function useShootSync(): void {
   const { id: userId } = useCurrentUser();
   const { shoots } = useShoots();
   const isOnline = useIsOnline();
-  const now = useNow();
+  const prefetchTime = Math.floor(useNow() / PREFETCH_INTERVAL_MS) * PREFETCH_INTERVAL_MS;
 
   useEffect(() => startQueueSync(userId), [userId]);
   useEffect(() => startLiveUpdates(apiUrl), [apiUrl, userId]);
   useEffect(startLiveInvalidation, []);
   useEffect(() => {
     if (isOnline) {
-      void prefetchForecasts(shoots, now);
+      void prefetchForecasts(shoots, prefetchTime);
     }
-  }, [shoots, isOnline, now]);
+  }, [shoots, isOnline, prefetchTime]);
 }

@@ -108,7 +108,8 @@ function ScoreSection({
   if (outlook.score !== null) {
     return (
       <ScoreCard
-shoot={shoot} score={outlook.score}
+        shoot={shoot}
+        score={outlook.score}
         outlook={outlook}
         history={scoreHistory}
         isOwnShoot={shoot.ownerId === userId}

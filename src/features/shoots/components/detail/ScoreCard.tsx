@@ -57,7 +57,11 @@ export function ScoreCard({ shoot, score, outlook, history, isOwnShoot, now }: S
               </Text>
               {trend && <Badge label={formatScoreDelta(trend.delta)} tone={tone} />}
             </Row>
-            {scores.length > 1 ? <ScoreSparkline scores={scores} tone={tone} /> : <SkyThumbnail shoot={shoot} isWet={warnings.includes('rain')} />}
+            {scores.length > 1 ? (
+              <ScoreSparkline scores={scores} tone={tone} />
+            ) : (
+              <SkyThumbnail shoot={shoot} isWet={warnings.includes('rain')} />
+            )}
           </Row>
           <Text color="textMuted">
             {isActive ? describeOutlook(score, outlook, units) : 'The last score it had'}

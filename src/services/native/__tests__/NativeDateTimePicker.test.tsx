@@ -12,6 +12,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: jest.fn(() => null),
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/mock'));
 jest.mock('react-native-localize', () => ({ uses24HourClock: () => true }));
 
 const SELECTED_DATE = new Date('2027-10-16T05:00:00Z');

@@ -148,3 +148,13 @@ func TestAnInlinePlaceIsUsedWhenItsSavedLocationIsGone(t *testing.T) {
 	assert.Nil(t, created.LocationID)
 	assert.Equal(t, "Baker Beach", created.Location.Name)
 }
+
+func TestTheNilUUIDIsAnOrdinaryID(t *testing.T) {
+	user := apptest.New(t).NewFreeUser()
+	other := user.CreateShoot()
+	edited := user.EditShoot(user.CreateShoot(object{"id": uuid.Nil}), object{"title": "Renamed"})
+
+	user.Delete(apptest.ShootPath(edited)).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, []api.Shoot{other}, user.ListShoots())
+}

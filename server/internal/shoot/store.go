@@ -114,7 +114,7 @@ func (s store) clearScore(ctx context.Context, id uuid.UUID) error {
 }
 
 func (s store) delete(ctx context.Context, deleted record) error {
-	if err := s.db.WithContext(ctx).Delete(&deleted).Error; err != nil {
+	if err := s.db.WithContext(ctx).Delete(&record{}, "id = ?", deleted.ID).Error; err != nil {
 		return fmt.Errorf("delete shoot: %w", err)
 	}
 	return s.upsert(ctx, &shootTombstone{ID: deleted.ID, OwnerID: deleted.OwnerID, BoardID: deleted.Fields.BoardID})

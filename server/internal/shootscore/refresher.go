@@ -27,7 +27,7 @@ const (
 	requestForecastTimeout = 1500 * time.Millisecond
 )
 
-// ForecastSource supplies the forecast of a cell.
+// ForecastSource supplies the forecast of a cell, or nil and an error that it has logged.
 type ForecastSource interface {
 	GetShortRangeForecast(ctx context.Context, cell geo.Cell) (*weather.Forecast, error)
 }
@@ -131,9 +131,9 @@ func (r *Refresher) computeUpdates(ctx context.Context, batch []candidate, profi
 	cells.SetLimit(maxConcurrentCells)
 	for cell, indexes := range indexesByCell {
 		cells.Go(func() (err error) {
-			forecast, forecastErr := r.Forecasts.GetShortRangeForecast(ctx, cell)
-			if forecastErr != nil {
-				// The cache has logged the failure. The cell's shoots keep their last scores.
+			// The cache logs a failure, and the cell's shoots then keep their last scores.
+			forecast, _ := r.Forecasts.GetShortRangeForecast(ctx, cell)
+			if forecast == nil {
 				return nil
 			}
 			for _, index := range indexes {

@@ -18,7 +18,6 @@ import (
 	"sunslate.app/server/internal/forecast"
 	"sunslate.app/server/internal/job"
 	"sunslate.app/server/internal/location"
-	"sunslate.app/server/internal/place"
 	"sunslate.app/server/internal/plan"
 	"sunslate.app/server/internal/preference"
 	"sunslate.app/server/internal/shoot"
@@ -56,7 +55,6 @@ type App struct {
 	Locations   *location.Service
 	Cache       *cache.Store
 	Forecasts   *forecast.Service
-	Positions   *place.PositionService
 	Categories  *category.Service
 	Shoots      *shoot.Service
 	Boards      *board.Service

@@ -60,8 +60,8 @@ func (a *App) wireWeather() error {
 		geocoders, reverseGeocoder = append(geocoders, photonClient), photonClient
 	}
 	search := place.NewSearchService(a.Cache, forecastClient, geocoders...)
-	a.Positions = place.NewPositionService(a.Cache, forecastClient, reverseGeocoder)
-	router.Register(a.Router, placeapi.RegisterHandlersWithOptions, placeapi.NewStrictHandlerWithOptions, place.NewHandler(search, a.Positions))
+	positions := place.NewPositionService(a.Cache, forecastClient, reverseGeocoder)
+	router.Register(a.Router, placeapi.RegisterHandlersWithOptions, placeapi.NewStrictHandlerWithOptions, place.NewHandler(search, positions))
 
 	notices := weathernotice.NewService(a.Cache, nws.NewClient(sources.NWS), a.Clock)
 	router.Register(a.Router, weathernoticeapi.RegisterHandlersWithOptions, weathernoticeapi.NewStrictHandlerWithOptions, weathernotice.NewHandler(notices))

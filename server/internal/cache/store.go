@@ -15,8 +15,9 @@ import (
 )
 
 const (
-	// memoryBudgetBytes bounds the memory layer of all caches together.
-	memoryBudgetBytes = 40 << 20
+	// memoryBudgetBytes bounds the memory layer of all caches together. With the garbage
+	// collector's headroom, the process needs up to three times as much.
+	memoryBudgetBytes = 24 << 20
 	// recordOverheadBytes approximates the memory of a record apart from its key and value.
 	recordOverheadBytes = 512
 )

@@ -9,20 +9,30 @@ import (
 	"sunslate.app/server/internal/weather"
 )
 
+// maxHourCount bounds the response, whatever timestamps the ensemble has.
+const maxHourCount = 35 * 24
+
 // mergeEnsemble returns a copy of hours in which the ensemble supplies the missing values,
 // continued to the ensemble's last step.
 func mergeEnsemble(hours []weather.Hour, ensemble weather.Ensemble) []weather.Hour {
-	start, end := ensemble.Steps[0].Time, ensemble.Steps[len(ensemble.Steps)-1].Time
-	merged := slices.Clone(hours)
-	for next := hours[len(hours)-1].Time.Add(time.Hour); next.Before(end); next = next.Add(time.Hour) {
+	merged := append(make([]weather.Hour, 0, maxHourCount), hours...)
+	for len(merged) < maxHourCount {
+		next := merged[len(merged)-1].Time.Add(time.Hour)
+		if !coversHour(ensemble, next) {
+			break
+		}
 		merged = append(merged, weather.Hour{Time: next})
 	}
 	for index, hour := range merged {
-		if hasMissingValues(hour) && !hour.Time.Before(start) && hour.Time.Before(end) {
+		if hasMissingValues(hour) && coversHour(ensemble, hour.Time) {
 			merged[index] = fillHour(hour, interpolateHour(ensemble, hour.Time))
 		}
 	}
 	return merged
+}
+
+func coversHour(ensemble weather.Ensemble, hourStart time.Time) bool {
+	return !hourStart.Before(ensemble.Steps[0].Time) && hourStart.Before(ensemble.Steps[len(ensemble.Steps)-1].Time)
 }
 
 // hasMissingValues considers only the variables that the ensemble has.
@@ -61,7 +71,7 @@ func selectQuantiles(forecastValue *float64, estimate weather.Quantiles) weather
 	return weather.Quantiles{value, value, value, value, value}
 }
 
-// interpolateHour requires hourStart to lie between the ensemble's first and last steps.
+// interpolateHour requires an hour that the ensemble covers.
 func interpolateHour(ensemble weather.Ensemble, hourStart time.Time) weather.Hour {
 	elapsed := hourStart.Sub(ensemble.Steps[0].Time)
 	before, after := ensemble.Steps[elapsed/ensemble.Step], ensemble.Steps[elapsed/ensemble.Step+1]

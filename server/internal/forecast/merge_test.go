@@ -95,6 +95,12 @@ func TestHourBeforeTheEnsembleKeepsItsNulls(t *testing.T) {
 	assert.Equal(t, hour, mergeHour(hour, newEnsemble()))
 }
 
+func TestForecastThatEndsLongBeforeTheEnsembleIsNotExtended(t *testing.T) {
+	hours := []weather.Hour{{Time: midnight.AddDate(-50, 0, 0)}}
+
+	assert.Equal(t, hours, mergeEnsemble(hours, newEnsemble()))
+}
+
 func TestMergeDoesNotModifyTheCachedHours(t *testing.T) {
 	hours := []weather.Hour{{Time: midnight}}
 

@@ -4,7 +4,11 @@ package forecast
 
 import (
 	"context"
+	"runtime"
+	"slices"
 	"time"
+
+	"golang.org/x/sync/semaphore"
 
 	"sunslate.app/server/internal/cache"
 	"sunslate.app/server/internal/geo"
@@ -40,6 +44,9 @@ type Service struct {
 	seriesCache      *cache.Cache[weather.Series]
 	ensembleCache    *cache.Cache[weather.Ensemble]
 	encodedCache     *cache.Cache[encodedForecast]
+	// encoderSlots bounds the memory of a burst of misses: each encoding needs over a megabyte,
+	// and more encodings than processors would not finish sooner.
+	encoderSlots *semaphore.Weighted
 }
 
 // NewService returns a service that caches in store.
@@ -47,6 +54,7 @@ func NewService(store *cache.Store, series SeriesProvider, ensemble EnsembleProv
 	return &Service{
 		seriesProvider:   series,
 		ensembleProvider: ensemble,
+		encoderSlots:     semaphore.NewWeighted(int64(runtime.GOMAXPROCS(0))),
 		seriesCache: cache.New(store, cache.Options[weather.Series]{
 			Name:           "forecast",
 			BaseURL:        series.Source().BaseURL,
@@ -71,67 +79,81 @@ func NewService(store *cache.Store, series SeriesProvider, ensemble EnsembleProv
 	}
 }
 
+// inputs are the cache entries that make up a forecast. The ensemble has no steps when it is
+// unavailable or was not asked for.
+type inputs struct {
+	series   cache.Entry[weather.Series]
+	ensemble cache.Entry[weather.Ensemble]
+}
+
 // GetForecast returns the forecast of cell. While the provider fails it returns the last good
 // one, or an error that wraps cache.ErrUnavailable. While only the ensemble fails, the hours end
 // near day 16.
 func (s *Service) GetForecast(ctx context.Context, cell geo.Cell) (*weather.Forecast, error) {
-	forecast, _, err := s.assembleForecast(ctx, cell)
-	return forecast, err
+	entries, err := s.getInputs(ctx, cell)
+	if err != nil {
+		return nil, err
+	}
+	return s.buildForecast(entries), nil
 }
 
 // GetShortRangeForecast is GetForecast without the ensemble, which it does not fetch.
 func (s *Service) GetShortRangeForecast(ctx context.Context, cell geo.Cell) (*weather.Forecast, error) {
-	forecast, _, err := s.assembleShortRange(ctx, cell)
-	return forecast, err
+	series, err := s.getSeries(ctx, cell)
+	if err != nil {
+		return nil, err
+	}
+	return s.buildForecast(inputs{series: series}), nil
 }
 
-// getEncodedForecast returns the response body of GET /forecast. Encoding costs far
-// more than the rest of a request, so the body is kept for as long as its inputs are.
+// getEncodedForecast returns the response body of GET /forecast. Encoding costs far more than the
+// rest of a request, so the body is kept for as long as its inputs are.
 func (s *Service) getEncodedForecast(ctx context.Context, cell geo.Cell) (encodedForecast, error) {
 	entry, err := s.encodedCache.Get(ctx, cell.Key(), func(ctx context.Context) (encodedForecast, error) {
-		forecast, refreshAt, err := s.assembleForecast(ctx, cell)
+		entries, err := s.getInputs(ctx, cell)
 		if err != nil {
 			return encodedForecast{}, err
 		}
-		return encodeForecast(forecast, refreshAt)
+		if err := s.encoderSlots.Acquire(ctx, 1); err != nil {
+			return encodedForecast{}, err
+		}
+		defer s.encoderSlots.Release(1)
+		refreshAt := slices.MinFunc([]time.Time{entries.series.RefreshAt, entries.ensemble.RefreshAt}, time.Time.Compare)
+		return encodeForecast(s.buildForecast(entries), refreshAt)
 	})
 	return entry.Value, err
 }
 
-// assembleForecast also returns the earliest time at which the forecast can change.
-func (s *Service) assembleForecast(ctx context.Context, cell geo.Cell) (*weather.Forecast, time.Time, error) {
+func (s *Service) getInputs(ctx context.Context, cell geo.Cell) (inputs, error) {
 	fetchEnsemble := func(ctx context.Context) (weather.Ensemble, error) {
 		return s.ensembleProvider.FetchEnsemble(ctx, cell.Center())
 	}
 	s.ensembleCache.Prefetch(cell.Key(), fetchEnsemble)
-	forecast, refreshAt, err := s.assembleShortRange(ctx, cell)
+	series, err := s.getSeries(ctx, cell)
 	if err != nil {
-		return nil, time.Time{}, err
+		return inputs{}, err
 	}
-
 	// The cache logs a failure of the ensemble, and the forecast is useful without it.
-	ensemble, err := s.ensembleCache.Get(ctx, cell.Key(), fetchEnsemble)
-	if err == nil {
-		forecast.Hours = mergeEnsemble(forecast.Hours, ensemble.Value)
-		forecast.Attributions = provider.ListAttributions(s.seriesProvider.Source(), s.ensembleProvider.Source())
-	}
-	if ensemble.RefreshAt.Before(refreshAt) {
-		refreshAt = ensemble.RefreshAt
-	}
-	return forecast, refreshAt, nil
+	ensemble, _ := s.ensembleCache.Get(ctx, cell.Key(), fetchEnsemble)
+	return inputs{series: series, ensemble: ensemble}, nil
 }
 
-func (s *Service) assembleShortRange(ctx context.Context, cell geo.Cell) (*weather.Forecast, time.Time, error) {
-	series, err := s.seriesCache.Get(ctx, cell.Key(), func(ctx context.Context) (weather.Series, error) {
+func (s *Service) getSeries(ctx context.Context, cell geo.Cell) (cache.Entry[weather.Series], error) {
+	return s.seriesCache.Get(ctx, cell.Key(), func(ctx context.Context) (weather.Series, error) {
 		return s.seriesProvider.FetchForecast(ctx, cell.Center())
 	})
-	if err != nil {
-		return nil, time.Time{}, err
+}
+
+func (s *Service) buildForecast(entries inputs) *weather.Forecast {
+	hours, sources := entries.series.Value.Hours, []provider.Source{s.seriesProvider.Source()}
+	if len(entries.ensemble.Value.Steps) > 0 {
+		hours = mergeEnsemble(hours, entries.ensemble.Value)
+		sources = append(sources, s.ensembleProvider.Source())
 	}
 	return &weather.Forecast{
-		Timezone:     series.Value.Timezone,
-		FetchedAt:    series.FetchedAt,
-		Attributions: provider.ListAttributions(s.seriesProvider.Source()),
-		Hours:        series.Value.Hours,
-	}, series.RefreshAt, nil
+		Timezone:     entries.series.Value.Timezone,
+		FetchedAt:    entries.series.FetchedAt,
+		Attributions: provider.ListAttributions(sources...),
+		Hours:        hours,
+	}
 }

@@ -36,8 +36,8 @@ func NewPositionService(store *cache.Store, timezones TimezoneProvider, geocoder
 	return service
 }
 
-// GetTimezone returns the IANA zone name of cell, which is also that of the cell's forecast.
-func (s *PositionService) GetTimezone(ctx context.Context, cell geo.Cell) (string, error) {
+// getTimezone returns the IANA zone name of cell, which is also that of the cell's forecast.
+func (s *PositionService) getTimezone(ctx context.Context, cell geo.Cell) (string, error) {
 	entry, err := s.timezoneCache.Get(ctx, cell.Key(), func(ctx context.Context) (string, error) {
 		names, err := s.timezones.FetchTimezones(ctx, []geo.Point{cell.Center()})
 		if err != nil {
@@ -51,7 +51,7 @@ func (s *PositionService) GetTimezone(ctx context.Context, cell geo.Cell) (strin
 // DescribePosition returns point with its time zone, and the sources to credit. The name is
 // empty when none is known or the geocoder fails.
 func (s *PositionService) DescribePosition(ctx context.Context, point geo.Point) (geo.Place, []provider.Source, error) {
-	timezone, err := s.GetTimezone(ctx, point.Cell())
+	timezone, err := s.getTimezone(ctx, point.Cell())
 	if err != nil {
 		return geo.Place{}, nil, err
 	}

@@ -6,7 +6,11 @@ import { fillFields, pressButton } from './support/forms';
 test('a new user who grants location access sees scored hours', async ({ page }) => {
   await launchApp(page);
   await pressButton(page, 'Create an account');
-  await fillFields(page, { Name: 'Maya', Email: `${randomUUID()}@example.com`, Password: 'golden-hour' });
+  await fillFields(page, {
+    Name: 'Maya',
+    Email: `${randomUUID()}@example.com`,
+    Password: 'golden-hour',
+  });
   await pressButton(page, 'Create account');
 
   await pressButton(page, 'Continue');

@@ -1,6 +1,14 @@
 import type { Page } from '@playwright/test';
 import { getMe } from '../src/api/generated';
-import { createAccount, expect, getActivityTexts, launchApp, openTab, runAction, test } from './support';
+import {
+  createAccount,
+  expect,
+  getActivityTexts,
+  launchApp,
+  openTab,
+  runAction,
+  test,
+} from './support';
 import { pressButton } from './support/forms';
 
 /** Opens the Paywall as a Free user who taps a locked preference. */

@@ -1,5 +1,10 @@
 import { FORECAST_PLACE } from '../dev/fixtures/forecast';
-import { createLocation, refreshSession, revokeSession, signInWithPassword } from '../src/api/generated';
+import {
+  createLocation,
+  refreshSession,
+  revokeSession,
+  signInWithPassword,
+} from '../src/api/generated';
 import { createAccount, expect, launchApp, openTab, test, type TestAccount } from './support';
 import { getHeading, pressButton } from './support/forms';
 
@@ -10,11 +15,17 @@ function invalidateAccessToken(account: TestAccount): TestAccount {
 test('a lost refresh response keeps the session', async ({ page }) => {
   const account = await createAccount();
   await createLocation(FORECAST_PLACE, account.requestOptions);
-  await page.route('**/auth/refresh', async route => {
-    await route.fetch();
-    await route.abort();
-  }, { times: 1 });
-  const lostResponse = page.waitForEvent('requestfailed', request => request.url().endsWith('/auth/refresh'));
+  await page.route(
+    '**/auth/refresh',
+    async route => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+  const lostResponse = page.waitForEvent('requestfailed', request =>
+    request.url().endsWith('/auth/refresh'),
+  );
   await launchApp(page, { account: invalidateAccessToken(account) });
   await lostResponse;
 

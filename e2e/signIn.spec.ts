@@ -1,6 +1,14 @@
 import type { Page } from '@playwright/test';
 import { refreshSession, signInWithPassword } from '../src/api/generated';
-import { callDevRoute, createAccount, expect, getApiUrl, launchApp, openTab, test } from './support';
+import {
+  callDevRoute,
+  createAccount,
+  expect,
+  getApiUrl,
+  launchApp,
+  openTab,
+  test,
+} from './support';
 import { fillFields, getHeading, pressButton } from './support/forms';
 
 const NEW_PASSWORD = 'blue hour at dawn';
@@ -11,7 +19,8 @@ async function expectSignedInAs(page: Page, email: string) {
 }
 
 async function setPasswordWithMailedCode(page: Page, email: string) {
-  const listMail = () => callDevRoute<{ body: string }[]>({ url: '/dev/mail', params: { to: email } });
+  const listMail = () =>
+    callDevRoute<{ body: string }[]>({ url: '/dev/mail', params: { to: email } });
   await pressButton(page, 'Send code');
   await expect.poll(listMail).toHaveLength(1);
   const [mail] = await listMail();
@@ -85,7 +94,10 @@ test('an account created with Google can add a password', async ({ page }) => {
   await setPasswordWithMailedCode(page, email);
 
   await expect(getHeading(page, 'Account')).toBeVisible();
-  const { user } = await signInWithPassword({ email, password: NEW_PASSWORD }, { baseURL: getApiUrl() });
+  const { user } = await signInWithPassword(
+    { email, password: NEW_PASSWORD },
+    { baseURL: getApiUrl() },
+  );
   expect(user.displayName).toBe('Noor Haddad');
 });
 

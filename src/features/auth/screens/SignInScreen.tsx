@@ -1,7 +1,7 @@
 import { getErrorBody } from '../../../api/errors';
 import { signInWithPassword, type Credentials } from '../../../api/generated';
 import { startSession } from '../../../api/session';
-import { useSkyStatusBar } from '../../../hooks/useSkyStatusBar';
+import { SkyStatusBar } from '../../../components/SkyStatusBar';
 import {
   describeFailure,
   useSubmission,
@@ -19,18 +19,20 @@ function describeSignInFailure(error: unknown): SubmissionFailure {
 }
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
-  useSkyStatusBar();
   const submission = useSubmission(async (credentials: Credentials) => {
     startSession(await signInWithPassword(credentials));
   }, describeSignInFailure);
   const googleSubmission = useGoogleSignIn(identity => navigation.navigate('LinkGoogle', identity));
 
   return (
-    <SignInView
-      submission={submission}
-      googleSubmission={googleSubmission}
-      onForgotPassword={email => navigation.navigate('ResetPassword', { email })}
-      onCreateAccount={() => navigation.navigate('CreateAccount')}
-    />
+    <>
+      <SkyStatusBar />
+      <SignInView
+        submission={submission}
+        googleSubmission={googleSubmission}
+        onForgotPassword={email => navigation.navigate('ResetPassword', { email })}
+        onCreateAccount={() => navigation.navigate('CreateAccount')}
+      />
+    </>
   );
 }

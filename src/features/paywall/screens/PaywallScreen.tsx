@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { getPlans } from '../../../api/generated';
+import { SkyStatusBar } from '../../../components/SkyStatusBar';
 import { showToast } from '../../../components/ui';
-import { useSkyStatusBar } from '../../../hooks/useSkyStatusBar';
 import { useUserRefresh } from '../../../hooks/useUserRefresh';
 import { useServices } from '../../../services';
 import { reportPaywallOutcome } from '../../../store/paywallOutcome';
@@ -22,7 +22,6 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
     queryKey: ['billing', 'plans'],
     queryFn: ({ signal }) => getPlans({ signal }),
   });
-  useSkyStatusBar();
   // The server's refusal can be the first sign that the stored plan is out of date.
   useUserRefresh();
 
@@ -39,15 +38,18 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   useEffect(() => () => reportPaywallOutcome(hasUpgraded.current), []);
 
   return (
-    <PaywallView
-      reason={route.params?.reason}
-      proStatus={proStatus}
-      plans={plans}
-      offer={offer}
-      checkout={checkout.state}
-      onPurchase={checkout.purchase}
-      onRestore={checkout.restore}
-      onClose={navigation.goBack}
-    />
+    <>
+      <SkyStatusBar />
+      <PaywallView
+        reason={route.params?.reason}
+        proStatus={proStatus}
+        plans={plans}
+        offer={offer}
+        checkout={checkout.state}
+        onPurchase={checkout.purchase}
+        onRestore={checkout.restore}
+        onClose={navigation.goBack}
+      />
+    </>
   );
 }

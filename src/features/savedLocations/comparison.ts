@@ -1,10 +1,11 @@
 import type { Forecast, Location } from '../../api/generated';
-import type { ScoredForecast, ScoringProfile } from '../../domain/scoring';
-import { addDays, getLocalDate, isStale } from '../../domain/time';
-import { getScoredForecast } from '../../utils/scoredForecastCache';
+import { buildTimeline, scoreForecast, type ScoringProfile } from '../../domain/scoring';
+import { addDays, getLocalDate, HOUR_MS, isStale } from '../../domain/time';
 import { buildDayCell, type DayCell, type DayPeak, type LightFilter } from './dayCells';
 
 const DAY_COUNT = 7;
+/** The last night ends on the day after the last date. */
+const SCORED_HOUR_COUNT = (DAY_COUNT + 1) * 24;
 
 export interface LocationForecast {
   location: Location;
@@ -34,37 +35,44 @@ interface ComparisonOptions {
 }
 
 // Every arriving forecast rebuilds the comparison, so the other rows must cost only a lookup.
-const cellCache = new WeakMap<ScoredForecast, Partial<Record<LightFilter, DayCell[]>>>();
+const cellCache = new WeakMap<Forecast, { optionsKey: string; cells: DayCell[] }>();
 
 export function listWeekDates(firstDate: string): string[] {
   return Array.from({ length: DAY_COUNT }, (_, index) => addDays(firstDate, index));
 }
 
-function getCells(scored: ScoredForecast, { filter, now }: ComparisonOptions): DayCell[] {
-  const cellsByFilter = cellCache.get(scored) ?? {};
-  cellCache.set(scored, cellsByFilter);
+/** Scores only the coming week, which is a quarter of the forecast. */
+function buildCells(
+  location: Location,
+  { hours }: Forecast,
+  { profile, filter, now }: Required<ComparisonOptions>,
+): DayCell[] {
+  const currentIndex = hours.findIndex(({ time }) => Date.parse(time) + HOUR_MS > now);
+  const weekHours =
+    currentIndex < 0 ? [] : hours.slice(currentIndex, currentIndex + SCORED_HOUR_COUNT);
+  const scored = scoreForecast(buildTimeline(location, weekHours), profile, now);
   // After midnight, the current astro day still has yesterday's date.
-  const firstDate = scored.days[0]?.localDate ?? getLocalDate(now, scored.location.timezone);
-  cellsByFilter[filter] ??= listWeekDates(firstDate).map(date =>
-    buildDayCell(scored, date, filter),
-  );
-  return cellsByFilter[filter];
+  const firstDate = scored.days[0]?.localDate ?? getLocalDate(now, location.timezone);
+  return listWeekDates(firstDate).map(date => buildDayCell(scored, date, filter));
 }
 
 export function buildRows(
   entries: LocationForecast[],
-  options: ComparisonOptions,
+  { profile, filter, now }: ComparisonOptions,
 ): ComparisonRow[] {
-  const { profile, now } = options;
-  return entries.map(({ location, forecast, hasFailed }) =>
-    forecast && profile
-      ? {
-          location,
-          cells: getCells(getScoredForecast(location, forecast, profile, now), options),
-          staleFetchedAt: isStale(forecast.fetchedAt, now) ? forecast.fetchedAt : undefined,
-        }
-      : { location, hasFailed },
-  );
+  const optionsKey = JSON.stringify([profile, filter, Math.floor(now / HOUR_MS)]);
+  return entries.map(({ location, forecast, hasFailed }) => {
+    if (!forecast || !profile) {
+      return { location, hasFailed };
+    }
+    let cacheEntry = cellCache.get(forecast);
+    if (cacheEntry?.optionsKey !== optionsKey) {
+      cacheEntry = { optionsKey, cells: buildCells(location, forecast, { profile, filter, now }) };
+      cellCache.set(forecast, cacheEntry);
+    }
+    const staleFetchedAt = isStale(forecast.fetchedAt, now) ? forecast.fetchedAt : undefined;
+    return { location, cells: cacheEntry.cells, staleFetchedAt };
+  });
 }
 
 function getTier({ recommendedRange, warning }: DayPeak): number {

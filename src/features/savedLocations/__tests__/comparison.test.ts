@@ -1,6 +1,7 @@
 import {
   ASTRO_PROFILE,
   buildForecast,
+  buildScoredForecast,
   FORECAST_NOW,
   LANDSCAPE_PROFILE,
 } from '../../../../dev/fixtures/forecast';
@@ -40,6 +41,26 @@ function buildRow({
 }
 
 describe('rows', () => {
+  test.each([LANDSCAPE_PROFILE, ASTRO_PROFILE])('match the 7-day view for $shootType', profile => {
+    const expectedScores = buildScoredForecast({ profile })
+      .days.slice(0, 7)
+      .map(({ score }) => score);
+
+    const [row] = buildRows([{ location: bakerBeach, forecast: buildForecast() }], {
+      profile,
+      filter: 'any',
+      now: FORECAST_NOW,
+    });
+
+    expect(row?.cells?.map(({ peak }) => peak?.score)).toEqual(expectedScores);
+  });
+
+  test('have no scores once a cached forecast has run out', () => {
+    const { cells } = buildRow({ fetchedAt: FORECAST_NOW - 40 * 24 * HOUR_MS });
+
+    expect(cells?.map(({ peak }) => peak)).toEqual(Array(7).fill(undefined));
+  });
+
   test('start on the date of their own time zone', () => {
     const now = Date.parse('2024-06-11T22:43:00-04:00');
 

@@ -2,6 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { IconButton, Row } from '../../../components/ui';
+import { useAndroidBack } from '../../../components/ui/useAndroidBack';
 
 const STEP_NUMBERS = [1, 2, 3];
 
@@ -9,7 +10,7 @@ export function StepHeader({ stepNumber, onBack }: { stepNumber: number; onBack?
   const insets = useSafeAreaInsets();
   return (
     <Bar gap="xs" $topInset={insets.top} $hasBackButton={onBack !== undefined}>
-      {onBack && <IconButton icon={ChevronLeft} label="Back" color="text" onPress={onBack} />}
+      {onBack && <BackButton onBack={onBack} />}
       <Row
         accessible
         role="progressbar"
@@ -23,6 +24,11 @@ export function StepHeader({ stepNumber, onBack }: { stepNumber: number; onBack?
       </Row>
     </Bar>
   );
+}
+
+function BackButton({ onBack }: { onBack: () => void }) {
+  useAndroidBack(onBack);
+  return <IconButton icon={ChevronLeft} label="Back" color="text" onPress={onBack} />;
 }
 
 const Bar = styled(Row)<{ $topInset: number; $hasBackButton: boolean }>`

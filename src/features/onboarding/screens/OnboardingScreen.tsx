@@ -1,5 +1,4 @@
-import { useEffect, useState } from 'react';
-import { BackHandler } from 'react-native';
+import { useState } from 'react';
 import type { Place } from '../../../api/generated';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useSelectedPlace } from '../../../hooks/useSelectedPlace';
@@ -26,14 +25,6 @@ export function OnboardingScreen() {
     await updatePreferences({ shootType });
     await updateUser({ onboarded: true });
   });
-
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setStep(getPreviousStep);
-      return step !== 'shootType';
-    });
-    return () => subscription.remove();
-  }, [step]);
 
   function continueWithPlace(place: Place) {
     selectPlace(place);

@@ -1,0 +1,81 @@
+import Lock from 'lucide-react-native/icons/lock';
+import type { ComponentType } from 'react';
+import { StyleSheet } from 'react-native';
+import Svg from 'react-native-svg';
+import styled, { useTheme } from 'styled-components/native';
+import { Badge, Card, GradientFill, Text } from '../../../components/ui';
+import type { Theme } from '../../../theme';
+
+export interface ToolCardContent {
+  title: string;
+  summary: string;
+  Artwork: ComponentType;
+  getBackground: (theme: Theme) => readonly string[];
+}
+
+interface ToolCardProps extends ToolCardContent {
+  isLocked: boolean;
+  onPress: () => void;
+}
+
+export function ToolCard({
+  title,
+  summary,
+  Artwork,
+  getBackground,
+  isLocked,
+  onPress,
+}: ToolCardProps) {
+  const theme = useTheme();
+  return (
+    <Container
+      padded={false}
+      aria-label={`${title}${isLocked ? ', Pro' : ''}. ${summary}`}
+      onPress={onPress}
+    >
+      <Picture aria-hidden>
+        <GradientFill colors={getBackground(theme)} />
+        <Svg
+          width="100%"
+          height="100%"
+          viewBox="0 0 160 100"
+          preserveAspectRatio="xMidYMid slice"
+          style={StyleSheet.absoluteFill}
+        >
+          <Artwork />
+        </Svg>
+        {isLocked && (
+          <BadgePosition>
+            <Badge label="Pro" tone="primary" icon={Lock} />
+          </BadgePosition>
+        )}
+      </Picture>
+      <Caption>
+        <Text variant="heading">{title}</Text>
+        <Text variant="caption" color="textMuted">
+          {summary}
+        </Text>
+      </Caption>
+    </Container>
+  );
+}
+
+const Container = styled(Card)`
+  flex: 1 1 40%;
+`;
+
+const Picture = styled.View`
+  width: 100%;
+  aspect-ratio: 1.6;
+`;
+
+const BadgePosition = styled.View`
+  position: absolute;
+  top: ${({ theme }) => theme.spacing.sm}px;
+  right: ${({ theme }) => theme.spacing.sm}px;
+`;
+
+const Caption = styled.View`
+  gap: 2px;
+  padding: ${({ theme }) => theme.spacing.md}px;
+`;

@@ -1,0 +1,8 @@
+export { AuroraCurtain } from './components/AuroraCurtain';
+export { PlaceSwitcher } from './components/PlaceSwitcher';
+export { RefreshFailureBanner } from './components/RefreshFailureBanner';
+export { ToolFrame } from './components/ToolFrame';
+export { ToolPage } from './components/ToolPage';
+export { useTool } from './hooks/useTool';
+export { ToolsScreen } from './screens/ToolsScreen';
+export type { Tool } from './types';

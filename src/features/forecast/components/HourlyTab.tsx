@@ -1,4 +1,5 @@
 import CloudRain from 'lucide-react-native/icons/cloud-rain';
+import { useDeferredValue } from 'react';
 import { Banner, Text } from '../../../components/ui';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { LoadedForecast, PlanHandler } from '../types';
@@ -8,6 +9,8 @@ import { HourTable } from './HourTable';
 import { NightCard } from './NightCard';
 
 const ROW_COUNT = 48;
+/** Fills the screen on the first render. The other rows follow in a background render. */
+const INITIAL_ROW_COUNT = 10;
 
 interface HourlyTabProps {
   forecast: LoadedForecast;
@@ -21,6 +24,7 @@ export function HourlyTab({ forecast, now, noticeFootnote, onPlan }: HourlyTabPr
   const { scored } = forecast;
   const { clock } = useFormatters(scored.location.timezone);
   const rainMessage = describeRain(scored.upcomingHours, now, clock);
+  const rowCount = useDeferredValue(ROW_COUNT, INITIAL_ROW_COUNT);
   const [today] = scored.days;
 
   return (
@@ -37,7 +41,7 @@ export function HourlyTab({ forecast, now, noticeFootnote, onPlan }: HourlyTabPr
       )}
       <HourTable
         forecast={forecast}
-        hours={scored.upcomingHours.slice(0, ROW_COUNT)}
+        hours={scored.upcomingHours.slice(0, rowCount)}
         now={now}
         onPlan={onPlan}
       />

@@ -44,14 +44,15 @@ export function LightSummary({ location, localDate, now }: LightSummaryProps) {
         {getLightLabels(location, localDate, now, clock).map(({ kind, text }) => {
           const { color, icon, iconName } = APPEARANCES[kind];
           return (
-            <Row key={kind} gap="xs">
+            <Row
+              key={kind}
+              accessible
+              role="group"
+              aria-label={iconName && `${iconName} ${text}`}
+              gap="xs"
+            >
               {icon && <Icon icon={icon} size={15} color={color} />}
-              <Text
-                aria-label={iconName && `${iconName} ${text}`}
-                variant="caption"
-                weight="medium"
-                color={color}
-              >
+              <Text variant="caption" weight="medium" color={color}>
                 {text}
               </Text>
             </Row>

@@ -44,6 +44,7 @@ export function ForecastView({
   const { place, now, onPlan } = state;
   const insets = useSafeAreaInsets();
   const sky = getSkyName(getLightPhaseAt(place, now), state.forecast?.scored.currentHour?.weather);
+  const isHeaderCompact = tab === 'Month' && state.forecast !== undefined;
 
   function renderTab(forecast: LoadedForecast) {
     const tabProps = { forecast, now, onPlan };
@@ -64,7 +65,7 @@ export function ForecastView({
       state={state}
       sky={sky}
       topInset={insets.top}
-      header={<HomeHeader state={state} sky={sky} compact={tab === 'Month'} {...headerActions} />}
+      header={<HomeHeader state={state} sky={sky} compact={isHeaderCompact} {...headerActions} />}
       banner={
         <>
           {tab === 'Hourly' && noticeList && (

@@ -1,7 +1,7 @@
 import styled from 'styled-components/native';
 import { ScoreRing } from '../../../components/charts/ScoreRing';
 import { Button, Column, Row, Text } from '../../../components/ui';
-import { useIsNarrow } from '../hooks/useIsNarrow';
+import { useWidthClass } from '../hooks/useWidthClass';
 import type { PlanHandler } from '../types';
 import type { Headline } from '../utils/dayText';
 
@@ -15,19 +15,19 @@ interface HeroProps {
 
 /** The score ring and the best window, on the sky of a header. */
 export function Hero({ headline, onPlan, ...ringProps }: HeroProps) {
-  const isNarrow = useIsNarrow();
+  const isCompact = useWidthClass() !== 'regular';
   const { label, title, detail, window } = headline;
   return (
     <Container gap="lg">
-      <ScoreRing size={isNarrow ? 96 : 118} {...ringProps} />
+      <ScoreRing size={isCompact ? 96 : 118} {...ringProps} />
       <Column flex align="flex-start">
         <Text variant="caption" weight="semibold" color="onSkyMuted">
           {label}
         </Text>
-        <Text variant={isNarrow ? 'title' : 'largeTitle'} color="onSky">
+        <Text variant={isCompact ? 'title' : 'largeTitle'} color="onSky">
           {title}
         </Text>
-        <Text variant="small" weight="medium" color="onSky">
+        <Text variant={isCompact ? 'caption' : 'small'} weight="medium" color="onSky">
           {detail}
         </Text>
         {window && (

@@ -97,7 +97,7 @@ export function HomeHeader({
         {placeBar}
         <Hero
           score={currentHour?.score ?? null}
-          caption={forecast ? describeCurrentHour(currentHour) : 'No score yet'}
+          caption={forecast ? describeCurrentHour(currentHour) : 'No score'}
           muted={forecast?.isStale}
           headline={headline}
           onPlan={onPlan}

@@ -9,6 +9,7 @@ import {
   type Units,
 } from '../../../domain/units';
 import type { ColorName } from '../../../theme';
+import type { WidthClass } from '../hooks/useWidthClass';
 import { describeHour } from '../utils/hourText';
 import { getHourIcon } from '../utils/weatherAppearance';
 import {
@@ -39,7 +40,7 @@ interface HourRowProps {
   highlight: Highlight;
   units: Units;
   isStale: boolean;
-  isNarrow: boolean;
+  widthClass: WidthClass;
   onPress: (start: number) => void;
 }
 
@@ -49,11 +50,11 @@ function HourRowContent({
   highlight,
   units,
   isStale,
-  isNarrow,
+  widthClass,
   onPress,
 }: HourRowProps) {
   const { weather, warnings } = hour;
-  const variant = isNarrow ? 'caption' : 'small';
+  const variant = widthClass === 'regular' ? 'small' : 'caption';
   const valueColor = isStale ? 'textMuted' : 'text';
   const warningColor = isStale ? 'textMuted' : 'danger';
   // Half of all hours have no usable light. Outside a window they get a grey score and no mark.
@@ -84,9 +85,11 @@ function HourRowContent({
       <TimeCell variant={variant} weight="semibold">
         {timeLabel}
       </TimeCell>
-      <IconCell>
-        <Icon size={18} {...getHourIcon(hour)} />
-      </IconCell>
+      {widthClass !== 'narrow' && (
+        <IconCell>
+          <Icon size={18} {...getHourIcon(hour)} />
+        </IconCell>
+      )}
       <ScoreCell>
         <ScoreBadge
           size="small"

@@ -9,7 +9,7 @@ const ICON_WIDTH = 26;
 const SCORE_WIDTH = 40;
 
 /** Relative widths of the value columns. */
-export const COLUMN_FLEX = { rain: 1.15, cloud: 1.15, wind: 1, temp: 1.1, humidity: 1.1 };
+export const COLUMN_FLEX = { rain: 1.15, cloud: 1.2, wind: 1, temp: 1.1, humidity: 1.1 };
 
 export const HeadingRow = styled(Row)`
   padding: ${({ theme }) => `${theme.spacing.sm}px ${theme.spacing.md}px`};
@@ -38,8 +38,9 @@ export const TimeCell = styled(TableText)`
   font-variant: proportional-nums;
 `;
 
-export const DateCell = styled(TableText)`
-  width: ${TIME_WIDTH + ICON_WIDTH}px;
+/** Spans the first two columns. A narrow table has no icon column. */
+export const DateCell = styled(TableText)<{ $isNarrow: boolean }>`
+  width: ${({ $isNarrow }) => TIME_WIDTH + ($isNarrow ? SCORE_WIDTH : ICON_WIDTH)}px;
 `;
 
 export const ScoreHeading = styled(TableText)`

@@ -4,7 +4,7 @@ import type { ScoredHour } from '../../../domain/scoring';
 import { formatDayLabel, getLocalDate } from '../../../domain/time';
 import { getWindUnit, type Units } from '../../../domain/units';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useIsNarrow } from '../hooks/useIsNarrow';
+import { useWidthClass } from '../hooks/useWidthClass';
 import type { LoadedForecast, PlanHandler } from '../types';
 import { groupHours, type HourRun, isInBestWindow } from '../utils/hourSections';
 import { HourRow } from './HourRow';
@@ -24,7 +24,7 @@ export function HourTable({ forecast, hours, now, onPlan }: HourTableProps) {
   const { scored, isStale } = forecast;
   const { timezone } = scored.location;
   const { formatHour, units } = useFormatters(timezone);
-  const isNarrow = useIsNarrow();
+  const widthClass = useWidthClass();
   const [selectedStart, setSelectedStart] = useState<number>();
   const selectedHour = scored.hours.find(hour => hour.start === selectedStart);
   const today = getLocalDate(now, timezone);
@@ -49,7 +49,7 @@ export function HourTable({ forecast, hours, now, onPlan }: HourTableProps) {
             highlight={isInBestWindow(scored, hour) ? 'best' : runHighlight}
             units={units}
             isStale={isStale}
-            isNarrow={isNarrow}
+            widthClass={widthClass}
             onPress={setSelectedStart}
           />
         ))}
@@ -82,13 +82,14 @@ export function HourTable({ forecast, hours, now, onPlan }: HourTableProps) {
 }
 
 function ColumnHeadings({ dateLabel, units }: { dateLabel: string; units: Units }) {
+  const isNarrow = useWidthClass() === 'narrow';
   const textProps = { variant: 'caption', color: 'textMuted', 'aria-hidden': true } as const;
   return (
     <HeadingRow>
-      <DateCell role="heading" variant="caption" weight="bold">
+      <DateCell $isNarrow={isNarrow} role="heading" variant="caption" weight="bold">
         {dateLabel}
       </DateCell>
-      <ScoreHeading {...textProps}>Score</ScoreHeading>
+      {!isNarrow && <ScoreHeading {...textProps}>Score</ScoreHeading>}
       <ValueCell $flex={COLUMN_FLEX.rain} {...textProps}>
         Rain
       </ValueCell>

@@ -1,12 +1,12 @@
 import { ListGroup, Text } from '../../../components/ui';
-import { useIsNarrow } from '../hooks/useIsNarrow';
+import { useWidthClass } from '../hooks/useWidthClass';
 import type { DayListProps } from '../types';
 import { DayRow } from './DayRow';
 
 const DAY_COUNT = 7;
 
 export function WeekTab(props: DayListProps) {
-  const isNarrow = useIsNarrow();
+  const isNarrow = useWidthClass() === 'narrow';
   return (
     <>
       <ListGroup>

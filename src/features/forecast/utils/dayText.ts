@@ -81,7 +81,7 @@ export function getDayHeadline(day: DaySummary, clock: ClockFormat): Headline {
     return { label: 'Best window', title: formatTimeRange(window, clock), detail, window };
   }
   return day.isLowConfidence
-    ? { label: 'Low confidence', title: 'Too far out', detail: 'Windows appear 15 days ahead' }
+    ? { label: 'Low confidence', title: 'Too far out', detail: 'No windows beyond day 15' }
     : { label: 'Best window', title: 'None', detail: describeNoWindow(day) };
 }
 

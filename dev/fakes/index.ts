@@ -1,12 +1,15 @@
 import type { Services } from '../../src/services';
+import { fakeBackgroundFetch } from './backgroundFetch';
 import { fakeBilling } from './billing';
 import { fakeConnectivity } from './connectivity';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { fakeDeviceCalendar } from './deviceCalendar';
 import { fakeDirections } from './directions';
 import { fakeGeolocation } from './geolocation';
 import { fakeGoogleSignIn } from './googleSignIn';
 import { fakeHaptics } from './haptics';
 import { fakeIncomingLinks } from './incomingLinks';
+import { fakePush } from './push';
 import { fakeRegionalSettings } from './regionalSettings';
 import { fakeSharing } from './sharing';
 import { SvgLinearGradient } from './SvgLinearGradient';
@@ -16,15 +19,18 @@ import { fakeTokenVault } from './tokenVault';
 /** Stand-ins for everything native, for the browser preview, the stories and the tests. */
 export const fakeServices: Services = {
   apiUrl: 'http://127.0.0.1:8080',
+  backgroundFetch: fakeBackgroundFetch,
   billing: fakeBilling,
   connectivity: fakeConnectivity,
   DateTimePicker: BrowserDateTimePicker,
+  deviceCalendar: fakeDeviceCalendar,
   directions: fakeDirections,
   geolocation: fakeGeolocation,
   googleSignIn: fakeGoogleSignIn,
   haptics: fakeHaptics,
   incomingLinks: fakeIncomingLinks,
   LinearGradient: SvgLinearGradient,
+  push: fakePush,
   regionalSettings: fakeRegionalSettings,
   sharing: fakeSharing,
   systemSettings: fakeSystemSettings,

@@ -2,6 +2,7 @@ import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigat
 import { ForecastScreen } from '../features/forecast';
 import { SettingsScreen } from '../features/settings';
 import { MyShootsScreen } from '../features/shoots';
+import { ToolsScreen } from '../features/tools';
 import type { MainTabParamList } from '../types/routes';
 import { usePendingInviteNavigation } from './inviteLinks';
 import { MainTabBar } from './MainTabBar';
@@ -18,6 +19,7 @@ export function MainTabs() {
     <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
       <Tabs.Screen name="Forecast" component={ForecastScreen} />
       <Tabs.Screen name="MyShoots" component={MyShootsScreen} />
+      <Tabs.Screen name="Tools" component={ToolsScreen} />
       <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>
   );

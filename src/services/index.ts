@@ -1,13 +1,16 @@
 import { createContext, useContext, type ComponentType } from 'react';
+import type { BackgroundFetch } from './backgroundFetch';
 import type { Billing } from './billing';
 import type { Connectivity } from './connectivity';
 import type { DateTimePickerProps } from './dateTimePicker';
+import type { DeviceCalendar } from './deviceCalendar';
 import type { Directions } from './directions';
 import type { Geolocation } from './geolocation';
 import type { GoogleSignIn } from './googleSignIn';
 import type { Haptics } from './haptics';
 import type { IncomingLinks } from './incomingLinks';
 import type { LinearGradientProps } from './linearGradient';
+import type { Push } from './push';
 import type { RegionalSettings } from './regionalSettings';
 import type { Sharing } from './sharing';
 import type { SystemSettings } from './systemSettings';
@@ -17,15 +20,18 @@ import type { TokenVault } from './tokenVault';
 export interface Services {
   /** Base address of the Sunslate server, without a trailing slash. */
   apiUrl: string;
+  backgroundFetch: BackgroundFetch;
   billing: Billing;
   connectivity: Connectivity;
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  deviceCalendar: DeviceCalendar;
   directions: Directions;
   geolocation: Geolocation;
   googleSignIn: GoogleSignIn;
   haptics: Haptics;
   incomingLinks: IncomingLinks;
   LinearGradient: ComponentType<LinearGradientProps>;
+  push: Push;
   regionalSettings: RegionalSettings;
   sharing: Sharing;
   systemSettings: SystemSettings;

@@ -39,7 +39,7 @@ var evidenceTable = []evidence{
 	{ExplainScore, 9, compilePattern(`(why|explain)` + anyWords + `score|score` + anyWords + `(why|explain|calculated|computed|mean|based|made up|come from|worked)`)},
 	{ExplainScore, 9, compilePattern(`(drag|dragging|pulling|bringing|hurting|lowering|holding|killing|behind|affecting|driving|causing|making|makes|goes into|went into|costing|lose|losing|lost|tanking|tanked|keeping|wrong with)` + anyWords + `(score|down|back)`)},
 	{ExplainScore, 7, compilePattern(`why` + anyWords + `(low|high|lower|higher|bad|poor|terrible|good|best|better|worse|only|\d+|window|drop|dropped|warning|number)|(makes|making)` + anyWords + `(\d+|bad|good|low)`)},
-	{ExplainScore, 4, compilePattern(`why|explain`)},
+	{ExplainScore, 4, compilePattern(`why|explain|(wrong|problem) with (days?_|time_)`)},
 
 	{ShootStatus, 9, shootReference},
 	{ShootStatus, 7, compilePattern(`(my|the) ([^t]\S* )?shoots?|(is|for|about|how|of|on|does) days?_ shoots?|shoots|(have|got) (a|any)` + fewWords + `shoot|next shoot`)},
@@ -56,13 +56,14 @@ var evidenceTable = []evidence{
 	{CompareDays, 4, compilePattern(`(` + comparativeWords + `|which|should|difference)` + anyWords + `days?_` + anyWords + `days?_|days?_` + anyWords + comparativeWords + anyWords + `days?_|days?_` + anyWords + `days?_` + anyWords + `(which|` + comparativeWords + `)`)},
 	{CompareDays, 4, compilePattern(`days?_` + fewWords + `(better|worse)|(better|worse) (on )?days?_|(which|best) (night|nights)|compare`)},
 
-	{BestTime, 7, compilePattern(`(best|good|better|highest score)( \S+){0,2} (time|hour|window|moment|part|stretch)|(best|good) light|window`)},
+	{BestTime, 7, compilePattern(`(best|good|better|highest score)( \S+){0,2} (time|hour|window|moment|part|stretch)|(best|good) light|window|(anything|something) good`)},
 	{BestTime, 6, compilePattern(`(when|(what|which) (time|hour|part))` + anyWords + `(best|better|good|(score|weather|light) (peak|highest)|highest score|(should|can|could|to|do)` + fewWords + activityWords + `)`)},
 	{BestTime, 4, compilePattern(`time_ or` + fewWords + `time_|(when|what time) should|(when|time)` + anyWords + `(shoot|photo|portrait|landscape|product|drone|video)|` + activityWords + anyWords + `(when|what time)`)},
-	{BestTime, 5, compilePattern(`(pick|find|suggest|recommend|choose|need)` + fewWords + `(a time|hour)`)},
+	{BestTime, 5, compilePattern(`(pick|find|suggest|recommend|choose|need)` + fewWords + `(a time|hour)|which hour|(peak|highest|best) score`)},
 	{BestTime, 3, compilePattern(`best|when`)},
 
 	{NightSky, 8, compilePattern(`moon|stars|milkyway`)},
+	{NightSky, 3, compilePattern(`^astro`)},
 	{NightSky, 5, compilePattern(`dark`)},
 	{NightSky, 4, compilePattern(`(good|sky|weather|clear|how)` + anyWords + `astro|astro` + anyWords + `(good|weather|possible)`)},
 
@@ -88,7 +89,7 @@ var generalQuestion = compilePattern(`good|bad|look|looks|looking|like|shaping|e
 // detailWord names a time, a place or a shoot type, which is all that an elliptical message has.
 var detailWord = compilePattern(`days?_|time_|place_|portrait|landscape|product|astro|drone|video`)
 
-// hintWeight is the highest weight that an off-topic word overrules.
+// hintWeight is the highest weight that off-topic words overrule.
 const hintWeight = 3
 
 // classifyIntent returns the intent with the most evidence. isElliptical marks a message that has
@@ -114,8 +115,9 @@ func classifyIntent(sentence string) (intent Intent, isElliptical bool) {
 		}
 	}
 	hasDetail := detailWord.MatchString(sentence)
+	isHintEnough := offTopicCount == 0 || (hasDetail && offTopicCount == 1)
 	switch {
-	case weights[intent] > hintWeight || (weights[intent] > 0 && offTopicCount == 0):
+	case weights[intent] > hintWeight || (weights[intent] > 0 && isHintEnough):
 		return intent, false
 	case generalQuestion.MatchString(sentence) && (offTopicCount == 0 || (hasDetail && offTopicCount <= 2)) && strings.Contains(sentence, " "):
 		return Conditions, false

@@ -4,6 +4,7 @@ import styled, { useTheme } from 'styled-components/native';
 import type { AssistantWindow } from '../../../api/generated';
 import { Banner, Chip, Column, ListGroup, ListRow, Row, Text } from '../../../components/ui';
 import { isSending, type Exchange } from '../useChatStore';
+import { ReplyText } from './ReplyText';
 import { WindowCard } from './WindowCard';
 
 export interface ExchangeActions {
@@ -55,7 +56,7 @@ export function ExchangeItem({
       ) : null}
       {reply && (
         <ReplyBubble>
-          <Text selectable>{reply.text}</Text>
+          <ReplyText text={reply.text} />
         </ReplyBubble>
       )}
       {reply?.windows.map((window, index) => (

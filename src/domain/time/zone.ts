@@ -32,7 +32,7 @@ export function getUtcOffset(instant: Instant, timezone: string): number {
 }
 
 /** Returns a Date whose UTC fields read as the clock in `timezone` does at `instant`. */
-export function toWallClock(instant: Instant, timezone: string): Date {
+function toWallClock(instant: Instant, timezone: string): Date {
   return new Date(toMillis(instant) + getUtcOffset(instant, timezone));
 }
 

@@ -89,6 +89,8 @@ var generalQuestion = compilePattern(`good|bad|look|looks|looking|like|shaping|e
 // detailWord names a time, a place or a shoot type, which is all that an elliptical message has.
 var detailWord = compilePattern(`days?_|time_|place_|portrait|landscape|product|astro|drone|video`)
 
+var timeWord = compilePattern(`days?_|time_`)
+
 // hintWeight is the highest weight that off-topic words overrule.
 const hintWeight = 3
 
@@ -115,7 +117,7 @@ func classifyIntent(sentence string) (intent Intent, isElliptical bool) {
 		}
 	}
 	hasDetail := detailWord.MatchString(sentence)
-	isHintEnough := offTopicCount == 0 || (hasDetail && offTopicCount == 1)
+	isHintEnough := offTopicCount == 0 || (offTopicCount == 1 && timeWord.MatchString(sentence))
 	switch {
 	case weights[intent] > hintWeight || (weights[intent] > 0 && isHintEnough):
 		return intent, false

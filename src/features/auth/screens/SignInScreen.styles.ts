@@ -6,7 +6,7 @@ export const Hero = styled(Sky)<{ $topInset: number; $isCompact: boolean }>`
   flex-grow: 1;
   gap: ${({ theme }) => theme.spacing.md}px;
   padding: ${({ theme, $topInset }) => `${$topInset + theme.spacing.xl}px ${theme.spacing.xl}px`};
-  padding-bottom: ${({ $isCompact }) => ($isCompact ? 56 : 112)}px;
+  padding-bottom: ${({ $isCompact }) => ($isCompact ? 56 : 124)}px;
   border-bottom-left-radius: ${({ theme }) => theme.radii.sheet}px;
   border-bottom-right-radius: ${({ theme }) => theme.radii.sheet}px;
 `;

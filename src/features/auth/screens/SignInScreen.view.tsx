@@ -39,7 +39,7 @@ export function SignInView({
       <Hero
         sky="golden"
         showSun={!isKeyboardOpen}
-        ridgeHeight={isKeyboardOpen ? 8 : 36}
+        ridgeHeight={isKeyboardOpen ? 8 : 24}
         $topInset={insets.top}
         $isCompact={isKeyboardOpen}
       >

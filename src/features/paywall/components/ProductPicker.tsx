@@ -38,6 +38,8 @@ export function ProductPicker({ products, selectedProductId, onSelect }: Product
   );
 }
 
+// Growing keeps both prices on one line when a narrow screen wraps the badge.
 const PeriodRow = styled(Row)`
+  flex-grow: 1;
   min-height: 24px;
 `;

@@ -24,7 +24,7 @@ export function SignOutDialog({ unsyncedEditCount, ...dialogProps }: SignOutDial
     <Dialog
       destructive
       title="Sign out and lose your edits?"
-      message={`${subject} not synced yet. Signing out discards what has not synced, so connect first to keep it.`}
+      message={`${subject} not synced yet. Reconnect before you sign out to keep your work.`}
       confirmLabel="Discard and sign out"
       cancelLabel="Stay signed in"
       {...dialogProps}

@@ -1,8 +1,10 @@
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
+import { useNow } from '../../../hooks/useNow';
 import { usePaywall } from '../../../hooks/usePaywall';
+import { isAtShootLimit } from '../planLimit';
 import { clearRefusal, discardRefusedEdit } from '../sync/editQueue';
 import { updateQueue } from '../sync/useEditQueueStore';
-import { useEditQueue } from './useShoots';
+import { useEditQueue, useShoots } from './useShoots';
 
 /** An edit that the server refused. A shoot has one at most. */
 export interface Refusal {
@@ -20,6 +22,8 @@ export interface Refusal {
 export function useRefusals(): Refusal[] {
   const user = useCurrentUser();
   const { openPaywall } = usePaywall();
+  const { shoots } = useShoots();
+  const now = useNow();
 
   return useEditQueue().flatMap(edit => {
     const { shootId, shootTitle, refusal } = edit;
@@ -27,7 +31,7 @@ export function useRefusals(): Refusal[] {
       return [];
     }
     const message = Object.values(refusal.fields ?? {}).join(' ') || refusal.message;
-    const needsUpgrade = refusal.code === 'plan_limit' && user.plan === 'free';
+    const needsUpgrade = refusal.code === 'plan_limit' && user.plan === 'free' && isAtShootLimit(user, shoots, now);
     return {
       shootId,
       shootTitle,

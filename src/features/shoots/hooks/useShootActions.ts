@@ -4,6 +4,7 @@ import { showToast } from '../../../components/ui';
 import { isShootActive } from '../../../domain/shoots';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { usePaywall } from '../../../hooks/usePaywall';
+import { isAtShootLimit } from '../planLimit';
 import { applyChanges } from '../sync/applyEdits';
 import {
   appendEdit,
@@ -28,10 +29,7 @@ export function useShootActions() {
   /** The server enforces the limit too. Checking first tells the user while the form is open. */
   async function requireActiveSlot(): Promise<boolean> {
     const limit = user.limits.activeShoots;
-    const activeShoots = shoots.filter(
-      shoot => shoot.ownerId === user.id && isShootActive(shoot, Date.now()),
-    );
-    if (activeShoots.length < limit) {
+    if (!isAtShootLimit(user, shoots, Date.now())) {
       return true;
     }
     if (user.plan === 'free') {

@@ -140,7 +140,7 @@ export function MyShootsView(props: MyShootsViewProps) {
           <EmptyState
             icon={Camera}
             title="No shoots yet"
-            message="Add one and Sunslate watches its weather, and finds a better time if it turns."
+            message="Sunslate watches each shoot’s weather and finds a better time if it turns."
             action={{ label: 'Plan a shoot', onPress: props.onPlanShoot }}
           />
         ) : (

@@ -1,15 +1,17 @@
 import styled, { useTheme } from 'styled-components/native';
 import type { Shoot } from '../../../../api/generated';
 import { ColorDot } from '../../../../components/ColorDot';
-import { ListGroup, Row, SectionTitle, StatTile, Text, TileGrid } from '../../../../components/ui';
+import { Column, ListGroup, Row, SectionTitle, StatTile, Text, TileGrid } from '../../../../components/ui';
 import { buildLightTimeline, describeSunDay, toTimeRange } from '../../../../domain/shoots';
 import { formatCompactTime, getLocalDate } from '../../../../domain/time';
 import { useFormatters } from '../../../../hooks/useFormatters';
+import { useIsNarrow } from '../../../../hooks/useIsNarrow';
 
 export function LightTimeline({ shoot }: { shoot: Shoot }) {
   const { location } = shoot;
   const { clock } = useFormatters(location.timezone);
   const { colors, illustration, lightPhases } = useTheme();
+  const isNarrow = useIsNarrow();
   const dotColors = { ...lightPhases, horizon: illustration.horizon, end: colors.track };
 
   return (
@@ -17,15 +19,15 @@ export function LightTimeline({ shoot }: { shoot: Shoot }) {
       <SectionTitle title="Light during the shoot" />
       <ListGroup>
         {buildLightTimeline(location, toTimeRange(shoot)).map(({ time, kind, label, detail }) => (
-          <EntryRow key={`${kind}-${time}`} accessible wrap justify="space-between">
-            <Row gap="md">
-              <ColorDot $color={dotColors[kind]} $size={10} />
-              <EntryTime variant="label">{formatCompactTime(time, clock)}</EntryTime>
-              <Text variant="small">{label}</Text>
-            </Row>
-            <Text variant="small" color="textMuted">
-              {detail}
-            </Text>
+          <EntryRow key={`${kind}-${time}`} accessible gap="md">
+            <ColorDot $color={dotColors[kind]} $size={10} />
+            <EntryTime variant="label">{formatCompactTime(time, clock)}</EntryTime>
+            <Text variant="small">{label}</Text>
+            <Column flex>
+              <Text variant={isNarrow ? 'caption' : 'small'} color="textMuted" align="right">
+                {isNarrow ? detail.replace(' · ', '\n') : detail}
+              </Text>
+            </Column>
           </EntryRow>
         ))}
       </ListGroup>
@@ -39,7 +41,6 @@ export function LightTimeline({ shoot }: { shoot: Shoot }) {
 }
 
 const EntryRow = styled(Row)`
-  column-gap: ${({ theme }) => theme.spacing.sm}px;
   padding: ${({ theme }) => `${theme.spacing.md}px ${theme.spacing.lg}px`};
 `;
 

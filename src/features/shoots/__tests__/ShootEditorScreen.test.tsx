@@ -1,9 +1,17 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { buildForecast, buildScoredForecast, FORECAST_NOW, FORECAST_PLACE } from '../../../../dev/fixtures/forecast';
+import {
+  buildForecast,
+  buildScoredForecast,
+  FORECAST_NOW,
+  FORECAST_PLACE,
+} from '../../../../dev/fixtures/forecast';
 import { buildUserPreferences } from '../../../../dev/fixtures/preferences';
 import { buildUser } from '../../../../dev/fixtures/user';
-import { renderHookWithProviders, renderWithProviders } from '../../../../dev/testing/renderWithProviders';
+import {
+  renderHookWithProviders,
+  renderWithProviders,
+} from '../../../../dev/testing/renderWithProviders';
 import { queryClient } from '../../../api/queryClient';
 import { getForecastQuery } from '../../../hooks/useForecast';
 import { preferencesQuery } from '../../../hooks/usePreferences';
@@ -14,7 +22,11 @@ import { getPrefilledValues, toScheduleFields } from '../shootForm';
 import { selectQueue, useEditQueueStore } from '../sync/useEditQueueStore';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
-const prefill = { place: FORECAST_PLACE, start: '2027-10-16T13:00-07:00', end: '2027-10-16T15:00-07:00' };
+const prefill = {
+  place: FORECAST_PLACE,
+  start: '2027-10-16T13:00-07:00',
+  end: '2027-10-16T15:00-07:00',
+};
 
 const getQueue = () => selectQueue(useEditQueueStore.getState(), buildUser().id);
 const flushUpdates = () => act(() => jest.advanceTimersByTimeAsync(100));
@@ -44,7 +56,9 @@ test('a double tap on Save creates one shoot', async () => {
   pressButton('Save');
   await flushUpdates();
 
-  expect(getQueue()).toMatchObject([{ kind: 'create', fields: { title: 'Afternoon at Baker Beach' } }]);
+  expect(getQueue()).toMatchObject([
+    { kind: 'create', fields: { title: 'Afternoon at Baker Beach' } },
+  ]);
 });
 
 test('"Use best window" takes the times of that day’s best window', async () => {
@@ -60,10 +74,17 @@ test('"Use best window" takes the times of that day’s best window', async () =
 });
 
 test('choosing a location in another zone keeps the clock times', async () => {
-  const { result } = renderHookWithProviders(() => useShootForm(getPrefilledValues(prefill, FORECAST_NOW)));
+  const { result } = renderHookWithProviders(() =>
+    useShootForm(getPrefilledValues(prefill, FORECAST_NOW)),
+  );
 
   await act(async () =>
-    result.current.setPlace({ name: 'Montauk', lat: 41.07, lon: -71.86, timezone: 'America/New_York' }),
+    result.current.setPlace({
+      name: 'Montauk',
+      lat: 41.07,
+      lon: -71.86,
+      timezone: 'America/New_York',
+    }),
   );
 
   expect(result.current.range.start).toBe(Date.parse('2027-10-16T13:00-04:00'));

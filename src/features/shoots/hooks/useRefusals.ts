@@ -31,7 +31,8 @@ export function useRefusals(): Refusal[] {
       return [];
     }
     const message = Object.values(refusal.fields ?? {}).join(' ') || refusal.message;
-    const needsUpgrade = refusal.code === 'plan_limit' && user.plan === 'free' && isAtShootLimit(user, shoots, now);
+    const needsUpgrade =
+      refusal.code === 'plan_limit' && user.plan === 'free' && isAtShootLimit(user, shoots, now);
     return {
       shootId,
       shootTitle,

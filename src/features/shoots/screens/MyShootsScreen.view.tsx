@@ -18,6 +18,7 @@ import {
 } from '../../../components/ui';
 import type { LoadState } from '../../../hooks/useLoadState';
 import { ShootFilters, type ShootFiltersProps } from '../components/list/ShootFilters';
+import { useBoundedListData } from '../hooks/useBoundedListData';
 import type { ColumnName } from '../shootColumns';
 import type { LocalShoot } from '../sync/applyEdits';
 import { CardCell, HeaderSurface, ListHeader, listStyles } from './MyShootsScreen.styles';
@@ -128,6 +129,7 @@ function EmptyColumn({ columnName, filter, onChangeFilter, onPlanShoot }: MyShoo
 
 export function MyShootsView(props: MyShootsViewProps) {
   const { columns, columnName, refusalCards, renderCard } = props;
+  const listData = useBoundedListData(columns[columnName]);
   if (!props.hasShoots) {
     return (
       <Screen
@@ -154,7 +156,7 @@ export function MyShootsView(props: MyShootsViewProps) {
     <Screen header={<Header {...props} />} scroll={false} padded={false}>
       <FlashList
         key={columnName}
-        data={columns[columnName]}
+        {...listData}
         keyExtractor={shoot => shoot.id}
         renderItem={({ item }) => <CardCell>{renderCard(item)}</CardCell>}
         ListHeaderComponent={

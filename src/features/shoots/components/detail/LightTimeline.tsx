@@ -1,17 +1,28 @@
+import { useWindowDimensions } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import type { Shoot } from '../../../../api/generated';
 import { ColorDot } from '../../../../components/ColorDot';
-import { Column, ListGroup, Row, SectionTitle, StatTile, Text, TileGrid } from '../../../../components/ui';
+import {
+  Column,
+  ListGroup,
+  Row,
+  SectionTitle,
+  StatTile,
+  Text,
+  TileGrid,
+} from '../../../../components/ui';
 import { buildLightTimeline, describeSunDay, toTimeRange } from '../../../../domain/shoots';
 import { formatCompactTime, getLocalDate } from '../../../../domain/time';
 import { useFormatters } from '../../../../hooks/useFormatters';
-import { useIsNarrow } from '../../../../hooks/useIsNarrow';
+
+const SINGLE_LINE_MIN_WIDTH = 375;
 
 export function LightTimeline({ shoot }: { shoot: Shoot }) {
   const { location } = shoot;
   const { clock } = useFormatters(location.timezone);
   const { colors, illustration, lightPhases } = useTheme();
-  const isNarrow = useIsNarrow();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < SINGLE_LINE_MIN_WIDTH;
   const dotColors = { ...lightPhases, horizon: illustration.horizon, end: colors.track };
 
   return (

@@ -49,7 +49,7 @@ function toPermission({ authorizationStatus }: NotificationSettings): PushPermis
 }
 
 /** On Android the library parses titles and bodies as HTML. */
-function escapeText(text: string): string {
+export function escapeText(text: string): string {
   return Platform.OS === 'android' ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;') : text;
 }
 

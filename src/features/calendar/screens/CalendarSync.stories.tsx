@@ -1,0 +1,72 @@
+import type { Meta, StoryObj } from '@storybook/react-native';
+import { sampleCalendars } from '../../../../dev/fakes/deviceCalendar';
+import { categories } from '../../../../dev/fixtures/shoots';
+import { idleSubmission, offlineSubmission } from '../../../../dev/fixtures/submission';
+import type { DeviceCalendarsProps } from '../components/DeviceCalendars';
+import type { FeedSubscriptionProps } from '../components/FeedSubscription';
+import { CalendarSyncView } from './CalendarSyncScreen.view';
+
+const device: DeviceCalendarsProps = {
+  permission: 'granted',
+  calendars: sampleCalendars,
+  selectedIds: ['bookings'],
+  onToggle() {},
+  onRequestPermission() {},
+  onOpenSettings() {},
+};
+
+const subscription: FeedSubscriptionProps = {
+  providers: ['apple', 'google'],
+  creation: idleSubmission,
+  onSubscribe() {},
+  onCopy() {},
+  async onRevoke() {},
+};
+const activeSubscription = { ...subscription, feedUrl: 'https://example.com/feeds/K7/shoots.ics' };
+
+const loadState = { isOnline: true, onRetry() {} };
+
+const meta: Meta<typeof CalendarSyncView> = {
+  title: 'Calendar/Sync',
+  component: CalendarSyncView,
+  args: {
+    isPro: true,
+    device,
+    subscription,
+    categories: [],
+    filter: { excludedCategoryIds: ['aerial'], includeUncategorised: true },
+    loadState,
+    onBack() {},
+  },
+};
+export default meta;
+
+type Story = StoryObj<typeof CalendarSyncView>;
+
+export const NotConnected: Story = { args: { device: { ...device, permission: 'undetermined' } } };
+export const Syncing: Story = { args: { categories } };
+export const WithPrivateLink: Story = { args: { subscription: activeSubscription } };
+export const AccessRevoked: Story = {
+  args: { problem: 'accessRevoked', device: { ...device, permission: 'denied' } },
+};
+export const WriteFailed: Story = { args: { problem: 'writeFailed' } };
+export const NoCalendarsAndLinkFailed: Story = {
+  args: {
+    device: { ...device, calendars: [] },
+    subscription: { ...subscription, creation: offlineSubmission },
+  },
+};
+export const Locked: Story = { args: { isPro: false } };
+export const ProEnded: Story = {
+  args: { isPro: false, problem: 'proEnded', subscription: activeSubscription },
+};
+export const Loading: Story = { args: { filter: undefined } };
+export const Offline: Story = {
+  args: { filter: undefined, loadState: { ...loadState, isOnline: false } },
+};
+export const Failed: Story = {
+  args: {
+    filter: undefined,
+    loadState: { ...loadState, errorMessage: 'The server took too long to answer. Try again.' },
+  },
+};

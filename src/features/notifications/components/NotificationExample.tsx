@@ -1,0 +1,35 @@
+import styled from 'styled-components/native';
+import { BrandMark } from '../../../components/BrandMark';
+import { Sky } from '../../../components/Sky';
+import { Column, Row, Text } from '../../../components/ui';
+
+/** Shows what a score-change notification looks like. */
+export function NotificationExample() {
+  return (
+    <Backdrop sky="golden" ridgeHeight={12} showSun sceneryScale={0.8}>
+      <Bubble accessible gap="md">
+        <BrandMark size={38} />
+        <Column flex>
+          <Text variant="caption" color="textMuted">
+            Example
+          </Text>
+          <Text variant="label">Beach portraits: score down to 42</Text>
+          <Text variant="small">Rain rose from 10% to 85%.</Text>
+        </Column>
+      </Bubble>
+    </Backdrop>
+  );
+}
+
+const Backdrop = styled(Sky)`
+  overflow: hidden;
+  padding: ${({ theme }) => theme.spacing.lg}px;
+  padding-bottom: 76px;
+  border-radius: ${({ theme }) => theme.radii.card}px;
+`;
+
+const Bubble = styled(Row)`
+  padding: ${({ theme }) => theme.spacing.md}px;
+  border-radius: ${({ theme }) => theme.radii.card}px;
+  background-color: ${({ theme }) => theme.colors.surface};
+`;

@@ -1,5 +1,6 @@
-export { useShoots, useUnsyncedEditCount } from './hooks/useShoots';
+export { applyQueuedEdits, useShoots, useUnsyncedEditCount } from './hooks/useShoots';
 export { useShootSync } from './hooks/useShootSync';
+export { shootListQuery } from './queries';
 export { MyShootsScreen } from './screens/MyShootsScreen';
 export { ShootDetailScreen } from './screens/ShootDetailScreen';
 export { ShootEditorScreen } from './screens/ShootEditorScreen';

@@ -26,6 +26,8 @@ export const shootFormSchema = z
     shootType: z.enum(ShootType).nullable(),
     boardId: z.string().nullable(),
     notes: shootNotesSchema,
+    notifyPreShoot: z.boolean(),
+    notifyScoreChange: z.boolean(),
   })
   .superRefine((values, context) => {
     const message = findEndError(values);
@@ -36,9 +38,18 @@ export const shootFormSchema = z
 
 export type ShootFormValues = z.input<typeof shootFormSchema>;
 export type ValidShootValues = z.output<typeof shootFormSchema>;
+export type NotificationFieldName = 'notifyPreShoot' | 'notifyScoreChange';
 
 /** The fields that the form and the API hold in the same shape, and that merge on their own. */
-const PLAIN_FIELD_NAMES = ['title', 'categoryId', 'shootType', 'boardId', 'notes'] as const;
+const PLAIN_FIELD_NAMES = [
+  'title',
+  'categoryId',
+  'shootType',
+  'boardId',
+  'notes',
+  'notifyPreShoot',
+  'notifyScoreChange',
+] as const;
 
 export function getBlankValues(place: Place | undefined, now: number): ShootFormValues {
   const sameHourTomorrow = Math.ceil(now / HOUR_MS) * HOUR_MS + DAY_MS;
@@ -54,6 +65,8 @@ export function getBlankValues(place: Place | undefined, now: number): ShootForm
     shootType: null,
     boardId: null,
     notes: '',
+    notifyPreShoot: true,
+    notifyScoreChange: true,
   };
 }
 
@@ -77,6 +90,8 @@ export function getShootValues(shoot: Shoot): ShootFormValues {
     shootType: shoot.shootType ?? null,
     boardId: shoot.boardId,
     notes: shoot.notes,
+    notifyPreShoot: shoot.notifyPreShoot,
+    notifyScoreChange: shoot.notifyScoreChange,
   };
 }
 

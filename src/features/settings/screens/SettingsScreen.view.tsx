@@ -1,3 +1,5 @@
+import Bell from 'lucide-react-native/icons/bell';
+import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import Database from 'lucide-react-native/icons/database';
 import Info from 'lucide-react-native/icons/info';
 import LogOut from 'lucide-react-native/icons/log-out';
@@ -34,10 +36,12 @@ export type SettingsRouteName =
   | 'Account'
   | 'Appearance'
   | 'Boards'
+  | 'CalendarSync'
   | 'Categories'
   | 'DataCredits'
   | 'DeleteAccount'
   | 'Disclaimer'
+  | 'NotificationSettings'
   | 'Paywall'
   | 'Preferences'
   | 'SavedLocations';
@@ -84,6 +88,13 @@ export function SettingsView({
         <ListRow icon={MapPin} title="Saved locations" onPress={() => onOpen('SavedLocations')} />
         <ListRow icon={Tags} title="Categories" onPress={() => onOpen('Categories')} />
         <ListRow icon={Users} title="Shared boards" onPress={() => onOpen('Boards')} />
+        <ListRow icon={Bell} title="Notifications" onPress={() => onOpen('NotificationSettings')} />
+        <ListRow
+          icon={CalendarSync}
+          title="Calendar Sync"
+          accessory={user.plan === 'pro' ? 'chevron' : 'lock'}
+          onPress={() => onOpen('CalendarSync')}
+        />
       </ListGroup>
 
       <SectionTitle title="Display" />

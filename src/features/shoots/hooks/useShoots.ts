@@ -1,7 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import type { Shoot, ShootAuthor } from '../../../api/generated';
+import { queryClient } from '../../../api/queryClient';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
-import { useCategories } from '../../categories';
+import { categoriesQuery, useCategories } from '../../categories';
 import { shootListQuery } from '../queries';
 import { applyEdits } from '../sync/applyEdits';
 import type { QueuedEdit } from '../sync/editQueue';
@@ -38,4 +40,11 @@ export function useShoots() {
     error,
     refetch,
   };
+}
+
+/** Returns the shoots of useShoots, for code that runs without a component. */
+export function applyQueuedEdits(serverShoots: Shoot[], author: ShootAuthor): Shoot[] {
+  const queue = selectQueue(useEditQueueStore.getState(), author.id);
+  const categories = queryClient.getQueryData(categoriesQuery.queryKey) ?? [];
+  return applyEdits(serverShoots, queue, { author, categories });
 }

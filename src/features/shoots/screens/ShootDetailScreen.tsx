@@ -129,6 +129,7 @@ function ShootDetail({ shoot }: { shoot: LocalShoot }) {
       onRefresh={() => refresh.submit()}
       onMove={handleMove}
       onRestore={() => updateShoot(shoot, { cancelled: false })}
+      onChangeNotification={(name, isOn) => updateShoot(shoot, { [name]: isOn })}
       onShareCallSheet={handleShareCallSheet}
       onOpenDirections={handleOpenDirections}
       onEdit={() => navigation.navigate('ShootEditor', { shootId: shoot.id })}

@@ -28,9 +28,11 @@ import { NoScoreCard, ScoreCard } from '../components/detail/ScoreCard';
 import { ShootHours } from '../components/detail/ShootHours';
 import { RefusalCard } from '../components/RefusalCard';
 import { CategoryLine, IconLine } from '../components/ShootLabels';
+import { ShootNotificationToggles } from '../components/ShootNotificationToggles';
 import { ShootTimeAndPlace } from '../components/ShootTimeAndPlace';
 import type { Refusal } from '../hooks/useRefusals';
 import type { ShootOutlook } from '../outlook';
+import type { NotificationFieldName } from '../shootForm';
 import type { LocalShoot } from '../sync/applyEdits';
 import { FooterButton, TrailingInset } from './ShootDetailScreen.styles';
 
@@ -52,6 +54,7 @@ export interface ShootDetailViewProps extends PropsWithChildren {
   onRefresh: () => void;
   onMove: (option: BetterOption<Location>) => void;
   onRestore: () => void;
+  onChangeNotification: (name: NotificationFieldName, isOn: boolean) => void;
   onShareCallSheet: () => void;
   onOpenDirections: () => void;
   onEdit: () => void;
@@ -201,6 +204,12 @@ export function ShootDetailView(props: ShootDetailViewProps) {
           <Card>
             <Text selectable>{shoot.notes}</Text>
           </Card>
+        </>
+      )}
+      {!shoot.canEdit && isShootActive(shoot, now) && (
+        <>
+          <SectionTitle title="Your notifications" />
+          <ShootNotificationToggles values={shoot} onChange={props.onChangeNotification} />
         </>
       )}
       {props.children}

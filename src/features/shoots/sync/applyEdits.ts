@@ -58,6 +58,13 @@ export function applyChanges(shoot: Shoot, changes: ShootChanges, categories: Ca
   return result;
 }
 
+/** False for an edit of only the notification toggles, which are the member's own. */
+function isSharedEdit(edit: QueuedEdit): boolean {
+  return (
+    edit.kind !== 'update' || Object.keys(edit.fields).some(name => !name.startsWith('notify'))
+  );
+}
+
 /** Applies `queue` to the server's shoots. A shoot without edits keeps its object identity. */
 export function applyEdits(
   serverShoots: Shoot[],
@@ -76,8 +83,7 @@ export function applyEdits(
     if (shoot) {
       shootsById.set(edit.shootId, {
         ...(edit.kind === 'delete' ? shoot : applyChanges(shoot, edit.fields, categories)),
-        updatedAt: edit.editedAt,
-        updatedBy: author,
+        ...(isSharedEdit(edit) && { updatedAt: edit.editedAt, updatedBy: author }),
         syncState: edit.refusal ? 'refused' : (shoot.syncState ?? 'waiting'),
       });
     }

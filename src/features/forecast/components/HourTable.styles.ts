@@ -35,6 +35,7 @@ const TableText = styled(Text).attrs({ maxFontSizeMultiplier: MAX_FONT_SCALE })`
 
 export const TimeCell = styled(TableText)`
   width: ${TIME_WIDTH}px;
+  padding-right: 2px;
   font-variant: proportional-nums;
 `;
 

@@ -3,8 +3,10 @@ import { AppRegistry } from 'react-native';
 import Config from 'react-native-config';
 import { name as appName } from './app.json';
 import { App } from './src/App';
+import { registerBackgroundWork } from './src/registerBackgroundWork';
 import { createNativeServices } from './src/services/native';
 
 const services = createNativeServices(Config.API_URL);
 
+registerBackgroundWork(services);
 AppRegistry.registerComponent(appName, () => () => <App services={services} />);

@@ -2,6 +2,7 @@ import { createRoot } from 'react-dom/client';
 import { AppRegistry } from 'react-native';
 import { name as appName } from '../../app.json';
 import { App } from '../../src/App';
+import { registerBackgroundWork } from '../../src/registerBackgroundWork';
 import { fakeServices } from '../fakes';
 import { connectControls } from './connectControls';
 import { ControlPanel } from './ControlPanel';
@@ -11,6 +12,7 @@ defineServerActions();
 connectControls();
 
 const services = { ...fakeServices, apiUrl: window.sunslateApiUrl };
+registerBackgroundWork(services);
 AppRegistry.registerComponent(appName, () => () => <App services={services} />);
 AppRegistry.runApplication(appName, { rootTag: document.getElementById('root') });
 

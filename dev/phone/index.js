@@ -3,6 +3,7 @@ import { AppRegistry } from 'react-native';
 import Config from 'react-native-config';
 import { name as appName } from '../../app.json';
 import { App } from '../../src/App';
+import { registerBackgroundWork } from '../../src/registerBackgroundWork';
 import { createNativeServices } from '../../src/services/native';
 import { fakeBilling } from '../fakes/billing';
 
@@ -11,4 +12,5 @@ const services = {
   billing: fakeBilling,
 };
 
+registerBackgroundWork(services);
 AppRegistry.registerComponent(appName, () => () => <App services={services} />);

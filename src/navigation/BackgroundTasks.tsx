@@ -1,3 +1,5 @@
+import { useCalendarSync } from '../features/calendar';
+import { useNotificationSync } from '../features/notifications';
 import { usePlanSync } from '../features/paywall';
 import { useShootSync } from '../features/shoots';
 import { useUserRefresh } from '../hooks/useUserRefresh';
@@ -7,5 +9,7 @@ export function BackgroundTasks() {
   useUserRefresh();
   usePlanSync();
   useShootSync();
+  useNotificationSync();
+  useCalendarSync();
   return null;
 }

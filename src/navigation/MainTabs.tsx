@@ -1,5 +1,6 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { ForecastScreen } from '../features/forecast';
+import { useNotificationNavigation } from '../features/notifications';
 import { SettingsScreen } from '../features/settings';
 import { MyShootsScreen } from '../features/shoots';
 import { ToolsScreen } from '../features/tools';
@@ -15,6 +16,7 @@ function renderTabBar(props: BottomTabBarProps) {
 
 export function MainTabs() {
   usePendingInviteNavigation();
+  useNotificationNavigation();
   return (
     <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
       <Tabs.Screen name="Forecast" component={ForecastScreen} />

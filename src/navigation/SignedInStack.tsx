@@ -1,9 +1,11 @@
 import { AssistantScreen } from '../features/assistant';
 import { ChangePasswordScreen } from '../features/auth';
 import { BoardDetailScreen, BoardsScreen, JoinBoardScreen } from '../features/boards';
+import { CalendarSyncScreen } from '../features/calendar';
 import { CategoriesScreen } from '../features/categories';
 import { DayScreen } from '../features/forecast';
 import { LocationSearchScreen } from '../features/locations';
+import { NotificationSettingsScreen } from '../features/notifications';
 import { OnboardingScreen } from '../features/onboarding';
 import { PaywallScreen } from '../features/paywall';
 import { PreferencesScreen } from '../features/preferences';
@@ -47,6 +49,8 @@ export function SignedInStack() {
             <RootStack.Screen name="BoardDetail" component={BoardDetailScreen} />
             <RootStack.Screen name="JoinBoard" component={JoinBoardScreen} />
             <RootStack.Screen name="Assistant" component={AssistantScreen} />
+            <RootStack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+            <RootStack.Screen name="CalendarSync" component={CalendarSyncScreen} />
             <RootStack.Screen name="Preferences" component={PreferencesScreen} />
             <RootStack.Screen name="Appearance" component={AppearanceScreen} />
             <RootStack.Screen name="Account" component={AccountScreen} />

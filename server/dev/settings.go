@@ -14,6 +14,7 @@ var defaultSettings = map[string]string{
 	"DATABASE_URL":             "postgres://localhost:5432/sunslate_dev?sslmode=disable",
 	"DATABASE_MAX_CONNECTIONS": "8",
 	"JWT_SECRET":               "sunslate-development-secret-not-for-production",
+	"UPLOAD_DIRECTORY":         "build/uploads",
 	// The end-to-end tests register hundreds of users from one address.
 	"AUTH_REQUESTS_PER_MINUTE": "10000",
 }

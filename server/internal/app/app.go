@@ -74,6 +74,7 @@ func New(dependencies Dependencies) (*App, error) {
 		a.wireWeather,
 		a.wireShoots,
 		a.wireSharing,
+		a.wireCaptures,
 		a.wireAssistant,
 	}
 	for _, wire := range steps {

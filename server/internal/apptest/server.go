@@ -59,6 +59,7 @@ func NewEnvironment(t testing.TB) map[string]string {
 	return map[string]string{
 		"DATABASE_URL":             databasetest.Create(t),
 		"JWT_SECRET":               rand.Text() + rand.Text(),
+		"UPLOAD_DIRECTORY":         t.TempDir(),
 		"AUTH_REQUESTS_PER_MINUTE": "100000",
 	}
 }

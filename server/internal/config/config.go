@@ -17,6 +17,7 @@ type Config struct {
 	DatabaseURL            string     `env:"DATABASE_URL,notEmpty"`
 	DatabaseMaxConnections int        `env:"DATABASE_MAX_CONNECTIONS" envDefault:"20"`
 	JWTSecret              string     `env:"JWT_SECRET,notEmpty"`
+	UploadDirectory        string     `env:"UPLOAD_DIRECTORY,notEmpty"`
 	TrustedProxies         []string   `env:"TRUSTED_PROXIES"`
 	AuthRequestsPerMinute  int        `env:"AUTH_REQUESTS_PER_MINUTE" envDefault:"30"`
 	GoogleClientIDs        []string   `env:"GOOGLE_CLIENT_IDS"`

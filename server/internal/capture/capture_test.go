@@ -1,0 +1,191 @@
+package capture_test
+
+import (
+	"net/http"
+	"path"
+	"strings"
+	"testing"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"sunslate.app/server/internal/api"
+	"sunslate.app/server/internal/apptest"
+)
+
+const cleanupJob = "delete-orphan-captures"
+
+func TestViewerListsAttachedCapture(t *testing.T) {
+	_, board, shoot := newBoardShoot(t)
+	capturePath := attachCapture(t, board.Owner, shoot)
+
+	assert.Equal(t, []api.ShootCapture{{
+		Capture: api.ScoutCapture{
+			ID:           uuid.MustParse(path.Base(capturePath)),
+			LocationName: "Baker Beach",
+			Lat:          37.7936,
+			Lon:          -122.4836,
+			Timezone:     "America/Los_Angeles",
+			EventType:    "sunset",
+			EventTime:    time.Date(2027, time.June, 17, 3, 34, 0, 0, time.UTC),
+			SavedAt:      time.Date(2027, time.June, 15, 11, 0, 0, 0, time.UTC),
+		},
+		UploaderName: board.Owner.GetMe().DisplayName,
+		CanRemove:    false,
+	}}, listCaptures(board.AddMember(api.BoardRoleViewer), shoot))
+}
+
+func TestViewerDownloadsImageUnchanged(t *testing.T) {
+	_, board, shoot := newBoardShoot(t)
+	capturePath := attachCapture(t, board.Owner, shoot)
+
+	response := board.AddMember(api.BoardRoleViewer).Get(capturePath + "/image")
+
+	assert.Equal(t, "image/jpeg", response.Header.Get("Content-Type"))
+	assert.Equal(t, encodeJPEG(t, 8), response.Body)
+}
+
+func TestRepeatedUploadStoresOneFile(t *testing.T) {
+	server, board, shoot := newBoardShoot(t)
+	capturePath := attachCapture(t, board.Owner, shoot)
+
+	newValidForm(t).send(board.Owner, capturePath).RequireStatus(http.StatusNoContent)
+
+	assert.Len(t, listCaptures(board.Owner, shoot), 1)
+	assert.Equal(t, 1, countFiles(t, server))
+}
+
+func TestInvalidImageIsRefused(t *testing.T) {
+	server, board, shoot := newBoardShoot(t)
+	for name, content := range map[string][]byte{
+		"text":     []byte("Meet at the north car park."),
+		"PNG":      []byte("\x89PNG\r\n\x1a\n"),
+		"empty":    {},
+		"too wide": encodeJPEG(t, 4097),
+	} {
+		response := encodeForm(t, newFields(), content).send(board.Owner, newCapturePath(shoot))
+
+		assert.NotEmpty(t, response.RequireInvalidField("image"), name)
+	}
+	assert.Zero(t, countFiles(t, server))
+}
+
+func TestInvalidFieldIsNamed(t *testing.T) {
+	_, board, shoot := newBoardShoot(t)
+	for _, invalid := range []struct{ field, value string }{
+		{"locationName", " \x00 "},
+		{"locationName", "\xff"},
+		{"locationName", strings.Repeat("a", 81)},
+		{"lat", "91"},
+		{"timezone", "Pacific Time"},
+		{"eventType", "noon"},
+		{"eventTime", "tomorrow"},
+	} {
+		fields := newFields()
+		fields[invalid.field] = invalid.value
+
+		encodeForm(t, fields, encodeJPEG(t, 8)).send(board.Owner, newCapturePath(shoot)).RequireInvalidField(invalid.field)
+	}
+}
+
+func TestOversizedUploadIsRefused(t *testing.T) {
+	_, board, shoot := newBoardShoot(t)
+	content := append(encodeJPEG(t, 8), make([]byte, 5<<20)...)
+
+	response := encodeForm(t, newFields(), content).send(board.Owner, newCapturePath(shoot))
+
+	response.RequireError(http.StatusRequestEntityTooLarge, "body_too_large")
+}
+
+func TestShootLimitHoldsUnderConcurrentUploads(t *testing.T) {
+	server, board, shoot := newBoardShoot(t)
+	uploaders := []*apptest.User{board.Owner, board.AddMember(api.BoardRoleEditor)}
+	upload := newValidForm(t)
+
+	countByStatus := apptest.SendConcurrently(16, func(index int) *apptest.Response {
+		return upload.send(uploaders[index%2], newCapturePath(shoot))
+	})
+
+	assert.Equal(t, map[int]int{http.StatusNoContent: 12, http.StatusConflict: 4}, countByStatus)
+	assert.Equal(t, 12, countFiles(t, server))
+}
+
+func TestAccountLimitCountsEveryShoot(t *testing.T) {
+	server, board, shoot := newBoardShoot(t)
+	attachCapture(t, board.Owner, shoot)
+	require.NoError(t, server.App.DB.WithContext(t.Context()).Exec(`
+		INSERT INTO captures
+		SELECT gen_random_uuid(), shoot_id, uploader_id, gen_random_uuid(), location_name, lat, lon, timezone, event_type, event_time, saved_at
+		FROM captures, generate_series(1, 499)`).Error)
+
+	response := newValidForm(t).send(board.Owner, newCapturePath(board.Owner.CreateShoot()))
+
+	response.RequireError(http.StatusConflict, "capture_limit")
+}
+
+func TestViewerCannotAttachOrRemove(t *testing.T) {
+	_, board, shoot := newBoardShoot(t)
+	viewer := board.AddMember(api.BoardRoleViewer)
+
+	newValidForm(t).send(viewer, newCapturePath(shoot)).RequireError(http.StatusForbidden, "read_only")
+	viewer.Delete(attachCapture(t, board.Owner, shoot)).RequireError(http.StatusForbidden, "read_only")
+}
+
+func TestDemotedEditorRemovesOwnCapture(t *testing.T) {
+	_, board, shoot := newBoardShoot(t)
+	member := board.AddMember(api.BoardRoleEditor)
+	capturePath := attachCapture(t, member, shoot)
+	board.Owner.Patch(board.MemberPath(member), apptest.Object{"role": api.BoardRoleViewer}).RequireStatus(http.StatusOK)
+
+	member.Delete(capturePath).RequireStatus(http.StatusNoContent)
+
+	assert.Empty(t, listCaptures(member, shoot))
+}
+
+func TestNonMemberGetsNotFound(t *testing.T) {
+	server, board, shoot := newBoardShoot(t)
+	capturePath := attachCapture(t, board.Owner, shoot)
+	nonMember := server.NewFreeUser()
+
+	nonMember.Get(path.Dir(capturePath)).RequireStatus(http.StatusNotFound)
+	nonMember.Get(capturePath + "/image").RequireStatus(http.StatusNotFound)
+	nonMember.Delete(capturePath).RequireStatus(http.StatusNotFound)
+	newValidForm(t).send(nonMember, newCapturePath(shoot)).RequireStatus(http.StatusNotFound)
+}
+
+func TestRemovingCaptureDeletesOnlyItsFile(t *testing.T) {
+	server, board, shoot := newBoardShoot(t)
+	keptPath, removedPath := attachCapture(t, board.Owner, shoot), attachCapture(t, board.Owner, shoot)
+
+	board.AddMember(api.BoardRoleEditor).Delete(removedPath).RequireStatus(http.StatusNoContent)
+	server.RunJob(cleanupJob)
+
+	assert.Equal(t, 1, countFiles(t, server))
+	board.Owner.Get(keptPath + "/image").RequireStatus(http.StatusOK)
+	board.Owner.Get(removedPath + "/image").RequireStatus(http.StatusNotFound)
+}
+
+func TestDeletingShootDeletesItsCaptures(t *testing.T) {
+	server, board, shoot := newBoardShoot(t)
+	attachCapture(t, board.Owner, shoot)
+
+	board.Owner.Delete(apptest.ShootPath(shoot)).RequireStatus(http.StatusOK)
+	server.RunJob(cleanupJob)
+
+	assert.Zero(t, countFiles(t, server))
+	assert.Zero(t, server.CountRows("captures"))
+}
+
+func TestDeletingAccountDeletesItsCapturesOnOthersShoots(t *testing.T) {
+	server, board, shoot := newBoardShoot(t)
+	member := board.AddMember(api.BoardRoleEditor)
+	attachCapture(t, member, shoot)
+
+	require.NoError(t, server.App.Users.Delete(t.Context(), member.ID))
+
+	assert.Empty(t, listCaptures(board.Owner, shoot))
+	server.RunJob(cleanupJob)
+	assert.Zero(t, countFiles(t, server))
+}

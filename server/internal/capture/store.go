@@ -1,0 +1,94 @@
+package capture
+
+import (
+	"context"
+	"errors"
+	"fmt"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"sunslate.app/server/internal/api"
+	"sunslate.app/server/internal/apperror"
+	"sunslate.app/server/internal/database"
+)
+
+var errNotFound = apperror.NotFound("This capture is no longer on the shoot.")
+
+type capture struct {
+	api.ScoutCapture
+	FileID     uuid.UUID `gorm:"primaryKey"`
+	ShootID    uuid.UUID
+	UploaderID uuid.UUID
+}
+
+// view is a capture as one reader of its shoot sees it.
+type view struct {
+	api.ScoutCapture
+	FileID       uuid.UUID
+	UploaderName string
+	CanRemove    bool
+}
+
+type store struct {
+	db *database.DB
+}
+
+func translateError(operation string, err error) error {
+	if errors.Is(err, gorm.ErrRecordNotFound) || errors.Is(err, gorm.ErrForeignKeyViolated) {
+		return errNotFound
+	}
+	if err != nil {
+		return fmt.Errorf("%s: %w", operation, err)
+	}
+	return nil
+}
+
+// queryViews selects nothing unless the user can read the shoot. Its joins exclude orphans.
+func (s store) queryViews(ctx context.Context, userID, shootID uuid.UUID) *gorm.DB {
+	return s.db.WithContext(ctx).Table("captures").
+		Select("captures.*, display_name AS uploader_name, can_edit OR uploader_id = user_id AS can_remove").
+		Joins("JOIN shoot_access USING (shoot_id)").
+		Joins("JOIN users ON users.id = uploader_id").
+		Where("shoot_id = ? AND user_id = ?", shootID, userID)
+}
+
+func (s store) listViews(ctx context.Context, userID, shootID uuid.UUID) (views []view, err error) {
+	err = s.queryViews(ctx, userID, shootID).Order("saved_at, captures.id").Find(&views).Error
+	return views, translateError("select captures", err)
+}
+
+func (s store) getView(ctx context.Context, userID, shootID, id uuid.UUID) (found view, err error) {
+	err = s.queryViews(ctx, userID, shootID).Take(&found, "captures.id = ?", id).Error
+	return found, translateError("select capture", err)
+}
+
+// lockCounts serializes the uploads of one user, and those to one shoot, until the transaction ends.
+func (s store) lockCounts(ctx context.Context, userID, shootID uuid.UUID) error {
+	const query = "SELECT pg_advisory_xact_lock(hashtextextended(?, 0)), pg_advisory_xact_lock(hashtextextended(?, 0))"
+	err := s.db.WithContext(ctx).Exec(query, "captures by "+userID.String(), "captures on "+shootID.String()).Error
+	return translateError("lock capture counts", err)
+}
+
+func (s store) countUploadedBy(ctx context.Context, userID uuid.UUID) (count int64, err error) {
+	err = s.db.WithContext(ctx).Model(&capture{}).Where("uploader_id = ? AND shoot_id IS NOT NULL", userID).Count(&count).Error
+	return count, translateError("count captures", err)
+}
+
+func (s store) insert(ctx context.Context, created capture) error {
+	return translateError("insert capture", s.db.WithContext(ctx).Create(&created).Error)
+}
+
+func (s store) markOrphan(ctx context.Context, fileID uuid.UUID) error {
+	err := s.db.WithContext(ctx).Model(&capture{FileID: fileID}).Update("shoot_id", nil).Error
+	return translateError("detach capture", err)
+}
+
+func (s store) listOrphanFileIDs(ctx context.Context) (fileIDs []uuid.UUID, err error) {
+	err = s.db.WithContext(ctx).Model(&capture{}).Where("shoot_id IS NULL OR uploader_id IS NULL").Pluck("file_id", &fileIDs).Error
+	return fileIDs, translateError("select orphan captures", err)
+}
+
+func (s store) delete(ctx context.Context, fileID uuid.UUID) error {
+	return translateError("delete capture", s.db.WithContext(ctx).Delete(&capture{FileID: fileID}).Error)
+}

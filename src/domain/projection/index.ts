@@ -1,0 +1,4 @@
+export * from './attitude';
+export * from './declination';
+export * from './vector';
+export * from './viewpoint';

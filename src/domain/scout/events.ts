@@ -1,0 +1,36 @@
+import { getMoonEvents, getSunDay } from '../astronomy';
+import type { GeoLocation } from '../geo';
+
+export type SkyBody = 'sun' | 'moon';
+
+export type RiseSetType = 'sunrise' | 'sunset' | 'moonrise' | 'moonset';
+
+export type RiseSetEvent = { type: RiseSetType; time: number };
+
+export const BODY_LABELS: Record<SkyBody, string> = { sun: 'Sun', moon: 'Moon' };
+
+export const RISE_SET_LABELS: Record<RiseSetType, string> = {
+  sunrise: 'Sunrise',
+  sunset: 'Sunset',
+  moonrise: 'Moonrise',
+  moonset: 'Moonset',
+};
+
+/** Returns the rises and sets listed under `localDate`, in time order; possibly none. */
+export function getRiseSetEvents(
+  body: SkyBody,
+  location: GeoLocation,
+  localDate: string,
+): RiseSetEvent[] {
+  if (body === 'moon') {
+    return getMoonEvents(location, localDate).map(({ direction, time }) => ({
+      type: direction === 'rising' ? 'moonrise' : 'moonset',
+      time: time.getTime(),
+    }));
+  }
+  const sunDay = getSunDay(location, localDate);
+  return (['sunrise', 'sunset'] as const).flatMap(type => {
+    const time = sunDay[type];
+    return time === null ? [] : { type, time };
+  });
+}

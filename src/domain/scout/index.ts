@@ -1,0 +1,5 @@
+export * from './countdown';
+export * from './describe';
+export * from './events';
+export * from './frame';
+export * from './skyPath';

@@ -17,6 +17,7 @@ export interface ComparisonRow {
   location: Location;
   /** Seven days from the location's own current day. Undefined until its forecast has arrived. */
   cells?: DayCell[];
+  bestCell?: Required<DayCell>;
   /** Set when the forecast is old enough to be greyed. */
   staleFetchedAt?: string;
   hasFailed?: boolean;
@@ -28,6 +29,8 @@ export interface BestPick {
   peak: DayPeak;
 }
 
+type Week = Pick<ComparisonRow, 'cells' | 'bestCell'>;
+
 interface ComparisonOptions {
   profile?: ScoringProfile;
   filter: LightFilter;
@@ -35,25 +38,45 @@ interface ComparisonOptions {
 }
 
 // Every arriving forecast rebuilds the comparison, so the other rows must cost only a lookup.
-const cellCache = new WeakMap<Forecast, { optionsKey: string; cells: DayCell[] }>();
+const weekCache = new WeakMap<Forecast, { optionsKey: string; week: Week }>();
 
 export function listWeekDates(firstDate: string): string[] {
   return Array.from({ length: DAY_COUNT }, (_, index) => addDays(firstDate, index));
 }
 
+function getTier({ recommendedRange, warning }: DayPeak): number {
+  if (recommendedRange) {
+    return 2;
+  }
+  return warning ? 0 : 1;
+}
+
+/** Orders the best first: by recommendation, then score, then earlier start. */
+function comparePeaks(first: DayPeak, second: DayPeak): number {
+  return (
+    getTier(second) - getTier(first) ||
+    second.score - first.score ||
+    first.hour.start - second.hour.start
+  );
+}
+
 /** Scores only the coming week, which is a quarter of the forecast. */
-function buildCells(
+function buildWeek(
   location: Location,
   { hours }: Forecast,
   { profile, filter, now }: Required<ComparisonOptions>,
-): DayCell[] {
+): Week {
   const currentIndex = hours.findIndex(({ time }) => Date.parse(time) + HOUR_MS > now);
   const weekHours =
     currentIndex < 0 ? [] : hours.slice(currentIndex, currentIndex + SCORED_HOUR_COUNT);
   const scored = scoreForecast(buildTimeline(location, weekHours), profile, now);
   // After midnight, the current astro day still has yesterday's date.
   const firstDate = scored.days[0]?.localDate ?? getLocalDate(now, location.timezone);
-  return listWeekDates(firstDate).map(date => buildDayCell(scored, date, filter));
+  const cells = listWeekDates(firstDate).map(date => buildDayCell(scored, date, filter));
+  const [bestCell] = cells
+    .flatMap(({ date, peak }) => (peak ? { date, peak } : []))
+    .sort((first, second) => comparePeaks(first.peak, second.peak));
+  return { cells, bestCell };
 }
 
 export function buildRows(
@@ -65,41 +88,22 @@ export function buildRows(
     if (!forecast || !profile) {
       return { location, hasFailed };
     }
-    let cacheEntry = cellCache.get(forecast);
+    let cacheEntry = weekCache.get(forecast);
     if (cacheEntry?.optionsKey !== optionsKey) {
-      cacheEntry = { optionsKey, cells: buildCells(location, forecast, { profile, filter, now }) };
-      cellCache.set(forecast, cacheEntry);
+      cacheEntry = { optionsKey, week: buildWeek(location, forecast, { profile, filter, now }) };
+      weekCache.set(forecast, cacheEntry);
     }
     const staleFetchedAt = isStale(forecast.fetchedAt, now) ? forecast.fetchedAt : undefined;
-    return { location, cells: cacheEntry.cells, staleFetchedAt };
+    return { location, ...cacheEntry.week, staleFetchedAt };
   });
 }
 
-function getTier({ recommendedRange, warning }: DayPeak): number {
-  if (recommendedRange) {
-    return 2;
-  }
-  return warning ? 0 : 1;
-}
-
-/** Positive when `first` is better: by fresh data, recommendation, score and then earlier start. */
-function comparePicks(first: BestPick, second: BestPick): number {
-  return (
-    Number(!first.row.staleFetchedAt) - Number(!second.row.staleFetchedAt) ||
-    getTier(first.peak) - getTier(second.peak) ||
-    first.peak.score - second.peak.score ||
-    second.peak.hour.start - first.peak.hour.start
-  );
-}
-
+/** Stale forecasts are considered only when no fresh one has a score. */
 export function findBestPick(rows: ComparisonRow[]): BestPick | undefined {
-  let bestPick: BestPick | undefined;
-  for (const row of rows) {
-    for (const { date, peak } of row.cells ?? []) {
-      if (peak && (!bestPick || comparePicks({ row, date, peak }, bestPick) > 0)) {
-        bestPick = { row, date, peak };
-      }
-    }
-  }
-  return bestPick;
+  const picks = rows.flatMap(row => (row.bestCell ? { row, ...row.bestCell } : []));
+  const freshPicks = picks.filter(({ row }) => !row.staleFetchedAt);
+  return (freshPicks.length > 0 ? freshPicks : picks).reduce<BestPick | undefined>(
+    (best, pick) => (best && comparePeaks(best.peak, pick.peak) <= 0 ? best : pick),
+    undefined,
+  );
 }

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import styled from 'styled-components/native';
 import { Sky } from '../../../components/Sky';
 import { Column, Row, Text, Touchable } from '../../../components/ui';
@@ -7,6 +8,8 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import type { BestPick } from '../comparison';
 
 export const BEST_PICK_HEIGHT = 132;
+const DETAILS_LINE_HEIGHT = 20;
+const RIDGE_PADDING = 16;
 
 interface BestPickCardProps {
   pick: BestPick;
@@ -26,6 +29,8 @@ function describeConditions({ row, peak }: BestPick, now: number): string | unde
 }
 
 export function BestPickCard({ pick, now, onPress }: BestPickCardProps) {
+  // The ridge grows with the details, which would be unreadable on the bright horizon.
+  const [detailsHeight, setDetailsHeight] = useState(DETAILS_LINE_HEIGHT);
   const { row, peak } = pick;
   const { name, timezone } = row.location;
   const { formatTimeRange, formatZoneLabel } = useFormatters(timezone);
@@ -44,7 +49,11 @@ export function BestPickCard({ pick, now, onPress }: BestPickCardProps) {
 
   return (
     <Touchable onPress={onPress}>
-      <Scene sky={isMuted ? 'overcast' : peak.hour.phase} ridgeHeight={36} sceneryScale={0.5}>
+      <Scene
+        sky={isMuted ? 'overcast' : peak.hour.phase}
+        ridgeHeight={detailsHeight + RIDGE_PADDING}
+        sceneryScale={0.5}
+      >
         <Row gap="md" align="flex-start">
           <Column flex gap="xs">
             <Text variant="caption" weight="semibold" color="onSky">
@@ -58,7 +67,12 @@ export function BestPickCard({ pick, now, onPress }: BestPickCardProps) {
             {peak.score}
           </Text>
         </Row>
-        <Text variant="small" weight="medium" color="onSky">
+        <Text
+          variant="small"
+          weight="medium"
+          color="onSky"
+          onLayout={event => setDetailsHeight(event.nativeEvent.layout.height)}
+        >
           {details.filter(Boolean).join(' · ')}
         </Text>
       </Scene>
@@ -69,6 +83,7 @@ export function BestPickCard({ pick, now, onPress }: BestPickCardProps) {
 const Scene = styled(Sky)`
   min-height: ${BEST_PICK_HEIGHT}px;
   justify-content: space-between;
+  gap: ${({ theme }) => theme.spacing.xxl}px;
   padding: ${({ theme }) => `14px ${theme.spacing.lg}px 10px`};
   border-radius: ${({ theme }) => theme.radii.card}px;
 `;

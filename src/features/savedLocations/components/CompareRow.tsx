@@ -4,7 +4,7 @@ import type { Location } from '../../../api/generated';
 import { Row, Skeleton, SkeletonBlock, Text } from '../../../components/ui';
 import { getLocalDate } from '../../../domain/time';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { findBestPick, type ComparisonRow } from '../comparison';
+import type { ComparisonRow } from '../comparison';
 import { CompareCell } from './CompareCell';
 import { CardRow, Inset, Unavailable } from './CompareGrid.styles';
 import { RowCaption } from './RowCaption';
@@ -21,6 +21,7 @@ interface CompareRowProps extends ComparisonRow {
 function CompareRowContent({
   location,
   cells,
+  bestCell,
   staleFetchedAt,
   hasFailed,
   headerDate,
@@ -31,7 +32,6 @@ function CompareRowContent({
   const { sizes } = useTheme();
   const formatters = useFormatters(location.timezone);
   const firstDate = cells?.[0]?.date ?? headerDate;
-  const bestDate = findBestPick([{ location, cells }])?.date;
   return (
     <CardRow $isLast={isLast}>
       <Inset>
@@ -51,7 +51,7 @@ function CompareRowContent({
               cell={cell}
               locationName={location.name}
               isStale={Boolean(staleFetchedAt)}
-              isBestDay={cell.date === bestDate}
+              isBestDay={cell.date === bestCell?.date}
               formatters={formatters}
               onPress={() => onOpenDay(location, cell.date)}
             />

@@ -97,7 +97,7 @@ export const Failed: Story = { args: { rows: [], errorMessage } };
 export const Offline: Story = { args: { rows: [], errorMessage, isOnline: false } };
 
 export const Compare: Story = { args: { mode: 'compare' } };
-export const CompareAcrossZones: Story = { args: { mode: 'compare', rows: worldRows } };
+export const CompareAcrossZones: Story = { args: { mode: 'compare', rows: worldRows.slice(1) } };
 export const CompareArriving: Story = {
   args: { mode: 'compare', rows: keepFirstForecasts(2, false) },
 };

@@ -103,7 +103,7 @@ function Locations(props: SavedLocationsViewProps) {
       <Text variant="caption" color="textMuted" align="center">
         {mode === 'list'
           ? 'Scores are the best of what is left today.'
-          : 'A filled score is that location’s best window. Tap any score for its hours.'}
+          : 'A filled score is that location’s best window.\nTap any score for its hours.'}
       </Text>
       <Attribution sources={props.attributions} />
     </Footer>

@@ -1,7 +1,9 @@
 import { createContext, useContext, type ComponentType } from 'react';
 import type { BackgroundFetch } from './backgroundFetch';
 import type { Billing } from './billing';
+import type { Camera } from './camera';
 import type { Connectivity } from './connectivity';
+import type { Countdown } from './countdown';
 import type { DateTimePickerProps } from './dateTimePicker';
 import type { DeviceCalendar } from './deviceCalendar';
 import type { Directions } from './directions';
@@ -10,11 +12,14 @@ import type { GoogleSignIn } from './googleSignIn';
 import type { Haptics } from './haptics';
 import type { IncomingLinks } from './incomingLinks';
 import type { LinearGradientProps } from './linearGradient';
+import type { Motion } from './motion';
+import type { PhotoLibrary } from './photoLibrary';
 import type { Push } from './push';
 import type { RegionalSettings } from './regionalSettings';
 import type { Sharing } from './sharing';
 import type { SystemSettings } from './systemSettings';
 import type { TokenVault } from './tokenVault';
+import type { ViewCapture } from './viewCapture';
 
 /** Everything the app needs from its host. The entry point chooses the implementations. */
 export interface Services {
@@ -22,7 +27,9 @@ export interface Services {
   apiUrl: string;
   backgroundFetch: BackgroundFetch;
   billing: Billing;
+  camera: Camera;
   connectivity: Connectivity;
+  countdown: Countdown;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   deviceCalendar: DeviceCalendar;
   directions: Directions;
@@ -31,11 +38,14 @@ export interface Services {
   haptics: Haptics;
   incomingLinks: IncomingLinks;
   LinearGradient: ComponentType<LinearGradientProps>;
+  motion: Motion;
+  photoLibrary: PhotoLibrary;
   push: Push;
   regionalSettings: RegionalSettings;
   sharing: Sharing;
   systemSettings: SystemSettings;
   tokenVault: TokenVault;
+  viewCapture: ViewCapture;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

@@ -3,25 +3,32 @@ import { getTimeZone, uses24HourClock, usesMetricSystem } from 'react-native-loc
 import type { Services } from '..';
 import { nativeBackgroundFetch } from './backgroundFetch';
 import { unavailableBilling } from './billing';
+import { nativeCamera } from './camera';
 import { createNativeConnectivity } from './connectivity';
+import { nativeCountdown } from './countdown';
 import { nativeDeviceCalendar } from './deviceCalendar';
 import { nativeIncomingLinks } from './incomingLinks';
+import { nativeMotion } from './motion';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { nativeDirections } from './directions';
 import { nativeGeolocation } from './geolocation';
 import { nativeGoogleSignIn } from './googleSignIn';
 import { nativeHaptics } from './haptics';
+import { nativePhotoLibrary } from './photoLibrary';
 import { createNativePush } from './push';
 import { nativeSharing } from './sharing';
 import { nativeSystemSettings } from './systemSettings';
 import { nativeTokenVault } from './tokenVault';
+import { nativeViewCapture } from './viewCapture';
 
 export function createNativeServices(apiUrl: string): Services {
   return {
     apiUrl,
     backgroundFetch: nativeBackgroundFetch,
     billing: unavailableBilling,
+    camera: nativeCamera,
     connectivity: createNativeConnectivity(apiUrl),
+    countdown: nativeCountdown,
     DateTimePicker: NativeDateTimePicker,
     deviceCalendar: nativeDeviceCalendar,
     directions: nativeDirections,
@@ -30,10 +37,13 @@ export function createNativeServices(apiUrl: string): Services {
     haptics: nativeHaptics,
     incomingLinks: nativeIncomingLinks,
     LinearGradient,
+    motion: nativeMotion,
+    photoLibrary: nativePhotoLibrary,
     push: createNativePush(),
     regionalSettings: { getTimeZone, uses24HourClock, usesMetricSystem },
     sharing: nativeSharing,
     systemSettings: nativeSystemSettings,
     tokenVault: nativeTokenVault,
+    viewCapture: nativeViewCapture,
   };
 }

@@ -1,8 +1,14 @@
 import type { Page } from '@playwright/test';
 import { createLocation, getShoot, type Place } from '../src/api/generated';
-import { getButton, getVisibleText, openMyShoots, seedShoot, SMITH_ROCK } from './shootHelpers';
 import {
-  callDevRoute,
+  getButton,
+  getVisibleText,
+  openMyShoots,
+  refreshScores,
+  seedShoot,
+  SMITH_ROCK,
+} from './shootHelpers';
+import {
   createAccount,
   expect,
   getActivityTexts,
@@ -10,8 +16,6 @@ import {
   test,
   type TestAccount,
 } from './support';
-
-const refreshScores = () => callDevRoute({ method: 'POST', url: '/dev/jobs/refresh-shoot-scores' });
 
 /** Opens a shoot in fine weather, and then has rain forecast for its hours. */
 async function openShootAndForecastRain(page: Page, account: TestAccount, location: Place) {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { DateTime } from 'luxon';
 import { createShoot, type NewShoot, type Place } from '../src/api/generated';
-import { launchApp, openTab, type TestAccount } from './support';
+import { callDevRoute, launchApp, openTab, type TestAccount } from './support';
 
 export const SMITH_ROCK: Place = {
   name: 'Smith Rock',
@@ -31,6 +31,10 @@ export function seedShoot(account: TestAccount, overrides: Partial<NewShoot> = {
     ...overrides,
   };
   return createShoot(shoot, account.requestOptions);
+}
+
+export function refreshScores(): Promise<void> {
+  return callDevRoute({ method: 'POST', url: '/dev/jobs/refresh-shoot-scores' });
 }
 
 export function getButton(page: Page, name: string | RegExp) {

@@ -5,7 +5,7 @@ import type { Place } from '../../../api/generated';
 import type { TimeRange } from '../../../domain/time';
 import { useServices } from '../../../services';
 import { toPlace } from '../../../utils/toPlace';
-import { shootFormSchema, type ShootFormValues } from '../shootForm';
+import { shootFormSchema, type NotificationFieldName, type ShootFormValues } from '../shootForm';
 
 const USER_CHANGE = { shouldDirty: true, shouldValidate: true };
 
@@ -16,6 +16,7 @@ export function useShootForm(initialValues: ShootFormValues) {
     defaultValues: initialValues,
   });
   const [place, start, end, shootType] = watch(['place', 'start', 'end', 'shootType']);
+  const [notifyPreShoot, notifyScoreChange] = watch(['notifyPreShoot', 'notifyScoreChange']);
   const timezone = place?.timezone ?? regionalSettings.getTimeZone();
 
   function setRange(range: TimeRange) {
@@ -37,12 +38,15 @@ export function useShootForm(initialValues: ShootFormValues) {
     control,
     errors: formState.errors,
     isDirty: formState.isDirty,
+    notifications: { notifyPreShoot, notifyScoreChange },
     place,
     range: { start, end },
     shootType,
     timezone,
     handleSubmit,
     setCategoryId: (categoryId: string) => setValue('categoryId', categoryId, USER_CHANGE),
+    setNotification: (name: NotificationFieldName, isOn: boolean) =>
+      setValue(name, isOn, USER_CHANGE),
     setPlace,
     setRange,
   };

@@ -17,6 +17,7 @@ import { DayScoresCard, type EditorForecast } from '../components/editor/DayScor
 import { OptionField } from '../components/editor/OptionField';
 import { ScheduleFields } from '../components/editor/ScheduleFields';
 import { ShootLifecycleRows } from '../components/editor/ShootLifecycleRows';
+import { ShootNotificationToggles } from '../components/ShootNotificationToggles';
 import type { ShootForm } from '../hooks/useShootForm';
 
 export interface ShootEditorViewProps {
@@ -93,6 +94,7 @@ export function ShootEditorView({
           onSelectRange={form.setRange}
         />
       )}
+      <ShootNotificationToggles values={form.notifications} onChange={form.setNotification} />
       <ListGroup>
         <OptionField
           control={control}

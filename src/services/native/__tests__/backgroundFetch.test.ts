@@ -1,3 +1,4 @@
+import { AppState, Platform } from 'react-native';
 import RNBackgroundFetch from 'react-native-background-fetch';
 import { nativeBackgroundFetch } from '../backgroundFetch';
 
@@ -30,4 +31,16 @@ test.each([
 
   expect(task).toHaveBeenCalledTimes(expectedRunCount);
   expect(library.finish).toHaveBeenCalledWith('headless');
+});
+
+test('does not reschedule the job during a headless launch on Android', async () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  nativeBackgroundFetch.registerTask(async () => {});
+  platform.restore();
+  expect(library.configure).not.toHaveBeenCalled();
+
+  jest.mocked(AppState.addEventListener).mock.lastCall?.[1]('active');
+  await new Promise<void>(resolve => setImmediate(resolve));
+
+  expect(library.configure).toHaveBeenCalledTimes(1);
 });

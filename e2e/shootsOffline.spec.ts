@@ -18,7 +18,9 @@ test('edits made offline survive a restart and sync on reconnection', async ({ p
   await createLocation(SMITH_ROCK, account.requestOptions);
   await seedShoot(account);
   await seedShoot(account, { title: 'Lookbook' });
+  const forecastResponse = page.waitForResponse(/\/forecast\?/);
   await openMyShoots(page, account);
+  await (await forecastResponse).finished();
   await expect(getButton(page, /Lookbook/)).toBeVisible();
   await setControl(page, 'Network', 'offline');
 

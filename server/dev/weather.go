@@ -13,7 +13,8 @@ import (
 )
 
 // newWeatherFeature uses the fake for every weather provider whose address is not set, and adds
-// POST /dev/weather, whose body is a fakeweather.Override.
+// POST /dev/weather, whose body is a fakeweather.Override, and POST /dev/kp, whose body is a
+// fakeweather.KpOverride.
 func newWeatherFeature(flags options) feature {
 	if flags.usesLiveProviders {
 		return feature{configure: configureLiveWeather}
@@ -28,15 +29,20 @@ func newWeatherFeature(flags options) feature {
 		},
 		addControls: func(routes gin.IRouter, application *app.App) {
 			control.Cache = application.Cache
-			routes.POST("/weather", func(c *gin.Context) {
-				var override fakeweather.Override
-				if err := c.ShouldBindJSON(&override); err != nil {
-					writeControlResult(c, err)
-					return
-				}
-				writeControlResult(c, control.ApplyOverride(c.Request.Context(), override))
-			})
+			routes.POST("/weather", newOverrideHandler(control.ApplyOverride))
+			routes.POST("/kp", newOverrideHandler(control.ApplyKpOverride))
 		},
+	}
+}
+
+func newOverrideHandler[Override any](applyOverride func(context.Context, Override) error) gin.HandlerFunc {
+	return func(c *gin.Context) {
+		var override Override
+		if err := c.ShouldBindJSON(&override); err != nil {
+			writeControlResult(c, err)
+			return
+		}
+		writeControlResult(c, applyOverride(c.Request.Context(), override))
 	}
 }
 
@@ -45,6 +51,7 @@ func configureLiveWeather(_ context.Context, dependencies *app.Dependencies) (er
 	if urls.ForecastURL == "" {
 		urls.ForecastURL = "https://api.open-meteo.com"
 		urls.SeasonalURL = cmp.Or(urls.SeasonalURL, "https://seasonal-api.open-meteo.com")
+		urls.ArchiveURL = cmp.Or(urls.ArchiveURL, "https://archive-api.open-meteo.com")
 	}
 	urls.GeocodingURL = cmp.Or(urls.GeocodingURL, "https://geocoding-api.open-meteo.com")
 	dependencies.WeatherSources, err = app.NewWeatherSources(dependencies.Config)
@@ -53,11 +60,11 @@ func configureLiveWeather(_ context.Context, dependencies *app.Dependencies) (er
 
 func newFakeWeatherSources(settings config.Config, fakeURL string) (app.WeatherSources, error) {
 	urls := &settings.Weather
-	for _, url := range []*config.BaseURL{&urls.ForecastURL, &urls.SeasonalURL, &urls.GeocodingURL, &urls.PhotonURL, &urls.NWSURL} {
+	for _, url := range []*config.BaseURL{&urls.ForecastURL, &urls.SeasonalURL, &urls.ArchiveURL, &urls.GeocodingURL, &urls.PhotonURL, &urls.NWSURL, &urls.SWPCURL} {
 		*url = cmp.Or(*url, config.BaseURL(fakeURL))
 	}
 	sources, err := app.NewWeatherSources(settings)
-	for _, source := range []*provider.Source{&sources.Forecast, &sources.Ensemble, &sources.Geocoding, &sources.Photon, &sources.NWS} {
+	for _, source := range []*provider.Source{&sources.Forecast, &sources.Ensemble, &sources.Archive, &sources.Geocoding, &sources.Photon, &sources.NWS, &sources.SWPC} {
 		if source.BaseURL == fakeURL {
 			source.Attributions = sampleAttributions
 		}

@@ -1,5 +1,5 @@
-// Package fakeweather stands in for Open-Meteo, Photon and the NWS. It answers in their wire
-// formats with generated weather, so the real clients, parsers and caches run against it.
+// Package fakeweather stands in for Open-Meteo, Photon, the NWS and the SWPC. It answers in their
+// wire formats with generated weather, so the real clients, parsers and caches run against it.
 package fakeweather
 
 import (
@@ -19,7 +19,7 @@ var errOutage = errors.New("simulated outage")
 
 type object = map[string]any
 
-// Provider is an http.Handler for the endpoints of all three services.
+// Provider is an http.Handler for the endpoints of all four services.
 type Provider struct {
 	clock clock.Clock
 	mux   *http.ServeMux
@@ -27,6 +27,7 @@ type Provider struct {
 	mutex             sync.Mutex
 	globalOverrides   []Override
 	regionalOverrides []Override
+	kpOverride        KpOverride
 }
 
 // NewProvider returns a provider whose forecasts start from the date of clock.
@@ -34,10 +35,12 @@ func NewProvider(clock clock.Clock) *Provider {
 	p := &Provider{clock: clock, mux: http.NewServeMux()}
 	p.mux.Handle("GET /v1/forecast", endpoint(p.buildForecasts))
 	p.mux.Handle("GET /v1/seasonal", endpoint(p.buildEnsemble))
+	p.mux.Handle("GET /v1/archive", endpoint(p.buildArchive))
 	p.mux.Handle("GET /v1/search", endpoint(searchOpenMeteo))
 	p.mux.Handle("GET /api", endpoint(searchPhoton))
 	p.mux.Handle("GET /reverse", endpoint(reversePhoton))
 	p.mux.Handle("GET /alerts/active", endpoint(p.buildAlerts))
+	p.mux.Handle("GET /products/noaa-planetary-k-index-forecast.json", endpoint(p.buildKpFeed))
 	return p
 }
 

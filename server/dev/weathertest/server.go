@@ -30,7 +30,9 @@ func New(t testing.TB, options ...apptest.Option) *Server {
 		server.control.Provider = fakeweather.NewProvider(dependencies.Clock)
 		server.Upstream = providertest.NewServer(t, server.control.Provider)
 		source := server.Upstream.Source
-		dependencies.WeatherSources = app.WeatherSources{Forecast: source, Ensemble: source, Geocoding: source, Photon: source, NWS: source}
+		dependencies.WeatherSources = app.WeatherSources{
+			Forecast: source, Ensemble: source, Archive: source, Geocoding: source, Photon: source, NWS: source, SWPC: source,
+		}
 	}
 	server.Server = apptest.New(t, append([]apptest.Option{useFakeWeather}, options...)...)
 	server.control.BaseURL, server.control.Cache = server.Upstream.Source.BaseURL, server.App.Cache

@@ -72,6 +72,8 @@ func New(dependencies Dependencies) (*App, error) {
 		a.wireLocations,
 		a.wireProviderCache,
 		a.wireWeather,
+		a.wireAurora,
+		a.wireClimate,
 		a.wireShoots,
 		a.wireSharing,
 		a.wireCaptures,

@@ -14,18 +14,21 @@ import (
 	"sunslate.app/server/internal/provider/nws"
 	"sunslate.app/server/internal/provider/openmeteo"
 	"sunslate.app/server/internal/provider/photon"
+	"sunslate.app/server/internal/provider/swpc"
 	"sunslate.app/server/internal/router"
 	"sunslate.app/server/internal/weathernotice"
 )
 
-// WeatherSources are the providers of forecasts, places and weather notices.
+// WeatherSources are the providers of forecasts, past weather, places, weather notices and Kp.
 type WeatherSources struct {
 	Forecast  provider.Source
 	Ensemble  provider.Source
+	Archive   provider.Source
 	Geocoding provider.Source
 	// Photon has no BaseURL when landmark search and position names are disabled.
 	Photon provider.Source
 	NWS    provider.Source
+	SWPC   provider.Source
 }
 
 // NewWeatherSources returns the sources that settings name. Open-Meteo and Photon have no default
@@ -37,11 +40,13 @@ func NewWeatherSources(settings config.Config) (WeatherSources, error) {
 	}
 	return WeatherSources{
 		Forecast: newSource(settings, urls.ForecastURL, openmeteo.ForecastAttributions),
-		// One self-hosted instance serves both APIs.
+		// One self-hosted instance serves all three APIs.
 		Ensemble:  newSource(settings, cmp.Or(urls.SeasonalURL, urls.ForecastURL), openmeteo.EnsembleAttributions),
+		Archive:   newSource(settings, cmp.Or(urls.ArchiveURL, urls.ForecastURL), openmeteo.ArchiveAttributions),
 		Geocoding: newSource(settings, urls.GeocodingURL, openmeteo.GeocodingAttributions),
 		Photon:    newSource(settings, urls.PhotonURL, photon.Attributions),
 		NWS:       newSource(settings, cmp.Or(urls.NWSURL, nws.PublicURL), nws.Attributions),
+		SWPC:      newSource(settings, cmp.Or(urls.SWPCURL, swpc.PublicURL), swpc.Attributions),
 	}, nil
 }
 

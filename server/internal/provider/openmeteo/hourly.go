@@ -80,26 +80,9 @@ func (r hourlyResponse) parseTimeLabels() ([]time.Time, error) {
 
 // parseVariable returns valueCount values in the API's units. An absent variable is all nil.
 func (r hourlyResponse) parseVariable(name string, kind quantity, valueCount int) ([]*float64, error) {
-	encoded, isPresent := r.Hourly[name]
-	if !isPresent {
-		return make([]*float64, valueCount), nil
-	}
-	var values []*float64
-	if err := json.Unmarshal(encoded, &values); err != nil {
+	values, err := kind.parseValues(r.Hourly[name], r.Units[name], valueCount)
+	if err != nil {
 		return nil, fmt.Errorf("hourly.%s: %w", name, err)
-	}
-	if len(values) != valueCount {
-		return nil, fmt.Errorf("hourly.%s has %d values, expected %d", name, len(values), valueCount)
-	}
-	unit, isKnownUnit := kind.conversions[r.Units[name]]
-	for index, value := range values {
-		if value == nil {
-			continue
-		}
-		if !isKnownUnit {
-			return nil, fmt.Errorf("hourly.%s has the unknown unit %q", name, r.Units[name])
-		}
-		values[index] = kind.convertValue(*value, unit)
 	}
 	return values, nil
 }

@@ -1,10 +1,14 @@
 package openmeteo
 
-import "math"
+import (
+	"encoding/json"
+	"fmt"
+	"math"
+)
 
 // quantity describes how the values of a variable become the API's units.
 type quantity struct {
-	// conversions are keyed by the unit names of `hourly_units`.
+	// conversions are keyed by the unit names of `hourly_units` and `daily_units`.
 	conversions map[string]conversion
 	// A converted value outside [minimum, maximum] is impossible and counts as missing.
 	minimum, maximum float64
@@ -37,6 +41,31 @@ var (
 		"kn":   {factor: 1852.0 / 3600},
 	}, 0, 150}
 )
+
+// parseValues converts a JSON array of valueCount values in unitName. A nil array is all missing.
+func (q quantity) parseValues(encoded json.RawMessage, unitName string, valueCount int) ([]*float64, error) {
+	if encoded == nil {
+		return make([]*float64, valueCount), nil
+	}
+	var values []*float64
+	if err := json.Unmarshal(encoded, &values); err != nil {
+		return nil, err
+	}
+	if len(values) != valueCount {
+		return nil, fmt.Errorf("array has %d values, expected %d", len(values), valueCount)
+	}
+	unit, isKnownUnit := q.conversions[unitName]
+	for index, value := range values {
+		if value == nil {
+			continue
+		}
+		if !isKnownUnit {
+			return nil, fmt.Errorf("unknown unit %q", unitName)
+		}
+		values[index] = q.convertValue(*value, unit)
+	}
+	return values, nil
+}
 
 func (q quantity) convertValue(value float64, unit conversion) *float64 {
 	converted := roundToHundredths((value + unit.offset) * unit.factor)

@@ -13,6 +13,8 @@ tags:
     x-displayName: account
   - name: assistant
     x-displayName: assistant
+  - name: aurora
+    x-displayName: aurora
   - name: auth
     x-displayName: auth
   - name: billing
@@ -25,6 +27,8 @@ tags:
     x-displayName: captures
   - name: categories
     x-displayName: categories
+  - name: climate
+    x-displayName: climate
   - name: forecast
     x-displayName: forecast
   - name: live
@@ -149,6 +153,25 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/AssistantUsage'
+        default:
+          $ref: '#/components/responses/Failure'
+  /aurora:
+    get:
+      operationId: getKpForecast
+      tags:
+        - aurora
+      summary: >-
+        Get the planetary Kp index from 24 hours ago to about three days ahead.
+        Requires Pro.
+      security:
+        - bearerAuth: []
+      responses:
+        '200':
+          description: The forecast, which is the same for every position.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/KpForecast'
         default:
           $ref: '#/components/responses/Failure'
   /auth/register:
@@ -824,6 +847,28 @@ paths:
       responses:
         '204':
           description: Deleted.
+        default:
+          $ref: '#/components/responses/Failure'
+  /climate:
+    get:
+      operationId: getClimate
+      tags:
+        - climate
+      summary: >-
+        Get the monthly averages of the last ten complete years at a position.
+        Requires Pro.
+      security:
+        - bearerAuth: []
+      parameters:
+        - $ref: '#/components/parameters/Lat'
+        - $ref: '#/components/parameters/Lon'
+      responses:
+        '200':
+          description: The averages.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Climate'
         default:
           $ref: '#/components/responses/Failure'
   /forecast:
@@ -1591,6 +1636,44 @@ components:
           type: string
         url:
           type: string
+    KpForecast:
+      type: object
+      required:
+        - observedUntil
+        - intervals
+        - attributions
+      properties:
+        observedUntil:
+          type: string
+          format: date-time
+          description: >-
+            The end of the feed's last measured interval. Later values are
+            predictions.
+        intervals:
+          type: array
+          description: In time order.
+          items:
+            $ref: '#/components/schemas/KpInterval'
+        attributions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Attribution'
+    KpInterval:
+      type: object
+      description: The Kp index of [time, time + 3 h).
+      required:
+        - time
+        - kp
+      properties:
+        time:
+          type: string
+          format: date-time
+        kp:
+          type: number
+          format: double
+          minimum: 0
+          maximum: 9
+          nullable: true
     Credentials:
       type: object
       required:
@@ -1955,6 +2038,69 @@ components:
           maxLength: 30
         color:
           $ref: '#/components/schemas/HexColor'
+    Climate:
+      type: object
+      required:
+        - firstYear
+        - lastYear
+        - months
+        - attributions
+      properties:
+        firstYear:
+          type: integer
+        lastYear:
+          type: integer
+        months:
+          type: array
+          description: January to December.
+          minItems: 12
+          maxItems: 12
+          items:
+            $ref: '#/components/schemas/ClimateMonth'
+        attributions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Attribution'
+    ClimateMonth:
+      type: object
+      description: An average is null when fewer than five years of days have a value.
+      required:
+        - month
+        - clearDayPercent
+        - rainDayPercent
+        - dailyPrecip
+        - tempLow
+        - tempHigh
+      properties:
+        month:
+          type: integer
+          minimum: 1
+          maximum: 12
+        clearDayPercent:
+          type: number
+          format: double
+          nullable: true
+          description: Share of days with a mean cloud cover of at most 30%.
+        rainDayPercent:
+          type: number
+          format: double
+          nullable: true
+          description: Share of days with at least 1 mm of precipitation.
+        dailyPrecip:
+          type: number
+          format: double
+          nullable: true
+          description: Mean mm a day.
+        tempLow:
+          type: number
+          format: double
+          nullable: true
+          description: Mean daily low in °C.
+        tempHigh:
+          type: number
+          format: double
+          nullable: true
+          description: Mean daily high in °C.
     Forecast:
       type: object
       required:

@@ -1,0 +1,4 @@
+export * from './kp';
+export * from './night';
+export * from './oval';
+export * from './rating';

@@ -1,0 +1,80 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg from 'react-native-svg';
+import styled from 'styled-components/native';
+import { Sky } from '../../../components/Sky';
+import { ScreenHeader, Text } from '../../../components/ui';
+import type { AuroraChance } from '../../../domain/aurora';
+import { AuroraCurtain, PlaceSwitcher, type Tool } from '../../tools';
+
+/** The header does not scroll, so large text must leave room for the content. */
+const MAX_FONT_SCALE = 1.3;
+const CURTAIN_OPACITIES: Record<AuroraChance, number> = {
+  good: 0.9,
+  fair: 0.55,
+  low: 0.25,
+  none: 0,
+};
+
+interface AuroraHeaderProps extends PropsWithChildren {
+  tool: Tool;
+  headline: string;
+  /** Sets the brightness of the drawn aurora. */
+  chance?: AuroraChance;
+}
+
+export function AuroraHeader({ tool, headline, chance = 'none', children }: AuroraHeaderProps) {
+  const { place } = tool.state;
+  return (
+    <HeaderSky sky="night" ridgeHeight={6} sceneryScale={0.7}>
+      <View aria-hidden style={StyleSheet.absoluteFill}>
+        <Svg width="100%" height="100%" viewBox="-32 -6 192 136" preserveAspectRatio="none">
+          <AuroraCurtain opacity={CURTAIN_OPACITIES[chance]} />
+        </Svg>
+      </View>
+      <ScreenHeader onSky title="Aurora" onBack={tool.onBack} />
+      <Summary>
+        {place && (
+          <PlaceSwitcher
+            label={`Tonight in ${place.name}`}
+            variant="label"
+            color="onSky"
+            onPress={tool.onOpenPicker}
+          />
+        )}
+        <Headline
+          role="heading"
+          variant="display"
+          color="onSky"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
+          {headline}
+        </Headline>
+        {children}
+      </Summary>
+    </HeaderSky>
+  );
+}
+
+export const HeaderDetail = styled(Text).attrs({
+  variant: 'small',
+  color: 'onSky',
+  maxFontSizeMultiplier: MAX_FONT_SCALE,
+})`
+  margin-top: 2px;
+`;
+
+const HeaderSky = styled(Sky)`
+  border-bottom-left-radius: ${({ theme }) => theme.radii.sheet}px;
+  border-bottom-right-radius: ${({ theme }) => theme.radii.sheet}px;
+`;
+
+const Summary = styled.View`
+  padding: 0 20px ${({ theme }) => theme.spacing.xxl}px;
+`;
+
+const Headline = styled(Text)`
+  margin-top: -10px;
+`;

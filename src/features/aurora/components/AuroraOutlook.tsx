@@ -1,0 +1,142 @@
+import { useMemo } from 'react';
+import type { Forecast, KpForecast, Place } from '../../../api/generated';
+import {
+  Attribution,
+  Badge,
+  Button,
+  Card,
+  Column,
+  ListGroup,
+  Row,
+  Screen,
+  SectionTitle,
+  StatTile,
+  Text,
+  TileGrid,
+} from '../../../components/ui';
+import { findKpAt, formatKp, getAuroraNight, getTonightDate } from '../../../domain/aurora';
+import {
+  addDays,
+  formatAge,
+  formatUpdatedAgo,
+  isStale,
+  type TimeRange,
+} from '../../../domain/time';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { RefreshFailureBanner, type Tool } from '../../tools';
+import {
+  describeCloud,
+  describeDarkness,
+  describeLimit,
+  describeMoon,
+  describeRequiredKp,
+  describeView,
+  getChanceLabel,
+} from '../nightText';
+import { AuroraHeader, HeaderDetail } from './AuroraHeader';
+import { KpChart } from './KpChart';
+import { NightRow } from './NightRow';
+
+interface AuroraOutlookProps {
+  tool: Tool;
+  place: Place;
+  now: number;
+  kpForecast: KpForecast;
+  weather?: Forecast;
+  onPlan: (window: TimeRange) => void;
+}
+
+export function AuroraOutlook({
+  tool,
+  place,
+  now,
+  kpForecast,
+  weather,
+  onPlan,
+}: AuroraOutlookProps) {
+  const { intervals, observedUntil } = kpForecast;
+  const { clock, formatTimeRange, formatZoneLabel } = useFormatters(place.timezone);
+  const { tonight, laterNights } = useMemo(() => {
+    const inputs = {
+      location: place,
+      now,
+      kpIntervals: intervals,
+      weatherHours: weather?.hours ?? [],
+    };
+    const localDate = getTonightDate(place, now);
+    return {
+      tonight: getAuroraNight(inputs, localDate),
+      laterNights: [1, 2].map(dayCount => getAuroraNight(inputs, addDays(localDate, dayCount))),
+    };
+  }, [place, now, intervals, weather]);
+  const moon = useMemo(() => describeMoon(place, tonight, clock), [place, tonight, clock]);
+
+  const { window, bestHour } = tonight;
+  const limit = describeLimit(tonight);
+  const cloud = describeCloud(tonight, clock);
+  const zoneLabel = formatZoneLabel(now);
+  const isKpStale = isStale(observedUntil, now);
+  const sources = [...kpForecast.attributions, ...(weather?.attributions ?? [])];
+
+  return (
+    <Screen
+      header={
+        <AuroraHeader tool={tool} headline={getChanceLabel(tonight)} chance={bestHour?.chance}>
+          {window && bestHour && (
+            <HeaderDetail>{`Best ${formatTimeRange(window)}, ${describeView(place, bestHour.view)}`}</HeaderDetail>
+          )}
+          {limit ? <HeaderDetail>{limit}</HeaderDetail> : null}
+        </AuroraHeader>
+      }
+      footer={window && <Button label="Plan tonight" onPress={() => onPlan(window)} />}
+      refreshing={tool.isRefreshing}
+      onRefresh={tool.onRefresh}
+    >
+      <RefreshFailureBanner tool={tool} />
+      <TileGrid>
+        <StatTile
+          label="Kp now"
+          value={formatKp(findKpAt(intervals, now))}
+          detail={describeRequiredKp(place)}
+        />
+        <StatTile
+          label="Cloud tonight"
+          value={cloud.value}
+          detail={
+            weather && isStale(weather.fetchedAt, now)
+              ? formatUpdatedAgo(weather.fetchedAt, now)
+              : cloud.detail
+          }
+        />
+        <StatTile label="Darkness" {...describeDarkness(tonight, clock)} />
+        <StatTile label="Moon" {...moon} />
+      </TileGrid>
+      <Card>
+        <Column gap="lg">
+          <Row wrap gap="sm" justify="space-between">
+            <Text role="heading" variant="heading">
+              3-day Kp forecast
+            </Text>
+            <Badge
+              label={`Measured ${formatAge(observedUntil, now)}`}
+              tone={isKpStale ? 'warning' : 'neutral'}
+            />
+          </Row>
+          <KpChart location={place} now={now} intervals={intervals} muted={isKpStale} />
+        </Column>
+      </Card>
+      <SectionTitle title="Next nights" />
+      <ListGroup>
+        {laterNights.map(night => (
+          <NightRow key={night.localDate} night={night} clock={clock} onPlan={onPlan} />
+        ))}
+      </ListGroup>
+      {zoneLabel ? (
+        <Text variant="caption" color="textMuted" align="center">
+          {zoneLabel}
+        </Text>
+      ) : null}
+      <Attribution sources={[...new Map(sources.map(source => [source.text, source])).values()]} />
+    </Screen>
+  );
+}

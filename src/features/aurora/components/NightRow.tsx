@@ -1,0 +1,38 @@
+import { Badge, ListRow } from '../../../components/ui';
+import type { AuroraChance, AuroraNight } from '../../../domain/aurora';
+import {
+  type ClockFormat,
+  formatDate,
+  formatTimeRange,
+  type TimeRange,
+} from '../../../domain/time';
+import type { Tone } from '../../../theme';
+import { describeLimit, getChanceLabel } from '../nightText';
+
+const CHANCE_TONES: Record<AuroraChance, Tone> = {
+  good: 'success',
+  fair: 'warning',
+  low: 'neutral',
+  none: 'neutral',
+};
+
+interface NightRowProps {
+  night: AuroraNight;
+  clock: ClockFormat;
+  onPlan: (window: TimeRange) => void;
+}
+
+export function NightRow({ night, clock, onPlan }: NightRowProps) {
+  const { localDate, window, bestHour } = night;
+  const details = [window && `Best ${formatTimeRange(window, clock)}`, describeLimit(night)];
+  return (
+    <ListRow
+      title={formatDate(localDate)}
+      subtitle={details.filter(Boolean).join('\n')}
+      trailing={
+        <Badge label={getChanceLabel(night)} tone={CHANCE_TONES[bestHour?.chance ?? 'none']} />
+      }
+      onPress={window ? () => onPlan(window) : undefined}
+    />
+  );
+}

@@ -1,0 +1,1 @@
+export { AuroraScreen } from './screens/AuroraScreen';

@@ -1,0 +1,1 @@
+export { SeasonalPlannerScreen } from './screens/SeasonalPlannerScreen';

@@ -1,7 +1,7 @@
 import { findLightIntervals, LIGHT_PHASE_LABELS } from '../astronomy';
 import type { GeoLocation } from '../geo';
 import { addDays, DAY_MS, getLocalDate, HOUR_MS } from '../time';
-import { getRiseSetEvents, RISE_SET_LABELS, type RiseSetType } from './events';
+import { getRiseSetEvents, RISE_SET_LABELS, type RiseSetType, type SkyBody } from './events';
 
 export type UpcomingEvent = { type: RiseSetType | 'golden' | 'blue'; label: string; time: number };
 
@@ -18,14 +18,12 @@ export function canCountDownTo(time: number, now: number): boolean {
 /** Returns the next event of each type that occurs in the coming two days, soonest first. */
 export function findUpcomingEvents(location: GeoLocation, now: number): UpcomingEvent[] {
   const today = getLocalDate(now, location.timezone);
-  // Yesterday's sunset can fall after midnight.
-  const risesAndSets = [-1, 0, 1, 2]
-    .map(dayOffset => addDays(today, dayOffset))
-    .flatMap(date => [
-      ...getRiseSetEvents('sun', location, date),
-      ...getRiseSetEvents('moon', location, date),
-    ])
-    .map(event => ({ ...event, label: RISE_SET_LABELS[event.type] }));
+  const listEvents = (body: SkyBody, dayOffsets: number[]) =>
+    dayOffsets
+      .flatMap(dayOffset => getRiseSetEvents(body, location, addDays(today, dayOffset)))
+      .map(event => ({ ...event, label: RISE_SET_LABELS[event.type] }));
+  // Yesterday's sunset can fall after midnight, and the moon skips a date once a month.
+  const risesAndSets = [...listEvents('sun', [-1, 0, 1]), ...listEvents('moon', [0, 1, 2])];
   const phaseStarts = findLightIntervals(location, { start: now, end: now + 2 * DAY_MS }).flatMap(
     ({ phase, start }) =>
       phase === 'golden' || phase === 'blue'

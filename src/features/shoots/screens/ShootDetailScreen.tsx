@@ -18,6 +18,7 @@ import { useServices } from '../../../services';
 import type { ScreenProps } from '../../../types/routes';
 import { toPlace } from '../../../utils/toPlace';
 import { useBoards } from '../../boards';
+import { ShootCaptures } from '../../captures';
 import { MissingShoot } from '../components/detail/MissingShoot';
 import { useBetterOptions } from '../hooks/useBetterOptions';
 import { useRefusals } from '../hooks/useRefusals';
@@ -134,7 +135,9 @@ function ShootDetail({ shoot }: { shoot: LocalShoot }) {
       onOpenDirections={handleOpenDirections}
       onEdit={() => navigation.navigate('ShootEditor', { shootId: shoot.id })}
       onBack={navigation.goBack}
-    />
+    >
+      <ShootCaptures shootId={shoot.id} canEdit={shoot.canEdit} isSynced={!shoot.syncState} />
+    </ShootDetailView>
   );
 }
 

@@ -1,0 +1,48 @@
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { ActivityIndicator, Image, StyleSheet } from 'react-native';
+import styled, { useTheme } from 'styled-components/native';
+import { Icon, Text } from '../../../components/ui';
+import type { CaptureItem } from '../hooks/useCaptureItems';
+
+interface CaptureImageProps {
+  imageUri: CaptureItem['imageUri'];
+  height: number;
+  resizeMode: 'cover' | 'contain';
+}
+
+export function CaptureImage({ imageUri, height, resizeMode }: CaptureImageProps) {
+  const { colors } = useTheme();
+  return (
+    <Frame $height={height}>
+      {imageUri === undefined && (
+        <ActivityIndicator aria-label="Loading the image" color={colors.textMuted} />
+      )}
+      {imageUri === null && (
+        <>
+          <Icon icon={ImageOff} />
+          <Text variant="caption" color="textMuted">
+            Not loaded
+          </Text>
+        </>
+      )}
+      {imageUri ? (
+        <Image
+          source={{ uri: imageUri }}
+          resizeMode={resizeMode}
+          resizeMethod="resize"
+          style={StyleSheet.absoluteFill}
+        />
+      ) : null}
+    </Frame>
+  );
+}
+
+const Frame = styled.View<{ $height: number }>`
+  height: ${({ $height }) => $height}px;
+  align-items: center;
+  justify-content: center;
+  gap: ${({ theme }) => theme.spacing.xs}px;
+  overflow: hidden;
+  border-radius: ${({ theme }) => theme.radii.control}px;
+  background-color: ${({ theme }) => theme.colors.neutralTint};
+`;

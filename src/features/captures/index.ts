@@ -1,0 +1,3 @@
+export { CaptureLibrary } from './components/CaptureLibrary';
+export { ShootCaptures } from './components/ShootCaptures';
+export { recordCapture } from './useCaptureStore';

@@ -1,0 +1,167 @@
+import NativeSlider from '@react-native-community/slider';
+import { focusManager } from '@tanstack/react-query';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { useControlStore } from '../../../../dev/controls';
+import { fakeCamera } from '../../../../dev/fakes/camera';
+import { fakeViewCapture } from '../../../../dev/fakes/viewCapture';
+import { buildAttitude } from '../../../../dev/fixtures/attitude';
+import { FORECAST_NOW } from '../../../../dev/fixtures/forecast';
+import { buildUser } from '../../../../dev/fixtures/user';
+import { renderStack, TestStack } from '../../../../dev/testing/renderStack';
+import { ToastHost } from '../../../components/ui';
+import type { Services } from '../../../services';
+import { selectCaptures, useCaptureStore } from '../../captures/useCaptureStore';
+import { SunScoutScreen } from '..';
+
+// The slider is a leaf of the controls, so its calls count their renders.
+jest.mock('@react-native-community/slider', () => jest.fn(() => null));
+
+const viewCapture = {
+  ...fakeViewCapture,
+  captureToFile: async () => 'file:///cache/capture.jpg',
+  captureToDataUri: async () => 'data:image/jpeg;base64,/9j/',
+};
+
+const pressButton = async (name: string | RegExp) =>
+  userEvent.press(await screen.findByRole('button', { name }));
+const listCaptures = () => selectCaptures(useCaptureStore.getState(), buildUser().id);
+
+/** Every request fails, so each test also shows that the screen works offline. */
+async function openSunScout(
+  controls: Record<string, string> = {},
+  services: Partial<Services> = {},
+) {
+  useControlStore.setState(controls, true);
+  renderStack(
+    <TestStack.Screen name="Main">
+      {() => (
+        <>
+          <SunScoutScreen />
+          <ToastHost />
+        </>
+      )}
+    </TestStack.Screen>,
+    { services: { viewCapture, ...services } },
+  );
+  await act(() => jest.advanceTimersByTimeAsync(100));
+  await act(() => jest.advanceTimersByTimeAsync(100));
+}
+
+async function capturePhoto() {
+  await pressButton('Capture');
+  fireEvent(await screen.findByLabelText('Captured frame'), 'load');
+  await act(() => jest.advanceTimersByTimeAsync(100));
+}
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: FORECAST_NOW });
+  useCaptureStore.setState({ capturesByUserId: {} });
+});
+
+test('a sensor reading re-renders the overlay, and neither the camera nor the controls', async () => {
+  const watchAttitude = jest.fn().mockReturnValue(jest.fn());
+  const Preview = jest.fn(() => null);
+  await openSunScout({}, { motion: { watchAttitude }, camera: { ...fakeCamera, Preview } });
+  const [reportReading] = watchAttitude.mock.lastCall;
+  const countRenders = () =>
+    [Preview, jest.mocked(NativeSlider)].map(({ mock }) => mock.calls.length);
+  const initialCounts = countRenders();
+
+  act(() => reportReading(buildAttitude({ azimuth: 90, altitude: 5 })));
+  expect(screen.getByText(/^Sunrise 7:1\d/)).toBeOnTheScreen();
+  act(() => reportReading(buildAttitude({ azimuth: 250, altitude: 5 })));
+  expect(screen.getByText(/^Sunset 6:3\d/)).toBeOnTheScreen();
+
+  expect(initialCounts).not.toContain(0);
+  expect(countRenders()).toEqual(initialCounts);
+});
+
+test('the heading includes the 13° declination of San Francisco', async () => {
+  await openSunScout({ 'Phone heading (magnetic)': '255°' });
+
+  expect(screen.getByText('268° W')).toBeOnTheScreen();
+});
+
+test('an arrow points to a sun that is out of view', async () => {
+  await openSunScout({ 'Phone heading (magnetic)': '150°', 'Phone tilt': '30°' });
+
+  expect(screen.getByLabelText('Sun is out of view. Turn right.')).toBeOnTheScreen();
+});
+
+test('granting the camera in Settings starts it on return', async () => {
+  await openSunScout({ 'Camera permission': 'denied' });
+  expect(screen.getByText('Camera access is off')).toBeOnTheScreen();
+
+  act(() => {
+    useControlStore.setState({ 'Camera permission': 'granted' });
+    focusManager.onFocus();
+  });
+
+  expect(await screen.findByRole('radio', { name: '1×', checked: true })).toBeOnTheScreen();
+});
+
+test('a camera that cannot start offers Retry', async () => {
+  await openSunScout({ Camera: 'busy' });
+
+  act(() => useControlStore.setState({ Camera: 'three lenses' }));
+  await pressButton('Retry');
+
+  expect(await screen.findByRole('button', { name: 'Capture' })).toBeEnabled();
+});
+
+test.each([
+  ['Motion sensors', 'unavailable'],
+  ['Camera', 'none'],
+])('with "%s: %s" the compass diagram replaces the camera', async (label, option) => {
+  await openSunScout({ [label]: option });
+
+  expect(screen.getByLabelText(/^Compass diagram\. Sun 39° up/)).toBeOnTheScreen();
+});
+
+test('without a position or a saved location it asks for a place', async () => {
+  await openSunScout({ 'Location permission': 'denied' });
+
+  expect(screen.getByText('Where are you scouting?')).toBeOnTheScreen();
+});
+
+test('aligning is refused while the moon is down', async () => {
+  await openSunScout();
+
+  await userEvent.press(screen.getByRole('radio', { name: 'Moon' }));
+  await pressButton('Align the path');
+
+  expect(screen.getByText(/^The moon is below the horizon now/)).toBeOnTheScreen();
+});
+
+test('a capture at sunset is recorded with that event', async () => {
+  await openSunScout();
+  await pressButton('Date, Today');
+  await pressButton(/^Sunset/);
+
+  await capturePhoto();
+
+  expect(listCaptures()).toMatchObject([
+    { lat: 37.7936, eventType: 'sunset', eventTime: expect.stringMatching(/^2027-10-13T01:3/) },
+  ]);
+});
+
+test('capture works under the midnight sun', async () => {
+  jest.setSystemTime(Date.parse('2027-07-16T12:00+02:00'));
+  await openSunScout({ Position: 'Tromsø' });
+
+  await capturePhoto();
+
+  expect(listCaptures()).toMatchObject([{ timezone: 'Europe/Oslo', eventType: 'custom' }]);
+});
+
+test.each([
+  ['denied', 'Not saved. Allow Sunslate to add to your photo library.'],
+  ['full', 'Not saved. Check your free storage and try again.'],
+])('a photo library that is %s gives a message and no record', async (option, expectedMessage) => {
+  await openSunScout({ 'Photo library': option });
+
+  await (option === 'denied' ? pressButton('Capture') : capturePhoto());
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  expect(listCaptures()).toEqual([]);
+});

@@ -1,0 +1,101 @@
+import { useRef, useState } from 'react';
+import type { View } from 'react-native';
+import { v4 as createUuid } from 'uuid';
+import type { ScoutCapture } from '../../../api/generated';
+import { showToast } from '../../../components/ui';
+import { createViewpoint, type Size } from '../../../domain/projection';
+import { MINUTE_MS } from '../../../domain/time';
+import { useCurrentUser } from '../../../hooks/useCurrentUser';
+import { useSubmission } from '../../../hooks/useSubmission';
+import { useServices } from '../../../services';
+import type { CameraPreviewHandle, Lens } from '../../../services/camera';
+import { recordCapture } from '../../captures';
+import { getTrueAttitude, type AttitudeStore } from '../attitudeStore';
+import type { CaptureCanvasProps } from '../components/CaptureCanvas';
+import type { Scene } from '../types';
+
+/** The width in pixels of the copy that the app keeps and uploads. */
+const COPY_WIDTH = 900;
+
+interface CaptureRequest {
+  scene: Scene;
+  size: Size;
+  /** Undefined captures the compass diagram. */
+  lens?: Lens;
+}
+
+function describeCapture({ place, path, marker }: Scene): ScoutCapture {
+  const event = path.events.find(({ time }) => Math.abs(time - marker.time) <= MINUTE_MS);
+  return {
+    id: createUuid(),
+    locationName: place.name,
+    lat: place.lat,
+    lon: place.lon,
+    timezone: place.timezone,
+    eventType: event?.type ?? 'custom',
+    eventTime: new Date(marker.time).toISOString(),
+    savedAt: new Date().toISOString(),
+  };
+}
+
+/** The caller gives `previewRef` to the camera preview, and renders a CaptureCanvas while `canvas` is set. */
+export function useCapture(attitudeStore: AttitudeStore, onViewCaptures: () => void) {
+  const { haptics, photoLibrary, systemSettings, viewCapture } = useServices();
+  const { id: userId } = useCurrentUser();
+  const previewRef = useRef<CameraPreviewHandle>(null);
+  const [canvas, setCanvas] = useState<CaptureCanvasProps>();
+
+  async function takePhoto({ lens, size }: CaptureRequest): Promise<CaptureCanvasProps['photo']> {
+    if (!lens || !previewRef.current) {
+      return undefined;
+    }
+    // The attitude is read at the shutter, because the phone moves while the photo is processed.
+    const attitude = getTrueAttitude(attitudeStore.getState());
+    const uri = await previewRef.current.takePhoto();
+    return { uri, viewpoint: attitude && createViewpoint(attitude, lens.focalLength, size) };
+  }
+
+  async function saveCapture(request: CaptureRequest) {
+    if (!(await photoLibrary.requestPermission())) {
+      haptics.playFeedback('error');
+      showToast({
+        tone: 'danger',
+        message: 'Not saved. Allow Sunslate to add to your photo library.',
+        action: { label: 'Settings', onPress: () => systemSettings.openAppSettings() },
+      });
+      return;
+    }
+    haptics.playFeedback('impact');
+    const { scene, size } = request;
+    const photo = await takePhoto(request);
+    const view = await new Promise<View>((onReady, onError) =>
+      setCanvas({ scene, photo, onReady, onError }),
+    );
+    const copySize = {
+      width: COPY_WIDTH,
+      height: Math.round((COPY_WIDTH * size.height) / size.width),
+    };
+    const copyUri = await viewCapture.captureToDataUri(view, copySize);
+    await photoLibrary.savePhoto(await viewCapture.captureToFile(view));
+    await recordCapture(userId, describeCapture(scene), copyUri);
+    haptics.playFeedback('success');
+    showToast({
+      tone: 'success',
+      message: 'Saved to your photo library',
+      action: { label: 'View', onPress: onViewCaptures },
+    });
+  }
+
+  const { submit, isPending } = useSubmission(async (request: CaptureRequest) => {
+    try {
+      await saveCapture(request);
+    } catch {
+      haptics.playFeedback('error');
+      showToast({ tone: 'danger', message: 'Not saved. Check your free storage and try again.' });
+    } finally {
+      setCanvas(undefined);
+    }
+  });
+
+  return { previewRef, canvas, isCapturing: isPending, startCapture: submit };
+}

@@ -1,0 +1,34 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import type { Place } from '../../../api/generated';
+import { useSelectedPlace } from '../../../hooks/useSelectedPlace';
+import { useCurrentPlace } from '../../locations';
+
+/**
+ * Returns the place that the user chose, or else the phone's position, or else the forecast's
+ * place. The position is read again each time `canLocate` turns true.
+ */
+export function useScoutPlace(canLocate: boolean) {
+  const { place: forecastPlace, isLoading } = useSelectedPlace();
+  const { locate, isLocating, failure } = useCurrentPlace();
+  const [chosenPlace, choosePlace] = useState<Place>();
+  const [currentPlace, setCurrentPlace] = useState<Place>();
+
+  const updatePosition = useEffectEvent(async () => {
+    if (!chosenPlace && !isLocating && !failure) {
+      const locatedPlace = await locate();
+      setCurrentPlace(previousPlace => locatedPlace ?? previousPlace);
+    }
+  });
+
+  useEffect(() => {
+    if (canLocate) {
+      void updatePosition();
+    }
+  }, [canLocate]);
+
+  return {
+    place: chosenPlace ?? currentPlace ?? forecastPlace,
+    isPending: isLoading || !failure,
+    choosePlace,
+  };
+}

@@ -1,0 +1,2 @@
+export { useCountdownUpkeep } from './hooks/useCountdown';
+export { SunScoutScreen } from './screens/SunScoutScreen';

@@ -6,6 +6,20 @@ import { defineAction } from '../controls';
 import { testLogins } from '../testLogins';
 import { weatherScenarios } from '../weatherScenarios';
 
+const kpScenarios = {
+  generated: {},
+  quiet: { kp: 0 },
+  storm: { kp: 7.33 },
+  unreadable: { unreadable: true },
+};
+
+function defineProviderAction(label: string, url: string, data: object): void {
+  defineAction(label, async () => {
+    await sendRequest({ method: 'POST', url, data });
+    await queryClient.invalidateQueries();
+  });
+}
+
 /** Adds the panel entries that act on the dev server. */
 export function defineServerActions(): void {
   for (const [planName, credentials] of Object.entries(testLogins)) {
@@ -15,9 +29,9 @@ export function defineServerActions(): void {
     });
   }
   for (const scenario of weatherScenarios) {
-    defineAction(`Weather: ${scenario}`, async () => {
-      await sendRequest({ method: 'POST', url: '/dev/weather', data: { scenario } });
-      await queryClient.invalidateQueries();
-    });
+    defineProviderAction(`Weather: ${scenario}`, '/dev/weather', { scenario });
+  }
+  for (const [name, body] of Object.entries(kpScenarios)) {
+    defineProviderAction(`Kp: ${name}`, '/dev/kp', body);
   }
 }

@@ -4,8 +4,9 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Scan from 'lucide-react-native/icons/scan';
 import Settings from 'lucide-react-native/icons/settings';
 import Sunset from 'lucide-react-native/icons/sunset';
-import styled from 'styled-components/native';
+import styled, { ThemeProvider, useTheme } from 'styled-components/native';
 import { Icon, Text, Touchable, type IconComponent } from '../components/ui';
+import { themes } from '../theme';
 import type { MainTabParamList } from '../types/routes';
 
 type TabName = keyof MainTabParamList;
@@ -34,33 +35,38 @@ const Tab = styled(Touchable)`
 `;
 
 export function MainTabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const theme = useTheme();
+  const selectedTab = state.routeNames[state.index];
+  const barTheme = selectedTab === 'SunScout' && !theme.isDark ? themes.dark : theme;
   // The Forecast tab docks its own bar, with the border, on top of this one.
-  const hasBorder = state.routeNames[state.index] !== 'Forecast';
+  const hasBorder = selectedTab !== 'Forecast';
   return (
-    <Bar role="tablist" $hasBorder={hasBorder} $bottomInset={insets.bottom}>
-      {state.routes.map((route, index) => {
-        const { label, icon } = tabs[route.name as TabName];
-        const isSelected = index === state.index;
-        const color = isSelected ? 'primary' : 'textMuted';
-        const openTab = () => {
-          navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-          navigation.navigate(route.name);
-        };
-        return (
-          <Tab key={route.key} role="tab" aria-selected={isSelected} onPress={openTab}>
-            <Icon icon={icon} size={24} color={color} />
-            <Text
-              variant="caption"
-              weight="semibold"
-              color={color}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-            >
-              {label}
-            </Text>
-          </Tab>
-        );
-      })}
-    </Bar>
+    <ThemeProvider theme={barTheme}>
+      <Bar role="tablist" $hasBorder={hasBorder} $bottomInset={insets.bottom}>
+        {state.routes.map((route, index) => {
+          const { label, icon } = tabs[route.name as TabName];
+          const isSelected = index === state.index;
+          const color = isSelected ? 'primary' : 'textMuted';
+          const openTab = () => {
+            navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+            navigation.navigate(route.name);
+          };
+          return (
+            <Tab key={route.key} role="tab" aria-selected={isSelected} onPress={openTab}>
+              <Icon icon={icon} size={24} color={color} />
+              <Text
+                variant="caption"
+                weight="semibold"
+                color={color}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+              >
+                {label}
+              </Text>
+            </Tab>
+          );
+        })}
+      </Bar>
+    </ThemeProvider>
   );
 }

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { ForecastScreen } from '../features/forecast';
 import { useNotificationNavigation } from '../features/notifications';
+import { SunScoutScreen } from '../features/scout';
 import { SettingsScreen } from '../features/settings';
 import { MyShootsScreen } from '../features/shoots';
 import { ToolsScreen } from '../features/tools';
@@ -21,6 +22,7 @@ export function MainTabs() {
     <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
       <Tabs.Screen name="Forecast" component={ForecastScreen} />
       <Tabs.Screen name="MyShoots" component={MyShootsScreen} />
+      <Tabs.Screen name="SunScout" component={SunScoutScreen} />
       <Tabs.Screen name="Tools" component={ToolsScreen} />
       <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>

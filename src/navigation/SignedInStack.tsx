@@ -1,4 +1,5 @@
 import { AssistantScreen } from '../features/assistant';
+import { AuroraScreen } from '../features/aurora';
 import { ChangePasswordScreen } from '../features/auth';
 import { BoardDetailScreen, BoardsScreen, JoinBoardScreen } from '../features/boards';
 import { CalendarSyncScreen } from '../features/calendar';
@@ -10,6 +11,7 @@ import { OnboardingScreen } from '../features/onboarding';
 import { PaywallScreen } from '../features/paywall';
 import { PreferencesScreen } from '../features/preferences';
 import { SavedLocationsScreen } from '../features/savedLocations';
+import { SeasonalPlannerScreen } from '../features/seasonal';
 import {
   AccountScreen,
   AppearanceScreen,
@@ -51,6 +53,8 @@ export function SignedInStack() {
             <RootStack.Screen name="Assistant" component={AssistantScreen} />
             <RootStack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
             <RootStack.Screen name="CalendarSync" component={CalendarSyncScreen} />
+            <RootStack.Screen name="Aurora" component={AuroraScreen} />
+            <RootStack.Screen name="SeasonalPlanner" component={SeasonalPlannerScreen} />
             <RootStack.Screen name="Preferences" component={PreferencesScreen} />
             <RootStack.Screen name="Appearance" component={AppearanceScreen} />
             <RootStack.Screen name="Account" component={AccountScreen} />

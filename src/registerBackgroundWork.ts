@@ -22,7 +22,7 @@ async function refreshInBackground(services: Services): Promise<void> {
     queryClient.fetchQuery({ ...notificationSettingsQuery, ...FETCH_OPTIONS }),
     queryClient.fetchQuery({ ...calendarFeedQuery, ...FETCH_OPTIONS }),
   ]);
-  const shoots = applyQueuedEdits(serverShoots, user);
+  const shoots = await applyQueuedEdits(serverShoots, user);
   await Promise.all([
     syncReminders(services, shoots, settings),
     syncCalendars(services, shoots, feed.filter),

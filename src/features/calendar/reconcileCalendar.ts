@@ -45,14 +45,19 @@ async function findShootEvent(target: CalendarTarget, shootId: string, eventId?:
   return shootEvent?.shootId === shootId ? shootEvent : undefined;
 }
 
-/** Lists oldest first, so that phones sharing a calendar agree on which duplicate to keep. */
-async function listShootEvents(target: CalendarTarget, shoots: Shoot[], now: number) {
+/** Each list is oldest first, so phones sharing a calendar agree on which duplicate to keep. */
+async function listEventsByShootId(target: CalendarTarget, shoots: Shoot[], now: number) {
   const end = Math.max(now, ...shoots.map(shoot => toMillis(shoot.end))) + LOOKBACK_MS;
   const range = { start: now - LOOKBACK_MS, end };
   const events = await target.deviceCalendar.listEvents(target.calendarId, range);
-  return events
+  const shootEvents = events
     .flatMap(event => parseShootEvent(event) ?? [])
     .sort((a, b) => a.createdAt - b.createdAt);
+  const eventsByShootId = new Map<string, ShootEvent[]>();
+  for (const event of shootEvents) {
+    eventsByShootId.set(event.shootId, [...(eventsByShootId.get(event.shootId) ?? []), event]);
+  }
+  return eventsByShootId;
 }
 
 async function removeStoredEvents(
@@ -95,10 +100,10 @@ export function reconcileCalendar(
 
   return updateEventIds(target, async eventIds => {
     await removeStoredEvents(target, eventIds, exportedIds);
-    const listedEvents = await listShootEvents(target, recentShoots, now);
+    const eventsByShootId = await listEventsByShootId(target, recentShoots, now);
 
     for (const shoot of recentShoots) {
-      const events = listedEvents.filter(({ shootId }) => shootId === shoot.id);
+      const events = eventsByShootId.get(shoot.id) ?? [];
       if (exportedIds.has(shoot.id)) {
         const event = events[0] ?? (await findShootEvent(target, shoot.id, eventIds.get(shoot.id)));
         eventIds.set(shoot.id, await writeShootEvent(target, shoot, event));

@@ -13,7 +13,7 @@ export interface CalendarSyncState {
 const INITIAL_STATE: CalendarSyncState = { calendarIds: [] };
 
 /** Keyed by user id, so that sync resumes when an account signs in again. */
-const useCalendarSyncStore = create<Record<string, CalendarSyncState>>()(
+export const useCalendarSyncStore = create<Record<string, CalendarSyncState>>()(
   persist(() => ({}), { name: 'calendarSync', storage: createJSONStorage(() => deviceStorage) }),
 );
 

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import type { Shoot, ShootAuthor } from '../../../api/generated';
 import { queryClient } from '../../../api/queryClient';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
+import { waitForHydration } from '../../../store/waitForHydration';
 import { categoriesQuery, useCategories } from '../../categories';
 import { shootListQuery } from '../queries';
 import { applyEdits } from '../sync/applyEdits';
@@ -43,7 +44,11 @@ export function useShoots() {
 }
 
 /** Returns the shoots of useShoots, for code that runs without a component. */
-export function applyQueuedEdits(serverShoots: Shoot[], author: ShootAuthor): Shoot[] {
+export async function applyQueuedEdits(
+  serverShoots: Shoot[],
+  author: ShootAuthor,
+): Promise<Shoot[]> {
+  await waitForHydration(useEditQueueStore);
   const queue = selectQueue(useEditQueueStore.getState(), author.id);
   const categories = queryClient.getQueryData(categoriesQuery.queryKey) ?? [];
   return applyEdits(serverShoots, queue, { author, categories });

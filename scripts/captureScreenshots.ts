@@ -3,10 +3,8 @@ import { parseArgs } from 'node:util';
 import { chromium } from '@playwright/test';
 import { getChromiumLaunchOptions } from '../dev/browser/chromium';
 import { startStaticPreview } from '../dev/browser/staticPreview';
+import { openStories, showStory } from '../dev/browser/storiesPage';
 import type { ThemeName } from '../src/theme';
-
-/** Longer than the delay of a skeleton and the opening of a sheet. */
-const SETTLE_DELAY_MS = 450;
 
 const { values: options, positionals: filters } = parseArgs({
   allowPositionals: true,
@@ -16,12 +14,6 @@ const { values: options, positionals: filters } = parseArgs({
     height: { type: 'string', default: '844' },
   },
 });
-
-function matchesFilters(storyId: string): boolean {
-  return (
-    filters.length === 0 || filters.some(text => storyId.toLowerCase().includes(text.toLowerCase()))
-  );
-}
 
 async function captureScreenshots(): Promise<void> {
   const preview = await startStaticPreview('stories');
@@ -36,16 +28,9 @@ async function captureScreenshots(): Promise<void> {
       console.error(error);
       process.exitCode = 1;
     });
-    await page.goto(`${preview.url}/stories.html`, { timeout: 120_000 });
-    const storyIds = await page.evaluate(() => window.sunslateStories.storyIds);
-
-    for (const storyId of storyIds.filter(matchesFilters)) {
+    for (const storyId of await openStories(page, preview.url, filters)) {
       for (const themeName of options.themes.split(',') as ThemeName[]) {
-        await page.evaluate(story => window.sunslateStories.showStory(...story), [
-          storyId,
-          themeName,
-        ] as const);
-        await page.waitForTimeout(SETTLE_DELAY_MS);
+        await showStory(page, storyId, themeName);
         const path = `screenshots/${storyId.replace(/\W+/g, '-')}.${themeName}.png`;
         await page.screenshot({ path });
         console.log(path);

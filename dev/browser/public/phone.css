@@ -1,12 +1,38 @@
-@font-face { font-family: PretendardStd-Regular; src: url('/fonts/PretendardStd-Regular.otf'); }
-@font-face { font-family: PretendardStd-Medium; src: url('/fonts/PretendardStd-Medium.otf'); }
-@font-face { font-family: PretendardStd-SemiBold; src: url('/fonts/PretendardStd-SemiBold.otf'); }
-@font-face { font-family: PretendardStd-Bold; src: url('/fonts/PretendardStd-Bold.otf'); }
+@font-face {
+  font-family: PretendardStd-Regular;
+  src: url('/fonts/PretendardStd-Regular.otf');
+}
+@font-face {
+  font-family: PretendardStd-Medium;
+  src: url('/fonts/PretendardStd-Medium.otf');
+}
+@font-face {
+  font-family: PretendardStd-SemiBold;
+  src: url('/fonts/PretendardStd-SemiBold.otf');
+}
+@font-face {
+  font-family: PretendardStd-Bold;
+  src: url('/fonts/PretendardStd-Bold.otf');
+}
 
-html, body, #root { height: 100%; margin: 0; overflow: hidden; }
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
 
-#root { display: flex; flex-direction: column; }
+#root {
+  display: flex;
+  flex-direction: column;
+}
 
-* { scrollbar-width: none; }
+* {
+  scrollbar-width: none;
+}
 
-input:focus, textarea:focus { outline: none; }
+input:focus,
+textarea:focus {
+  outline: none;
+}

@@ -1,6 +1,14 @@
 import type { Page } from '@playwright/test';
 import { createLocation, listShoots, type Place } from '../src/api/generated';
-import { callDevRoute, createAccount, expect, launchApp, openTab, setWeather, test } from './support';
+import {
+  callDevRoute,
+  createAccount,
+  expect,
+  launchApp,
+  openTab,
+  setWeather,
+  test,
+} from './support';
 
 // The Kp feed is global, so these tests cannot overlap.
 test.describe.configure({ mode: 'default' });

@@ -27,6 +27,8 @@ export type SunDay = {
   polarState: 'alwaysUp' | 'alwaysDown' | null;
 };
 
+export const POLAR_LABELS = { alwaysUp: 'Sun up all day', alwaysDown: 'Sun down all day' };
+
 addTime(-4, 'blueHourEnd', 'blueHour');
 
 /** suncalc's name for each crossing of a solar day, in time order. */

@@ -6,6 +6,8 @@ import { getOvalView } from './oval';
 import { type AuroraConditions, type AuroraRating, getChanceRank, rateAurora } from './rating';
 
 const WINDOW_MAX_HOURS = 4;
+/** A shorter part of an hour, at dusk or dawn, rates the night only when nothing else remains. */
+const MIN_RATED_DURATION_MS = 30 * MINUTE_MS;
 /** A window starts and ends on a multiple of this. */
 const WINDOW_STEP_MS = 5 * MINUTE_MS;
 
@@ -76,8 +78,10 @@ function rateHours(location: GeoLocation, hours: DarkHour[], isTwilight: boolean
 /** Orders hours by chance, then by nearness to solar midnight, when the aurora is most active. */
 function rankHours(hours: RatedHour[], darkness: TimeRange): RatedHour[] {
   const getDistance = (hour: RatedHour) => Math.abs(hour.end - (darkness.start + darkness.end) / 2);
+  const isShort = ({ start, end }: RatedHour) => end - start < MIN_RATED_DURATION_MS;
   return [...hours].sort(
     (a, b) =>
+      Number(isShort(a)) - Number(isShort(b)) ||
       getChanceRank(b.chance) - getChanceRank(a.chance) ||
       // When cloud hides the only active hours, cloud is the limit of the night.
       Number(a.view === 'outOfRange') - Number(b.view === 'outOfRange') ||

@@ -8,6 +8,7 @@ import {
   getSunPosition,
   isMoonUp,
   type LightPhase,
+  POLAR_LABELS,
 } from '../astronomy';
 import { formatBearing, type Coordinates, type GeoLocation } from '../geo';
 import { formatEventTime, type ClockFormat, type TimeRange } from '../time';
@@ -75,7 +76,7 @@ export function describeSunDay(
     return [
       {
         label: 'Daylight',
-        value: polarState === 'alwaysUp' ? 'Sun up all day' : 'Sun down all day',
+        value: POLAR_LABELS[polarState],
       },
     ];
   }

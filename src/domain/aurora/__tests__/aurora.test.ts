@@ -121,6 +121,16 @@ describe('getAuroraNight', () => {
     expect(night.window).toEqual(gap);
   });
 
+  it('does not rate an overcast night by a few clear minutes before dawn', () => {
+    const now = Date.parse('2027-10-20T12:00Z');
+    const lastHourStart = Date.parse('2027-10-21T06:00+02:00');
+
+    const night = rateTonight({ now, getCloud: start => (start === lastHourStart ? 0 : 100) });
+
+    expect(night.hours).toContainEqual(expect.objectContaining({ start: lastHourStart }));
+    expect(night.window).toBeNull();
+  });
+
   it('offers only the remaining hours after midnight', () => {
     const night = rateTonight({ now: Date.parse('2027-10-27T03:20+02:00') });
 

@@ -5,6 +5,7 @@ import {
   getSunDay,
   LIGHT_PHASE_LABELS,
   type LightInterval,
+  POLAR_LABELS,
 } from '../../../domain/astronomy';
 import type { GeoLocation } from '../../../domain/geo';
 import type { TimelineHour } from '../../../domain/scoring';
@@ -30,8 +31,6 @@ const SOFT_PHASES = [
   { phase: 'golden', name: 'Golden' },
   { phase: 'blue', name: 'Blue' },
 ] as const;
-
-const POLAR_LABELS = { alwaysUp: 'Sun up all day', alwaysDown: 'Sun down all day' };
 
 /** "6:02 – 6:53 PM", or "until 3:43 AM" and "from 9:57 PM" where `day` cuts the interval off. */
 export function formatInterval(interval: TimeRange, day: TimeRange, clock: ClockFormat): string {

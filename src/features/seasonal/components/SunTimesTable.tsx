@@ -2,12 +2,11 @@ import Sunrise from 'lucide-react-native/icons/sunrise';
 import Sunset from 'lucide-react-native/icons/sunset';
 import styled from 'styled-components/native';
 import { Icon, ListGroup, Row, Text } from '../../../components/ui';
+import { POLAR_LABELS } from '../../../domain/astronomy';
 import type { GeoLocation } from '../../../domain/geo';
 import { type CalendarMonth, listWeeklySunDays } from '../../../domain/seasons';
 import { formatDate } from '../../../domain/time';
 import { useFormatters } from '../../../hooks/useFormatters';
-
-const POLAR_LABELS = { alwaysUp: 'Sun up all day', alwaysDown: 'Sun down all day' };
 
 const EVENTS = [
   { name: 'sunrise', icon: Sunrise },

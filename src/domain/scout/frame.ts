@@ -49,7 +49,7 @@ export function projectFrame(path: SkyPath, marker: SkyMarker, viewpoint: Viewpo
   function placeItems<Item extends { direction: Vector }>(items: Item[]) {
     return items.flatMap(item => {
       const point = project(item.direction);
-      return point
+      return point && isInViewport(point, viewpoint)
         ? { item, point, poleAngle: getScreenAngle(viewpoint, item.direction, path.pole) }
         : [];
     });

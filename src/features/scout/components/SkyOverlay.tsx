@@ -21,6 +21,7 @@ import type { Scene } from '../types';
 import { Anchor, BodyDisc, DrawnText, PathDot, PathSegment } from './PathParts';
 
 const EVENT_LABEL_HALF_WIDTH = 76;
+const LABEL_OFFSET_Y = 35;
 const TURN_DIRECTIONS = ['up', 'right', 'down', 'left'];
 
 const Tag = memo(({ text, isGolden }: { text: string; isGolden?: boolean }) => (
@@ -31,12 +32,11 @@ const Tag = memo(({ text, isGolden }: { text: string; isGolden?: boolean }) => (
   </TagPill>
 ));
 
-/** Puts the label across the path from the hour labels, and keeps it whole while `point` is in view. */
+/** Puts the label across the path from the hour labels, within the screen's width. */
 function placeEventLabel(point: Point, poleAngle: number, width: number): Point {
   const { x } = offsetPoint(point, poleAngle + 180, EVENT_LABEL_HALF_WIDTH + 12);
-  const minX = Math.min(point.x, 0) + EVENT_LABEL_HALF_WIDTH;
-  const maxX = Math.max(point.x, width) - EVENT_LABEL_HALF_WIDTH;
-  return { x: Math.min(maxX, Math.max(minX, x)), y: point.y + 36 };
+  const maxX = width - EVENT_LABEL_HALF_WIDTH;
+  return { x: Math.min(maxX, Math.max(EVENT_LABEL_HALF_WIDTH, x)), y: point.y + LABEL_OFFSET_Y };
 }
 
 function TurnArrow({ name, angle, size }: { name: string; angle: number; size: Size }) {
@@ -53,15 +53,22 @@ function TurnArrow({ name, angle, size }: { name: string; angle: number; size: S
           <Icon icon={ArrowUp} size={22} color="onSkyInverse" />
         </ArrowDisc>
       </Anchor>
-      <Anchor point={{ x: point.x, y: point.y + 34 }}>
+      <Anchor point={{ x: point.x, y: point.y + LABEL_OFFSET_Y }}>
         <Tag text={name} />
       </Anchor>
     </>
   );
 }
 
+interface SkyOverlayProps {
+  scene: Scene;
+  viewpoint: Viewpoint;
+  /** Points to a marker that is off the screen. */
+  showsTurnArrow?: boolean;
+}
+
 /** Draws `scene` as `viewpoint` sees it, over the live camera or a photo. */
-export function SkyOverlay({ scene, viewpoint }: { scene: Scene; viewpoint: Viewpoint }) {
+export function SkyOverlay({ scene, viewpoint, showsTurnArrow }: SkyOverlayProps) {
   const { colors } = useTheme();
   const { clock, formatHour } = useFormatters(scene.place.timezone);
   const frame = projectFrame(scene.path, scene.marker, viewpoint);
@@ -93,11 +100,12 @@ export function SkyOverlay({ scene, viewpoint }: { scene: Scene; viewpoint: View
           </DrawnText>
         </Anchor>
       ))}
-      {frame.markerPoint ? (
+      {frame.markerPoint && (
         <Anchor point={frame.markerPoint}>
           <BodyDisc marker={scene.marker} litSideAngle={frame.litSideAngle} />
         </Anchor>
-      ) : (
+      )}
+      {!frame.markerPoint && showsTurnArrow && (
         <TurnArrow
           name={BODY_LABELS[scene.marker.body]}
           angle={frame.markerAngle}
@@ -132,7 +140,11 @@ export function LiveSkyOverlay({ scene, attitudeStore, focalLength, size }: Live
   const attitude = getTrueAttitude(useStore(attitudeStore));
   return (
     attitude && (
-      <SkyOverlay scene={scene} viewpoint={createViewpoint(attitude, focalLength, size)} />
+      <SkyOverlay
+        showsTurnArrow
+        scene={scene}
+        viewpoint={createViewpoint(attitude, focalLength, size)}
+      />
     )
   );
 }

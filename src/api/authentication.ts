@@ -9,6 +9,8 @@ declare module 'axios' {
   interface AxiosRequestConfig {
     /** Returns a 401 to the caller instead of refreshing the tokens and retrying. */
     skipTokenRefresh?: boolean;
+    /** The account that the request was sent for. It is never retried for another. */
+    userId?: string;
   }
 }
 
@@ -52,11 +54,12 @@ export async function refreshTokens(): Promise<void> {
 
 async function retryAfterRefresh(error: unknown) {
   const request = isAxiosError(error) ? error.config : undefined;
-  const accessToken = getAccessToken();
-  if (!isTokenRefusal(error) || !request || request.skipTokenRefresh || !accessToken) {
+  const { session } = useSessionStore.getState();
+  const canRetry = session && request?.userId === session.user.id && !request.skipTokenRefresh;
+  if (!isTokenRefusal(error) || !canRetry) {
     throw error;
   }
-  if (request.headers.Authorization === `Bearer ${accessToken}`) {
+  if (request.headers.Authorization === `Bearer ${session.accessToken}`) {
     await refreshTokens();
   }
   return httpClient.request({ ...request, skipTokenRefresh: true });
@@ -64,8 +67,9 @@ async function retryAfterRefresh(error: unknown) {
 
 export function installAuthInterceptors(): void {
   httpClient.interceptors.request.use(request => {
-    const accessToken = getAccessToken();
-    request.headers.Authorization = accessToken && `Bearer ${accessToken}`;
+    const { session } = useSessionStore.getState();
+    request.headers.Authorization = session ? `Bearer ${session.accessToken}` : undefined;
+    request.userId = session?.user.id;
     return request;
   });
   httpClient.interceptors.response.use(undefined, retryAfterRefresh);

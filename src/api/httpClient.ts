@@ -1,4 +1,4 @@
-import axios, { type AxiosRequestConfig } from 'axios';
+import axios, { AxiosError, type AxiosRequestConfig } from 'axios';
 
 const REQUEST_TIMEOUT_MS = 10_000;
 
@@ -13,5 +13,9 @@ export async function sendRequest<ResponseBody>(
   options?: AxiosRequestConfig,
 ): Promise<ResponseBody> {
   const response = await httpClient.request<ResponseBody>({ ...request, ...options });
+  // A captive portal answers 200 with its own page, which must not be taken for the server's reply.
+  if (typeof response.data === 'string' && response.data.trimStart().startsWith('<')) {
+    throw new AxiosError(`The response to ${request.url} is HTML.`, AxiosError.ERR_NETWORK);
+  }
   return response.data;
 }

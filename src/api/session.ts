@@ -38,6 +38,10 @@ export function startSessionPersistence(tokenVault: TokenVault): void {
 }
 
 export function startSession(session: Session): void {
+  // A response that arrived after the last sign-out can have cached the previous account's data.
+  if (!useSessionStore.getState().session) {
+    void clearQueryCache();
+  }
   useThemeStore.setState({ themeName: session.user.theme });
   useSessionStore.setState({ session });
 }

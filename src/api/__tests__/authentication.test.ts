@@ -47,6 +47,7 @@ test.each<[string, MockResponse]>([
   ['a server error', { status: 503 }],
   ['a rate limit', { status: 429, body: { code: 'rate_limited', message: 'Wait a minute.' } }],
   ["a captive portal's 401", { status: 401, body: '<html>Hotel Wi-Fi</html>' }],
+  ["a captive portal's 200", { body: '<html>Hotel Wi-Fi</html>' }],
 ])('%s during a refresh keeps the session', async (_name, response) => {
   mockExpiredAccessToken(() => response);
 
@@ -64,4 +65,16 @@ test('a refresh that completes after sign-out does not sign in again', async () 
   await expect(getMe()).rejects.toThrow();
 
   expect(useSessionStore.getState().session).toBeNull();
+});
+
+test('a refused request is not retried for an account that signed in meanwhile', async () => {
+  const otherSession = { ...renewedSession, user: buildUser({ id: 'other-user' }) };
+  const requests = mockServer(() => {
+    useSessionStore.setState({ session: otherSession });
+    return refusal;
+  });
+
+  await expect(getMe()).rejects.toThrow();
+
+  expect(requests).toHaveLength(1);
 });

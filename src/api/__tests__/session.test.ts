@@ -3,7 +3,7 @@ import { mockServer } from '../../../dev/testing/mockServer';
 import type { TokenVault } from '../../services/tokenVault';
 import { useSessionStore } from '../../store/useSessionStore';
 import { queryClient } from '../queryClient';
-import { restoreSession, signOut } from '../session';
+import { restoreSession, signOut, startSession } from '../session';
 
 function buildTokenVault(secret: string): TokenVault {
   return { readSecret: async () => secret, writeSecret: jest.fn(), deleteSecret: jest.fn() };
@@ -22,6 +22,28 @@ describe('restoreSession', () => {
     await restoreSession(buildTokenVault('{"accessToken":7}'));
 
     expect(useSessionStore.getState().session).toBeNull();
+  });
+});
+
+describe('startSession', () => {
+  beforeEach(() => {
+    queryClient.setQueryData(['locations'], ['Baker Beach']);
+  });
+
+  test('clears data that was cached while signed out', () => {
+    useSessionStore.setState({ session: null });
+
+    startSession(buildSession());
+
+    expect(queryClient.getQueryData(['locations'])).toBeUndefined();
+  });
+
+  test('keeps the data of a user who is already signed in', () => {
+    useSessionStore.setState({ session: buildSession() });
+
+    startSession(buildSession());
+
+    expect(queryClient.getQueryData(['locations'])).toEqual(['Baker Beach']);
   });
 });
 

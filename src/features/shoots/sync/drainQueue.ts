@@ -52,12 +52,7 @@ export async function drainQueue(replica: Replica): Promise<'drained' | 'interru
   for (let edit = getNextEdit(replica.getQueue()); edit; edit = getNextEdit(replica.getQueue())) {
     const { shootId, editId } = edit;
     try {
-      const shoot = await sendEdit(edit);
-      // A captive portal answers 200 with its own page.
-      if (shoot !== null && shoot?.id !== shootId) {
-        return 'interrupted';
-      }
-      replica.storeShoot(shootId, shoot);
+      replica.storeShoot(shootId, await sendEdit(edit));
       replica.updateQueue(queue => removeEdit(queue, editId));
     } catch (error) {
       if (!recordFailure(replica, edit, error)) {

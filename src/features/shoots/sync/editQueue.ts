@@ -49,7 +49,8 @@ export function appendEdit(queue: QueuedEdit[], newEdit: NewEdit, now: number): 
   const { shootId } = newEdit;
   const queuedEdit = { ...newEdit, editedAt: getNextEditTime(queue, now) };
   if (newEdit.kind === 'delete') {
-    return [...discardShootEdits(queue, shootId), queuedEdit];
+    // It goes first: a creation behind a replaced cancellation needs the plan's freed slot.
+    return [queuedEdit, ...discardShootEdits(queue, shootId)];
   }
   const isBlocked = queue.some(edit => edit.shootId === shootId && edit.refusal);
   const earlierEdits = isBlocked

@@ -52,6 +52,16 @@ describe('the queue', () => {
     expect(buildQueue(creation, renaming, { kind: 'delete' })).toMatchObject([{ kind: 'delete' }]);
   });
 
+  test('sends a deletion before a creation that needs the deleted shoot’s slot', () => {
+    const cancellation: ShootOperation = { kind: 'update', fields: { cancelled: true } };
+    const queue = appendOperation(buildQueue(cancellation), creation, 'other');
+
+    expect(appendOperation(queue, { kind: 'delete' })).toMatchObject([
+      { kind: 'delete' },
+      { kind: 'create' },
+    ]);
+  });
+
   test('holds the edits behind a refusal and sends those of other shoots', () => {
     const queue = appendOperation(
       refuseFirstEdit(buildQueue(creation, renaming)),

@@ -7,7 +7,7 @@ import {
   type ScoringProfile,
   type Timeline,
 } from '../domain/scoring';
-import { HOUR_MS } from '../domain/time';
+import { HOUR_MS, toMillis } from '../domain/time';
 
 interface CacheEntry {
   locationKey: string;
@@ -32,6 +32,11 @@ function getCacheEntry({ lat, lon, timezone }: GeoLocation, { hours }: Forecast)
   return entry;
 }
 
+/** Counts the rows that have ended. In a half-hour zone they need not end on a UTC hour. */
+export function countElapsedHours({ hours }: Forecast, now: number): number {
+  return Math.floor((now - toMillis(hours[0]?.time ?? now)) / HOUR_MS);
+}
+
 /** Scores `forecast`. All callers share one result until the forecast, profile or hour changes. */
 export function getScoredForecast(
   location: GeoLocation,
@@ -40,7 +45,7 @@ export function getScoredForecast(
   now: number,
 ): ScoredForecast {
   const { timeline, results } = getCacheEntry(location, forecast);
-  const inputKey = JSON.stringify([profile.preferences, Math.floor(now / HOUR_MS)]);
+  const inputKey = JSON.stringify([profile.preferences, countElapsedHours(forecast, now)]);
   let result = results.get(profile.shootType);
   if (result?.inputKey !== inputKey) {
     result = { inputKey, scored: scoreForecast(timeline, profile, now) };

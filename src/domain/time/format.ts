@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, toMillis, type Instant } from './instant';
 import { countDaysBetween, getLocalDate, getLocalTime, getUtcOffset } from './zone';
+import { resolveZoneName } from './zoneName';
 
 /** The location's IANA zone and the phone's 12/24-hour setting. */
 export type ClockFormat = { timezone: string; is24Hour: boolean };
@@ -139,6 +140,9 @@ export function formatZoneLabel(
   const offset = getUtcOffset(instant, timezone);
   if (offset === getUtcOffset(instant, deviceTimezone)) {
     return null;
+  }
+  if (resolveZoneName(timezone) === 'UTC') {
+    return 'UTC';
   }
   const totalMinutes = Math.abs(offset) / MINUTE_MS;
   const minutes = totalMinutes % 60 === 0 ? '' : `:${padTwoDigits(totalMinutes % 60)}`;

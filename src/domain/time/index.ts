@@ -1,3 +1,4 @@
 export * from './format';
 export * from './instant';
 export * from './zone';
+export * from './zoneName';

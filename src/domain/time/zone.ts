@@ -2,6 +2,7 @@ import { DateTime, IANAZone } from 'luxon';
 
 import { memoize } from '../memoize';
 import { DAY_MS, MINUTE_MS, toMillis, type Instant, type TimeRange } from './instant';
+import { resolveZoneName } from './zoneName';
 
 const WEEK_MS = 7 * DAY_MS;
 
@@ -10,7 +11,7 @@ const WEEK_MS = 7 * DAY_MS;
  * Intl is slow on Hermes, so a week or day with the same offset at both ends is not sampled inside.
  */
 export function createOffsetLookup(timezone: string): (time: number) => number {
-  const zone = IANAZone.create(timezone);
+  const zone = IANAZone.create(resolveZoneName(timezone));
   const readOffset = (time: number) => zone.offset(time) * MINUTE_MS;
   const readBoundaryOffset = memoize(readOffset);
 
@@ -62,7 +63,8 @@ export function countDaysBetween(fromDate: string, toDate: string): number {
 /** Returns the instant of a clock time in `timezone`. A time that DST skips moves forward. */
 export function getZonedInstant(localDate: string, timezone: string, hour = 0, minute = 0): number {
   const [year, month, day] = localDate.split('-').map(Number);
-  return DateTime.fromObject({ year, month, day, hour, minute }, { zone: timezone }).toMillis();
+  const zone = resolveZoneName(timezone);
+  return DateTime.fromObject({ year, month, day, hour, minute }, { zone }).toMillis();
 }
 
 /** Returns the 23 to 25 hours from `startHour` on `localDate` to that hour on the next date. */

@@ -1,6 +1,7 @@
 import type { Forecast, Location } from '../../api/generated';
 import { buildTimeline, scoreForecast, type ScoringProfile } from '../../domain/scoring';
 import { addDays, getLocalDate, HOUR_MS, isStale } from '../../domain/time';
+import { countElapsedHours } from '../../utils/scoredForecastCache';
 import { buildDayCell, type DayCell, type DayPeak, type LightFilter } from './dayCells';
 
 const DAY_COUNT = 7;
@@ -38,7 +39,10 @@ interface ComparisonOptions {
 }
 
 // Every arriving forecast rebuilds the comparison, so the other rows must cost only a lookup.
-const weekCache = new WeakMap<Forecast, { optionsKey: string; week: Week }>();
+const weekCache = new WeakMap<
+  Forecast,
+  { optionsKey: string; elapsedHourCount: number; week: Week }
+>();
 
 export function listWeekDates(firstDate: string): string[] {
   return Array.from({ length: DAY_COUNT }, (_, index) => addDays(firstDate, index));
@@ -83,14 +87,16 @@ export function buildRows(
   entries: LocationForecast[],
   { profile, filter, now }: ComparisonOptions,
 ): ComparisonRow[] {
-  const optionsKey = JSON.stringify([profile, filter, Math.floor(now / HOUR_MS)]);
+  const optionsKey = JSON.stringify([profile, filter]);
   return entries.map(({ location, forecast, hasFailed }) => {
     if (!forecast || !profile) {
       return { location, hasFailed };
     }
+    const elapsedHourCount = countElapsedHours(forecast, now);
     let cacheEntry = weekCache.get(forecast);
-    if (cacheEntry?.optionsKey !== optionsKey) {
-      cacheEntry = { optionsKey, week: buildWeek(location, forecast, { profile, filter, now }) };
+    if (cacheEntry?.optionsKey !== optionsKey || cacheEntry.elapsedHourCount !== elapsedHourCount) {
+      const week = buildWeek(location, forecast, { profile, filter, now });
+      cacheEntry = { optionsKey, elapsedHourCount, week };
       weekCache.set(forecast, cacheEntry);
     }
     const staleFetchedAt = isStale(forecast.fetchedAt, now) ? forecast.fetchedAt : undefined;

@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 import { uses24HourClock } from 'react-native-localize';
 import { useTheme } from 'styled-components/native';
 import { DateTimeSheet } from '../../components/DateTimeSheet';
+import { resolveZoneName } from '../../domain/time';
 import type { DateTimePickerProps } from '../dateTimePicker';
 
 function IosPicker(props: DateTimePickerProps) {
@@ -18,7 +19,7 @@ function IosPicker(props: DateTimePickerProps) {
           mode="datetime"
           display="inline"
           value={new Date(time)}
-          timeZoneName={props.timezone}
+          timeZoneName={resolveZoneName(props.timezone)}
           accentColor={theme.colors.primary}
           themeVariant={theme.isDark ? 'dark' : 'light'}
           onValueChange={(_event, date) => setTime(date.getTime())}
@@ -31,7 +32,11 @@ function IosPicker(props: DateTimePickerProps) {
 /** Android has no combined picker, so the time dialog follows the date dialog. */
 function AndroidPicker({ visible, value, timezone, onConfirm, onCancel }: DateTimePickerProps) {
   const openDialogs = useEffectEvent(() => {
-    const options = { timeZoneName: timezone, onDismiss: onCancel, onError: onCancel };
+    const options = {
+      timeZoneName: resolveZoneName(timezone),
+      onDismiss: onCancel,
+      onError: onCancel,
+    };
     const openTimeDialog = (date: Date) =>
       DateTimePickerAndroid.open({
         ...options,

@@ -32,6 +32,19 @@ it('rescores when the hour changes', () => {
   expect(scoreAt(FORECAST_NOW + HOUR_MS).currentHour?.start).toBe(currentHour?.end);
 });
 
+it('rescores at half past when the rows start at half past', () => {
+  const hours = forecast.hours.map(hour => ({
+    ...hour,
+    time: new Date(Date.parse(hour.time) + 30 * MINUTE_MS).toISOString(),
+  }));
+  const rowStart = Math.floor(FORECAST_NOW / HOUR_MS) * HOUR_MS + 30 * MINUTE_MS;
+  const getCurrentHour = (now: number) =>
+    getScoredForecast(FORECAST_PLACE, { ...forecast, hours }, LANDSCAPE_PROFILE, now).currentHour;
+  getCurrentHour(rowStart - MINUTE_MS);
+
+  expect(getCurrentHour(rowStart)?.start).toBe(rowStart);
+});
+
 it('rescores when a weight changes', () => {
   scoreAt(FORECAST_NOW);
   const weights = { light: 10, cloud: 0, rain: 0, wind: 0, temp: 0 };

@@ -1,8 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { DateTime } from 'luxon';
 import { useForm } from 'react-hook-form';
 import type { Place } from '../../../api/generated';
-import type { TimeRange } from '../../../domain/time';
+import { getLocalDate, getLocalTime, getZonedInstant, type TimeRange } from '../../../domain/time';
 import { useServices } from '../../../services';
 import { toPlace } from '../../../utils/toPlace';
 import { shootFormSchema, type NotificationFieldName, type ShootFormValues } from '../shootForm';
@@ -26,10 +25,10 @@ export function useShootForm(initialValues: ShootFormValues) {
 
   /** A place in another zone keeps the times that the form shows: 5 PM stays 5 PM. */
   function setPlace(newPlace: Place) {
-    const keepClockTime = (time: number) =>
-      DateTime.fromMillis(time, { zone: timezone })
-        .setZone(newPlace.timezone, { keepLocalTime: true })
-        .toMillis();
+    function keepClockTime(time: number) {
+      const { hour, minute } = getLocalTime(time, timezone);
+      return getZonedInstant(getLocalDate(time, timezone), newPlace.timezone, hour, minute);
+    }
     setValue('place', toPlace(newPlace), USER_CHANGE);
     setRange({ start: keepClockTime(start), end: keepClockTime(end) });
   }

@@ -22,6 +22,11 @@ export function convertTemperature(celsius: number, units: Units): number {
   return units === 'metric' ? celsius : (celsius * 9) / 5 + 32;
 }
 
+/** The inverse of convertTemperature. */
+export function convertToCelsius(degrees: number, units: Units): number {
+  return units === 'metric' ? degrees : ((degrees - 32) * 5) / 9;
+}
+
 /** "16°" or "61°". */
 export function formatTemperature(celsius: number | null, units: Units): string {
   return celsius === null ? MISSING_VALUE : `${Math.round(convertTemperature(celsius, units))}°`;

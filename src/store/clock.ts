@@ -1,6 +1,5 @@
 import { AppState } from 'react-native';
-
-const MINUTE_MS = 60_000;
+import { MINUTE_MS } from '../domain/time';
 
 const listeners = new Set<() => void>();
 let stopTimer: (() => void) | undefined;

@@ -1,5 +1,6 @@
 import { findSunEvents, getLightPhaseAt, getSunDay, LIGHT_PHASE_LABELS } from '../astronomy';
 import type { GeoLocation } from '../geo';
+import { truncateText } from '../text';
 import {
   HOUR_MS,
   MINUTE_MS,
@@ -51,5 +52,5 @@ function describeLight(location: GeoLocation, range: TimeRange): string {
 /** "Sunset at Baker Beach". */
 export function suggestTitle(location: GeoLocation & { name: string }, range: TimeRange): string {
   const title = `${describeLight(location, range)} at ${location.name}`;
-  return [...title].slice(0, TITLE_MAX_LENGTH).join('');
+  return truncateText(title, TITLE_MAX_LENGTH);
 }

@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
+import { countCodePoints } from '../text';
 import { DAY_MS, MINUTE_MS, type TimeRange } from '../time';
 
 export const TITLE_MAX_LENGTH = 80;
 const NOTES_MAX_LENGTH = 2000;
 
-/** Counts code points, as the server does. */
 function isWithinLength(maxLength: number): (text: string) => boolean {
-  return text => [...text].length <= maxLength;
+  return text => countCodePoints(text) <= maxLength;
 }
 
 export const shootTitleSchema = z

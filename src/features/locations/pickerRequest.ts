@@ -1,8 +1,7 @@
 import { createStore } from 'zustand';
 import type { Place } from '../../api/generated';
 
-/** `locationId` is set when `place` is a saved location. */
-export type SelectPlaceHandler = (place: Place, locationId?: string) => void;
+export type SelectPlaceHandler = (place: Place) => void;
 
 /** Holds the handler of the picker that opened the search screen; route params cannot carry one. */
 export const pickerRequestStore = createStore<{ onSelect?: SelectPlaceHandler }>(() => ({}));

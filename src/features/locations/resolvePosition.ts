@@ -3,6 +3,7 @@ import { describePosition, type PlaceMatch, type PositionDescription } from '../
 import { queryClient } from '../../api/queryClient';
 import { findNearest, formatCoordinates } from '../../domain/coordinates';
 import type { Coordinates } from '../../domain/geo';
+import { truncateText } from '../../domain/text';
 import { savedLocationsQuery } from '../../hooks/useSavedLocations';
 import { PLACE_NAME_MAX_LENGTH } from '../../utils/toPlace';
 
@@ -27,5 +28,5 @@ export async function resolvePosition(
   }));
   const name =
     knownName ?? description.name ?? findNearbyName(position) ?? formatCoordinates(position);
-  return { ...description, ...position, name: [...name].slice(0, PLACE_NAME_MAX_LENGTH).join('') };
+  return { ...description, ...position, name: truncateText(name, PLACE_NAME_MAX_LENGTH) };
 }

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import styled from 'styled-components/native';
 import { Column, FieldError, IconButton, Row } from '../../../components/ui';
 import { Input } from '../../../components/ui/Field.styles';
+import { countCodePoints } from '../../../domain/text';
 import type { ColorName } from '../../../theme';
 
 const MAX_QUESTION_LENGTH = 500;
@@ -17,7 +18,7 @@ interface ComposerProps {
 export function Composer({ draft, disabled, onChangeDraft, onSend }: ComposerProps) {
   const [isFocused, setIsFocused] = useState(false);
   const question = draft.trim();
-  const length = [...question].length;
+  const length = countCodePoints(question);
   const isTooLong = length > MAX_QUESTION_LENGTH;
   const canSend = !disabled && length > 0 && !isTooLong;
   const validBorderColor = isFocused ? 'primary' : 'border';

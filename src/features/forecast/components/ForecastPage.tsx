@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { RefreshControl } from 'react-native';
 import Animated, {
   useAnimatedScrollHandler,
@@ -7,6 +7,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useTheme } from 'styled-components/native';
 import { Attribution, ErrorState, ListSkeleton, OfflineState } from '../../../components/ui';
+import { useSubmission } from '../../../hooks/useSubmission';
 import type { SkyName } from '../../../theme';
 import type { LoadedForecast, PlaceForecast } from '../types';
 import { Body, HeaderFrame, OverscrollFill, Page, styles } from './ForecastPage.styles';
@@ -39,19 +40,13 @@ export function ForecastPage({
 }: ForecastPageProps) {
   const { forecast, isOnline, errorMessage, onRefresh } = state;
   const { colors, skies } = useTheme();
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const { isPending: isRefreshing, submit: refreshForecast } = useSubmission(() => onRefresh());
 
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler(event => scrollOffset.set(event.contentOffset.y));
   const coverStyle = useAnimatedStyle(() => ({
     opacity: Math.min(1, Math.max(0, scrollOffset.get() / COVER_FADE_DISTANCE)),
   }));
-
-  async function refreshForecast() {
-    setIsRefreshing(true);
-    await onRefresh();
-    setIsRefreshing(false);
-  }
 
   function renderContent() {
     if (forecast) {

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import styled, { useTheme } from 'styled-components/native';
+import { ColorDot } from '../../../components/ColorDot';
 import { ListGroup, Row, StatTile, Text, TileGrid } from '../../../components/ui';
 import {
   getLightIntervals,
@@ -60,7 +61,7 @@ export function LightSchedule({
         <ListGroup>
           {intervals.map(interval => (
             <PhaseRow key={interval.start} accessible gap="md">
-              <Dot $color={lightPhases[interval.phase]} />
+              <ColorDot $color={lightPhases[interval.phase]} $size={10} />
               <PhaseName variant="label">{LIGHT_PHASE_LABELS[interval.phase]}</PhaseName>
               <Text variant="small">{formatInterval(interval, day, clock)}</Text>
             </PhaseRow>
@@ -83,11 +84,4 @@ const PhaseRow = styled(Row)`
 
 const PhaseName = styled(Text)`
   flex-grow: 1;
-`;
-
-const Dot = styled.View<{ $color: string }>`
-  width: 10px;
-  height: 10px;
-  border-radius: 5px;
-  background-color: ${({ $color }) => $color};
 `;

@@ -1,50 +1,27 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
-import {
-  EmptyState,
-  ErrorState,
-  ListSkeleton,
-  OfflineState,
-  Screen,
-  ScreenHeader,
-} from '../../../components/ui';
+import { PendingList } from '../../../components/PendingList';
+import { EmptyState, Screen, ScreenHeader } from '../../../components/ui';
+import type { LoadState } from '../../../hooks/useLoadState';
 
-interface NoPlaceViewProps {
+interface NoPlaceViewProps extends LoadState {
   isLoading: boolean;
-  isOnline: boolean;
-  /** Why the saved locations could not be loaded. */
-  errorMessage?: string;
-  onRetry: () => void;
   onSearch: () => void;
 }
 
 /** The Forecast tab before any place is selected. */
-export function NoPlaceView({
-  isLoading,
-  isOnline,
-  errorMessage,
-  onRetry,
-  onSearch,
-}: NoPlaceViewProps) {
-  function renderContent() {
-    if (isLoading) {
-      return <ListSkeleton label="Loading your locations" rowCount={6} />;
-    }
-    if (errorMessage) {
-      return isOnline ? (
-        <ErrorState title="Your locations did not load" message={errorMessage} onRetry={onRetry} />
+export function NoPlaceView({ isLoading, onSearch, ...loadState }: NoPlaceViewProps) {
+  return (
+    <Screen header={<ScreenHeader large title="Forecast" />}>
+      {isLoading || loadState.errorMessage ? (
+        <PendingList subject="locations" {...loadState} />
       ) : (
-        <OfflineState message="Connect to load your locations." onRetry={onRetry} />
-      );
-    }
-    return (
-      <EmptyState
-        icon={MapPin}
-        title="Where are you shooting?"
-        message="Pick a place to see its light, its weather and the best hours to be there."
-        action={{ label: 'Find a place', onPress: onSearch }}
-      />
-    );
-  }
-
-  return <Screen header={<ScreenHeader large title="Forecast" />}>{renderContent()}</Screen>;
+        <EmptyState
+          icon={MapPin}
+          title="Where are you shooting?"
+          message="Pick a place to see its light, its weather and the best hours to be there."
+          action={{ label: 'Find a place', onPress: onSearch }}
+        />
+      )}
+    </Screen>
+  );
 }

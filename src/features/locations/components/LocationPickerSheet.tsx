@@ -54,7 +54,7 @@ function VisiblePicker({ place, onSelect, onClose, canManage }: LocationPickerPr
       position={{ isLocating, failure, onLocate: handleLocate, onOpenSettings: openSettings }}
       onSelectLocation={location => {
         onClose();
-        onSelect(toPlace(location), location.id);
+        onSelect(toPlace(location));
       }}
       onSave={unsavedPlace => {
         // The sheet would cover the Paywall.

@@ -26,8 +26,7 @@ export function PlaceSearch({ onSelectPlace, canSave }: PlaceSearchProps) {
   const { locate, isLocating, failure, openSettings } = useCurrentPlace();
 
   function handleSelect(place: Place) {
-    const location = findSamePosition(locations, place);
-    onSelectPlace(toPlace(location ?? place), location?.id);
+    onSelectPlace(toPlace(findSamePosition(locations, place) ?? place));
   }
 
   function handleSave(place: Place) {

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { getErrorMessage } from '../../../api/errors';
 import { searchPlaces, type PlaceSearchResults } from '../../../api/generated';
 import { parsePlaceQuery, type PlaceQuery } from '../../../domain/coordinates';
+import { truncateText } from '../../../domain/text';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { resolvePosition } from '../resolvePosition';
 
@@ -33,7 +34,7 @@ function getQueryFunction(query: PlaceQuery) {
   }
   if (query.kind === 'name' && query.name.length >= NAME_MIN_LENGTH) {
     return ({ signal }: { signal: AbortSignal }) =>
-      searchPlaces({ q: [...query.name].slice(0, NAME_MAX_LENGTH).join('') }, { signal });
+      searchPlaces({ q: truncateText(query.name, NAME_MAX_LENGTH) }, { signal });
   }
   return skipToken;
 }

@@ -6,16 +6,14 @@ import { showToast } from '../../../components/ui';
 import { usePaywall } from '../../../hooks/usePaywall';
 import { savedLocationsQuery } from '../../../hooks/useSavedLocations';
 import { toPlace } from '../../../utils/toPlace';
+import { upsertById } from '../../../utils/upsertById';
 
 const MUTATION_KEY = ['createLocation'];
 
 async function addLocation(place: Place): Promise<Location> {
   const location = await createLocation(toPlace(place));
   const { queryKey } = savedLocationsQuery;
-  queryClient.setQueryData(queryKey, (locations = []) => [
-    ...locations.filter(({ id }) => id !== location.id),
-    location,
-  ]);
+  queryClient.setQueryData(queryKey, (locations = []) => upsertById(locations, location));
   void queryClient.invalidateQueries({ queryKey });
   showToast({ message: `Saved ${location.name}`, tone: 'success' });
   return location;

@@ -13,10 +13,10 @@ export function LocationSearchScreen({ navigation }: ScreenProps<'LocationSearch
   const [{ onSelect }] = useState(pickerRequestStore.getState);
   useEffect(() => pickerRequestStore.setState({ onSelect: undefined }), []);
 
-  function handleSelect(place: Place, locationId?: string) {
+  function handleSelect(place: Place) {
     if (onSelect) {
       navigation.goBack();
-      onSelect(place, locationId);
+      onSelect(place);
     } else {
       selectPlace(place);
       navigation.popTo('Main', { screen: 'Forecast' });

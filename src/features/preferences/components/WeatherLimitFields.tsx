@@ -1,6 +1,7 @@
 import { Text } from '../../../components/ui';
 import {
   convertTemperature,
+  convertToCelsius,
   convertWind,
   formatWind,
   getTemperatureUnit,
@@ -78,7 +79,7 @@ function TemperatureSlider({ label, celsius, units, onChange }: TemperatureSlide
       value={value}
       valueText={`${value} ${getTemperatureUnit(units)}`}
       {...TEMPERATURE_RANGES[units]}
-      onChange={degrees => onChange(units === 'metric' ? degrees : ((degrees - 32) * 5) / 9)}
+      onChange={degrees => onChange(convertToCelsius(degrees, units))}
     />
   );
 }

@@ -1,7 +1,6 @@
-import { getErrorMessage } from '../../../api/errors';
 import type { Location } from '../../../api/generated';
-import { Banner, Dialog } from '../../../components/ui';
-import { useDeleteLocation } from '../hooks/useLocationEdits';
+import { ConfirmRequestDialog } from '../../../components/ConfirmRequestDialog';
+import { removeLocation } from '../mutations';
 
 interface DeleteLocationDialogProps {
   location: Location;
@@ -9,19 +8,13 @@ interface DeleteLocationDialogProps {
 }
 
 export function DeleteLocationDialog({ location, onClose }: DeleteLocationDialogProps) {
-  const { mutate, isPending, error } = useDeleteLocation(location.id);
   return (
-    <Dialog
-      visible
-      destructive
+    <ConfirmRequestDialog
       title={`Delete ${location.name}?`}
       message="Shoots planned there are kept."
       confirmLabel="Delete"
-      loading={isPending}
-      onConfirm={() => mutate(undefined, { onSuccess: onClose })}
-      onCancel={onClose}
-    >
-      {error && <Banner tone="danger" message={getErrorMessage(error)} />}
-    </Dialog>
+      onConfirm={() => removeLocation(location.id)}
+      onClose={onClose}
+    />
   );
 }

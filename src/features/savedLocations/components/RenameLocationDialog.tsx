@@ -1,12 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { getErrorMessage } from '../../../api/errors';
 import type { Location } from '../../../api/generated';
-import { Banner, Dialog, FormTextField } from '../../../components/ui';
+import { TextFieldDialog } from '../../../components/TextFieldDialog';
 import { formatCoordinates } from '../../../domain/coordinates';
 import { PLACE_NAME_MAX_LENGTH } from '../../../utils/toPlace';
-import { useRenameLocation } from '../hooks/useLocationEdits';
+import { renameLocation } from '../mutations';
 
 const renameSchema = z.object({
   name: z
@@ -22,34 +19,21 @@ interface RenameLocationDialogProps {
 }
 
 export function RenameLocationDialog({ location, onClose }: RenameLocationDialogProps) {
-  const { mutate, isPending, error } = useRenameLocation(location.id);
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(renameSchema),
-    defaultValues: { name: location.name },
-  });
-  const submit = handleSubmit(({ name }) => mutate(name, { onSuccess: onClose }));
-
   return (
-    <Dialog
-      visible
+    <TextFieldDialog
       title="Rename location"
       confirmLabel="Save"
-      loading={isPending}
-      onConfirm={submit}
+      field={{
+        name: 'name',
+        label: 'Name',
+        hint: formatCoordinates(location),
+        autoCapitalize: 'words',
+        selectTextOnFocus: true,
+      }}
+      schema={renameSchema}
+      initialValues={{ name: location.name }}
+      onSubmit={({ name }) => renameLocation(location.id, name).then(onClose)}
       onCancel={onClose}
-    >
-      <FormTextField
-        autoFocus
-        selectTextOnFocus
-        control={control}
-        name="name"
-        label="Name"
-        hint={formatCoordinates(location)}
-        autoCapitalize="words"
-        returnKeyType="done"
-        onSubmitEditing={submit}
-      />
-      {error && <Banner tone="danger" message={getErrorMessage(error)} />}
-    </Dialog>
+    />
   );
 }

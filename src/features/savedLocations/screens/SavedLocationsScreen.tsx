@@ -7,6 +7,7 @@ import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useSavedLocations } from '../../../hooks/useSavedLocations';
 import { useSelectedPlace } from '../../../hooks/useSelectedPlace';
+import { useSubmission } from '../../../hooks/useSubmission';
 import type { ScreenProps } from '../../../types/routes';
 import { toPlace } from '../../../utils/toPlace';
 import { DeleteLocationDialog } from '../components/DeleteLocationDialog';
@@ -14,7 +15,7 @@ import { LocationMenu, type LocationAction } from '../components/LocationMenu';
 import { RenameLocationDialog } from '../components/RenameLocationDialog';
 import type { LightFilter } from '../dayCells';
 import { useComparison } from '../hooks/useComparison';
-import { useReorderLocations } from '../hooks/useLocationEdits';
+import { useReorderLocations } from '../hooks/useReorderLocations';
 import { SavedLocationsView, type ViewMode } from './SavedLocationsScreen.view';
 
 interface Overlay {
@@ -26,13 +27,13 @@ export function SavedLocationsScreen({ navigation, route }: ScreenProps<'SavedLo
   const [mode, setMode] = useState<ViewMode>(route.params?.view ?? 'list');
   const [filter, setFilter] = useState<LightFilter>('any');
   const [overlay, setOverlay] = useState<Overlay>();
-  const [isRefreshing, setIsRefreshing] = useState(false);
   const { limits } = useCurrentUser();
   const isOnline = useIsOnline();
   const { selectPlace } = useSelectedPlace();
   const { locations, isLoading, error: listError, refetch } = useSavedLocations();
   const comparison = useComparison(locations, mode === 'list' ? 'any' : filter);
   const reorder = useReorderLocations();
+  const refresh = useSubmission(() => Promise.all([refetch(), comparison.refetch()]));
 
   const error = listError ?? comparison.error;
   const closeOverlay = () => setOverlay(undefined);
@@ -65,12 +66,6 @@ export function SavedLocationsScreen({ navigation, route }: ScreenProps<'SavedLo
     }
   }
 
-  async function handleRefresh() {
-    setIsRefreshing(true);
-    await Promise.all([refetch(), comparison.refetch()]);
-    setIsRefreshing(false);
-  }
-
   return (
     <>
       <SavedLocationsView
@@ -83,7 +78,7 @@ export function SavedLocationsScreen({ navigation, route }: ScreenProps<'SavedLo
         scoresNightLight={comparison.scoresNightLight}
         isLoading={isLoading}
         isOnline={isOnline}
-        isRefreshing={isRefreshing}
+        isRefreshing={refresh.isPending}
         errorMessage={error ? getErrorMessage(error) : undefined}
         onChangeMode={setMode}
         onChangeFilter={setFilter}
@@ -92,7 +87,7 @@ export function SavedLocationsScreen({ navigation, route }: ScreenProps<'SavedLo
         onAction={handleAction}
         onMove={handleMove}
         onOpenDay={handleOpenDay}
-        onRefresh={handleRefresh}
+        onRefresh={() => refresh.submit()}
         onAdd={() => navigation.navigate('LocationSearch')}
         onBack={navigation.goBack}
       />

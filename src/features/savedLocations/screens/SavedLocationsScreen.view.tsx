@@ -4,15 +4,13 @@ import Plus from 'lucide-react-native/icons/plus';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Attribution as AttributionSource, Location } from '../../../api/generated';
+import { PendingList } from '../../../components/PendingList';
 import {
   Attribution,
   Banner,
   Chip,
   EmptyState,
-  ErrorState,
   IconButton,
-  ListSkeleton,
-  OfflineState,
   Row,
   Screen,
   ScreenHeader,
@@ -75,14 +73,14 @@ function NoLocations({
   onRefresh,
   onAdd,
 }: SavedLocationsViewProps) {
-  if (isLoading) {
-    return <ListSkeleton label="Loading saved locations" />;
-  }
-  if (errorMessage) {
-    return isOnline ? (
-      <ErrorState message={errorMessage} onRetry={onRefresh} />
-    ) : (
-      <OfflineState message="Connect to load your saved locations." onRetry={onRefresh} />
+  if (isLoading || errorMessage) {
+    return (
+      <PendingList
+        subject="saved locations"
+        isOnline={isOnline}
+        errorMessage={errorMessage}
+        onRetry={onRefresh}
+      />
     );
   }
   return (

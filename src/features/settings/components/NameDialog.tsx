@@ -1,7 +1,4 @@
-import { FailureBanner } from '../../../components/FailureBanner';
-import { Dialog, FormTextField } from '../../../components/ui';
-import { useSubmission } from '../../../hooks/useSubmission';
-import { useSubmissionForm } from '../../../hooks/useSubmissionForm';
+import { TextFieldDialog } from '../../../components/TextFieldDialog';
 import { profileSchema } from '../../auth';
 
 interface NameDialogProps {
@@ -11,30 +8,16 @@ interface NameDialogProps {
 }
 
 export function NameDialog({ displayName, onSave, onCancel }: NameDialogProps) {
-  const submission = useSubmission(onSave);
-  const form = useSubmissionForm(profileSchema, { displayName }, submission);
-
   return (
-    <Dialog
-      visible
+    <TextFieldDialog
       title="Your name"
       message="People on your shared boards see it."
       confirmLabel="Save"
-      loading={submission.isPending}
-      onConfirm={form.submitForm}
+      field={{ name: 'displayName', label: 'Name', autoCapitalize: 'words', autoComplete: 'name' }}
+      schema={profileSchema}
+      initialValues={{ displayName }}
+      onSubmit={onSave}
       onCancel={onCancel}
-    >
-      <FailureBanner message={form.bannerMessage} />
-      <FormTextField
-        control={form.control}
-        name="displayName"
-        label="Name"
-        autoFocus
-        autoCapitalize="words"
-        autoComplete="name"
-        returnKeyType="done"
-        onSubmitEditing={form.submitForm}
-      />
-    </Dialog>
+    />
   );
 }

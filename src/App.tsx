@@ -5,19 +5,20 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ThemeProvider } from 'styled-components/native';
 import { queryClient } from './api/queryClient';
-import { startApi } from './api/startApi';
+import { AppErrorBoundary } from './components/AppErrorBoundary';
 import { LaunchScreen } from './components/LaunchScreen';
-import { ErrorBoundary, ToastHost } from './components/ui';
+import { ToastHost } from './components/ui';
 import { useActiveTheme } from './hooks/useActiveTheme';
 import { AppNavigation } from './navigation/AppNavigation';
 import { ServicesContext, type Services } from './services';
+import { startApp } from './startApp';
 
 export function App({ services }: { services: Services }) {
   const theme = useActiveTheme();
   const [isStarted, setIsStarted] = useState(false);
 
   useEffect(() => {
-    void startApi(services).then(() => setIsStarted(true));
+    void startApp(services).then(() => setIsStarted(true));
   }, [services]);
 
   return (
@@ -27,7 +28,13 @@ export function App({ services }: { services: Services }) {
           <QueryClientProvider client={queryClient}>
             <ThemeProvider theme={theme}>
               <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
-              <ErrorBoundary>{isStarted ? <AppNavigation /> : <LaunchScreen />}</ErrorBoundary>
+              {isStarted ? (
+                <AppErrorBoundary>
+                  <AppNavigation />
+                </AppErrorBoundary>
+              ) : (
+                <LaunchScreen />
+              )}
               <ToastHost />
             </ThemeProvider>
           </QueryClientProvider>

@@ -1,17 +1,17 @@
 import { queryClient } from './api/queryClient';
-import { startApi } from './api/startApi';
 import { calendarFeedQuery, syncCalendars } from './features/calendar';
 import { deliverNotices, startNotificationCleanup, syncReminders } from './features/notifications';
 import { applyQueuedEdits, shootListQuery } from './features/shoots';
 import { notificationSettingsQuery } from './hooks/useNotificationSettings';
 import type { Services } from './services';
+import { startApp } from './startApp';
 import { useSessionStore } from './store/useSessionStore';
 
 // React Query postpones a retry until the app has focus, which a background task cannot wait for.
 const FETCH_OPTIONS = { retry: false, staleTime: 0 };
 
 async function refreshInBackground(services: Services): Promise<void> {
-  await startApi(services);
+  await startApp(services);
   const user = useSessionStore.getState().session?.user;
   if (!user) {
     return;
@@ -22,7 +22,7 @@ async function refreshInBackground(services: Services): Promise<void> {
     queryClient.fetchQuery({ ...notificationSettingsQuery, ...FETCH_OPTIONS }),
     queryClient.fetchQuery({ ...calendarFeedQuery, ...FETCH_OPTIONS }),
   ]);
-  const shoots = await applyQueuedEdits(serverShoots, user);
+  const shoots = applyQueuedEdits(serverShoots, user);
   await Promise.all([
     syncReminders(services, shoots, settings),
     syncCalendars(services, shoots, feed.filter),

@@ -1,15 +1,14 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import type { Services } from '../services';
+import { useSessionStore } from '../store/useSessionStore';
 import { installAuthInterceptors } from './authentication';
 import { httpClient } from './httpClient';
 import { clearQueryCache, restoreQueryCache, startQueryPersistence } from './queryPersistence';
 import { restoreSession, startSessionPersistence } from './session';
-import { useSessionStore } from '../store/useSessionStore';
 
-let startup: Promise<void> | undefined;
-
-async function connectServices({ apiUrl, connectivity, tokenVault }: Services): Promise<void> {
+/** Configures the HTTP client and restores the session and the cache. Call it once. */
+export async function startApi({ apiUrl, connectivity, tokenVault }: Services): Promise<void> {
   httpClient.defaults.baseURL = apiUrl;
   installAuthInterceptors();
   onlineManager.setEventListener(connectivity.subscribe);
@@ -21,13 +20,4 @@ async function connectServices({ apiUrl, connectivity, tokenVault }: Services): 
   await Promise.allSettled([isSignedIn ? restoreQueryCache() : clearQueryCache()]);
   startSessionPersistence(tokenVault);
   startQueryPersistence();
-}
-
-/**
- * Configures the HTTP client and restores the session and the cache, once per process.
- * The UI and background tasks both await it before their first request.
- */
-export function startApi(services: Services): Promise<void> {
-  startup ??= connectServices(services);
-  return startup;
 }

@@ -1,7 +1,7 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTheme } from 'styled-components/native';
+import { SheetHost } from '../components/ui';
 import { useSessionStore } from '../store/useSessionStore';
 import { useInviteLinkListener } from './inviteLinks';
 import { SignedInStack } from './SignedInStack';
@@ -30,9 +30,7 @@ export function AppNavigation() {
   // The key discards the previous account's screens and open sheets.
   return (
     <NavigationContainer key={userId} theme={navigationTheme}>
-      <BottomSheetModalProvider>
-        {userId ? <SignedInStack /> : <SignedOutStack />}
-      </BottomSheetModalProvider>
+      <SheetHost>{userId ? <SignedInStack /> : <SignedOutStack />}</SheetHost>
     </NavigationContainer>
   );
 }

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { create } from 'zustand';
+import { findLinkedInviteCode } from '../features/boards';
 import { useServices } from '../services';
-
-const INVITE_LINK_PATTERN = /^sunslate:\/\/join\/([\w-]+)/i;
 
 // An invited person often has no account yet, so the code waits through sign-in and onboarding.
 const usePendingInviteStore = create<{ inviteCode?: string }>(() => ({}));
@@ -13,7 +12,7 @@ export function useInviteLinkListener(): void {
   useEffect(
     () =>
       incomingLinks.subscribe(url =>
-        usePendingInviteStore.setState({ inviteCode: INVITE_LINK_PATTERN.exec(url)?.[1] }),
+        usePendingInviteStore.setState({ inviteCode: findLinkedInviteCode(url) }),
       ),
     [incomingLinks],
   );

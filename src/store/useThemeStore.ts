@@ -1,16 +1,8 @@
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
-import type { ThemeName } from '../api/generated';
-import { deviceStorage } from './storage';
+import { z } from 'zod';
+import { ThemeName } from '../api/generated';
+import { createPersistedStore } from './createPersistedStore';
 
-interface ThemeState {
-  themeName: ThemeName;
-}
+const themeSchema = z.object({ themeName: z.enum(ThemeName) });
 
 /** The chosen theme. It is stored on the phone so that it can be changed offline. */
-export const useThemeStore = create<ThemeState>()(
-  persist((): ThemeState => ({ themeName: 'system' }), {
-    name: 'theme',
-    storage: createJSONStorage(() => deviceStorage),
-  }),
-);
+export const useThemeStore = createPersistedStore('theme', themeSchema, { themeName: 'system' });

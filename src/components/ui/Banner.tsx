@@ -5,6 +5,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
 import type { Action, IconComponent } from './types';
+import { useAnnouncement } from './useAnnouncement';
 
 interface BannerProps {
   message: string;
@@ -16,6 +17,8 @@ interface BannerProps {
 }
 
 export function Banner({ message, title, tone = 'primary', icon, action }: BannerProps) {
+  useAnnouncement(tone === 'danger' ? [title, message].filter(Boolean).join('. ') : undefined);
+
   return (
     <Container gap="md" $tone={tone}>
       {icon && <Icon icon={icon} color={tone} />}

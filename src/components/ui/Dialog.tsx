@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 import { Modal, ScrollView, StyleSheet } from 'react-native';
 import styled from 'styled-components/native';
@@ -29,6 +30,9 @@ export function Dialog({
   onCancel,
   children,
 }: DialogProps) {
+  // A modal is drawn above every screen, so it hides while another screen covers its own.
+  const isFocused = useIsFocused();
+
   return (
     <Modal
       transparent
@@ -36,7 +40,7 @@ export function Dialog({
       navigationBarTranslucent
       animationType="fade"
       aria-label={title}
-      visible={visible}
+      visible={visible && isFocused}
       onRequestClose={onCancel}
     >
       <Scrim behavior="padding">

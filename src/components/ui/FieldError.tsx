@@ -2,9 +2,12 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { Row } from './Flex';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 /** Renders nothing without a `message`. */
 export function FieldError({ message }: { message?: string }) {
+  useAnnouncement(message);
+
   if (!message) {
     return null;
   }

@@ -4,6 +4,7 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { type PropsWithChildren, type ReactNode, useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
@@ -12,6 +13,7 @@ import styled, { useTheme } from 'styled-components/native';
 import { Row } from './Flex';
 import { IconButton } from './IconButton';
 import { Footer } from './Screen';
+import { registerOpenSheet } from './SheetHost';
 import { Text } from './Text';
 import { useAndroidBack } from './useAndroidBack';
 import { useKeyboardHeight } from './useKeyboardHeight';
@@ -29,8 +31,11 @@ interface SheetProps extends PropsWithChildren {
 
 /** A bottom sheet as high as its content, which scrolls once it fills the screen. */
 export function Sheet({ visible, ...sheetProps }: SheetProps) {
+  // A sheet is drawn above every screen, so it hides while another screen covers its own.
+  const isFocused = useIsFocused();
+
   // An unmounted BottomSheetModal slides out with the content that it last rendered.
-  return visible ? <PresentedSheet {...sheetProps} /> : null;
+  return visible && isFocused ? <PresentedSheet {...sheetProps} /> : null;
 }
 
 function PresentedSheet({
@@ -47,6 +52,7 @@ function PresentedSheet({
   const [footerHeight, setFooterHeight] = useState(0);
 
   useAndroidBack(onClose);
+  useEffect(registerOpenSheet, []);
 
   useEffect(() => {
     Keyboard.dismiss();

@@ -19,7 +19,9 @@ export function Slider({ label, value, valueText, min, max, step = 1, onChange }
   // The library treats a value of 0 as unset, so it is given the offset from `min`.
   return (
     <NativeSlider
-      aria-label={label}
+      // On a phone only View, Text, TextInput and Pressable translate the aria-* props.
+      accessibilityLabel={label}
+      accessibilityValue={{ text: valueText }}
       aria-valuemin={min}
       aria-valuemax={max}
       aria-valuenow={value}

@@ -43,6 +43,8 @@ export function TextField({
           <LabelledInput
             aria-label={label}
             secureTextEntry={secureTextEntry && !isRevealed}
+            // iOS moves a multiline input above the keyboard only when the input itself cannot scroll.
+            scrollEnabled={!inputProps.multiline}
             textAlignVertical="top"
             onFocus={event => {
               setIsFocused(true);

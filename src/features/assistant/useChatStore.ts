@@ -1,27 +1,19 @@
 import { z } from 'zod';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
 import { ShootType } from '../../api/generated';
 import { onSessionEnd } from '../../api/session';
-import { deviceStorage } from '../../store/storage';
+import { createPersistedStore } from '../../store/createPersistedStore';
+import { placeSchema } from '../../store/placeSchema';
 
 const MAX_EXCHANGE_COUNT = 50;
 const INTERRUPTED_MESSAGE = 'The app closed before the answer arrived.';
-
-const placeSchema = z.object({
-  name: z.string(),
-  lat: z.number(),
-  lon: z.number(),
-  timezone: z.string(),
-});
 
 const replySchema = z.object({
   text: z.string(),
   windows: z.array(
     z.object({
       place: placeSchema,
-      start: z.string(),
-      end: z.string(),
+      start: z.iso.datetime({ offset: true }),
+      end: z.iso.datetime({ offset: true }),
       peakScore: z.number(),
       shootType: z.enum(ShootType).optional(),
     }),
@@ -40,8 +32,6 @@ const exchangeSchema = z.object({
   errorMessage: z.string().optional(),
 });
 
-const chatSchema = z.object({ exchanges: z.array(exchangeSchema) });
-
 /** A question and its outcome. With neither `reply` nor `errorMessage`, it is being sent. */
 export type Exchange = z.infer<typeof exchangeSchema>;
 
@@ -49,20 +39,13 @@ export function isSending({ reply, errorMessage }: Exchange): boolean {
   return !reply && !errorMessage;
 }
 
-function restoreExchanges(storedState: unknown): Exchange[] {
-  const exchanges = chatSchema.safeParse(storedState).data?.exchanges ?? [];
-  return exchanges.map(exchange =>
-    isSending(exchange) ? { ...exchange, errorMessage: INTERRUPTED_MESSAGE } : exchange,
-  );
+function markInterrupted(exchange: Exchange): Exchange {
+  return isSending(exchange) ? { ...exchange, errorMessage: INTERRUPTED_MESSAGE } : exchange;
 }
 
-export const useChatStore = create(
-  persist<z.infer<typeof chatSchema>>(() => ({ exchanges: [] }), {
-    name: 'assistantChat',
-    storage: createJSONStorage(() => deviceStorage),
-    merge: storedState => ({ exchanges: restoreExchanges(storedState) }),
-  }),
-);
+const chatSchema = z.object({ exchanges: z.array(exchangeSchema.transform(markInterrupted)) });
+
+export const useChatStore = createPersistedStore('assistantChat', chatSchema, { exchanges: [] });
 
 /** Adds `exchange` as the newest, in place of an earlier attempt with the same id. */
 export function appendExchange(exchange: Exchange): void {

@@ -1,4 +1,5 @@
 export { boardsQuery, useBoards } from './hooks/useBoards';
+export { findLinkedInviteCode } from './inviteCode';
 export { BoardDetailScreen } from './screens/BoardDetailScreen';
 export { BoardsScreen } from './screens/BoardsScreen';
 export { JoinBoardScreen } from './screens/JoinBoardScreen';

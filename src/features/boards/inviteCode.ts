@@ -2,10 +2,14 @@ import { z } from 'zod';
 
 const INVITE_LINK_PREFIX = 'sunslate://join/';
 
+/** Returns the code of the first invite link in `text`. */
+export function findLinkedInviteCode(text: string): string | undefined {
+  return /sunslate:\/\/join\/([\w-]+)/i.exec(text)?.[1];
+}
+
 /** Accepts a code in any case and with separators, an invite link, or a whole pasted invitation. */
 function extractInviteCode(text: string): string {
-  const linkedCode = /sunslate:\/\/join\/([\w-]+)/i.exec(text)?.[1];
-  return (linkedCode ?? text).replace(/[^a-z0-9]/gi, '').toUpperCase();
+  return (findLinkedInviteCode(text) ?? text).replace(/[^a-z0-9]/gi, '').toUpperCase();
 }
 
 export const inviteCodeSchema = z

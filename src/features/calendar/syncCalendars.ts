@@ -3,11 +3,10 @@ import { showToast } from '../../components/ui';
 import { hasActivePro } from '../../hooks/useCurrentUser';
 import type { Services } from '../../services';
 import { setSessionUser, useSessionStore } from '../../store/useSessionStore';
-import { waitForHydration } from '../../store/waitForHydration';
 import { createTaskQueue } from '../../utils/createTaskQueue';
 import { reconcileCalendar, removeShootEvents, type CalendarTarget } from './reconcileCalendar';
 import { SYNC_PROBLEMS, type SyncProblem } from './syncProblems';
-import { getSyncState, updateSyncState, useCalendarSyncStore } from './syncState';
+import { getSyncState, updateSyncState } from './syncState';
 
 type CalendarServices = Pick<Services, 'deviceCalendar' | 'push'>;
 
@@ -84,7 +83,6 @@ export async function syncCalendars(
 ): Promise<void> {
   const userId = useSessionStore.getState().session?.user.id;
   const result = enqueueTask(async () => {
-    await waitForHydration(useCalendarSyncStore);
     if (!userId || getSyncState(userId).calendarIds.length === 0) {
       return;
     }

@@ -1,20 +1,23 @@
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { z } from 'zod';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { deviceStorage } from '../../store/storage';
-import type { SyncProblem } from './syncProblems';
+import { createPersistedStore } from '../../store/createPersistedStore';
+import { SYNC_PROBLEMS, type SyncProblem } from './syncProblems';
+
+const syncStateSchema = z.object({
+  calendarIds: z.array(z.string()),
+  problem: z.custom<SyncProblem>(name => String(name) in SYNC_PROBLEMS).optional(),
+});
 
 /** One account's Calendar Sync on this phone. */
-export interface CalendarSyncState {
-  calendarIds: string[];
-  problem?: SyncProblem;
-}
+export type CalendarSyncState = z.infer<typeof syncStateSchema>;
 
 const INITIAL_STATE: CalendarSyncState = { calendarIds: [] };
 
 /** Keyed by user id, so that sync resumes when an account signs in again. */
-export const useCalendarSyncStore = create<Record<string, CalendarSyncState>>()(
-  persist(() => ({}), { name: 'calendarSync', storage: createJSONStorage(() => deviceStorage) }),
+export const useCalendarSyncStore = createPersistedStore(
+  'calendarSync',
+  z.record(z.string(), syncStateSchema),
+  {},
 );
 
 export function getSyncState(userId: string): CalendarSyncState {

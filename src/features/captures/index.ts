@@ -1,3 +1,3 @@
 export { CaptureLibrary } from './components/CaptureLibrary';
 export { ShootCaptures } from './components/ShootCaptures';
-export { recordCapture } from './useCaptureStore';
+export { recordCapture, useCaptureStore } from './useCaptureStore';

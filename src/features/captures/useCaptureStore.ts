@@ -1,8 +1,7 @@
 import { z } from 'zod';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
 import { CaptureEventType, type ScoutCapture } from '../../api/generated';
 import { onSessionEnd } from '../../api/session';
+import { createPersistedStore } from '../../store/createPersistedStore';
 import { deviceStorage } from '../../store/storage';
 
 /** Older captures remain in the photo library only. */
@@ -25,13 +24,9 @@ const stateSchema = z.object({ capturesByUserId: z.record(z.string(), z.array(ca
 type CaptureState = z.infer<typeof stateSchema>;
 
 /** The captures made on this phone, newest first. Each image is a storage row of its own. */
-export const useCaptureStore = create<CaptureState>()(
-  persist((): CaptureState => ({ capturesByUserId: {} }), {
-    name: 'scoutCaptures',
-    storage: createJSONStorage(() => deviceStorage),
-    merge: (storedState, state) => stateSchema.safeParse(storedState).data ?? state,
-  }),
-);
+export const useCaptureStore = createPersistedStore('scoutCaptures', stateSchema, {
+  capturesByUserId: {},
+});
 
 export function selectCaptures(state: CaptureState, userId: string): ScoutCapture[] {
   return state.capturesByUserId[userId] ?? NO_CAPTURES;

@@ -1,2 +1,2 @@
-export { useCountdownUpkeep } from './hooks/useCountdown';
+export { useCountdownStore, useCountdownUpkeep } from './hooks/useCountdown';
 export { SunScoutScreen } from './screens/SunScoutScreen';

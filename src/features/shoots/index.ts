@@ -4,3 +4,4 @@ export { shootListQuery } from './queries';
 export { MyShootsScreen } from './screens/MyShootsScreen';
 export { ShootDetailScreen } from './screens/ShootDetailScreen';
 export { ShootEditorScreen } from './screens/ShootEditorScreen';
+export { useEditQueueStore } from './sync/useEditQueueStore';

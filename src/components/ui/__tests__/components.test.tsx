@@ -1,18 +1,23 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
+import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 import {
+  Banner,
   Button,
-  ErrorBoundary,
+  Dialog,
   getScoreTone,
   OptionSheet,
   Sheet,
+  SheetHost,
   showToast,
   SwitchRow,
   Text,
   TextField,
   ToastHost,
 } from '..';
+import { renderStack, TestStack } from '../../../../dev/testing/renderStack';
 import { renderWithProviders } from '../../../../dev/testing/renderWithProviders';
+import type { ScreenProps } from '../../../types/routes';
+import { Slider } from '../Slider';
 
 jest.useFakeTimers();
 afterEach(() => jest.restoreAllMocks());
@@ -88,23 +93,81 @@ it('runs the action of a toast', () => {
   expect(onPress).toHaveBeenCalledTimes(1);
 });
 
-it('remounts the children of an error boundary on Retry', () => {
-  jest.spyOn(console, 'error').mockImplementation(() => {});
-  let shouldThrow = true;
-  function Child() {
-    if (shouldThrow) {
-      throw new Error('Render failed.');
-    }
-    return <Text>Recovered</Text>;
-  }
+it('hides the screen behind an open sheet from screen readers', () => {
   renderWithProviders(
-    <ErrorBoundary>
-      <Child />
-    </ErrorBoundary>,
+    <SheetHost>
+      <Text>Forecast</Text>
+      <Sheet visible onClose={jest.fn()} />
+    </SheetHost>,
   );
 
-  shouldThrow = false;
-  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+  expect(screen.queryByText('Forecast')).toBeNull();
+});
 
-  expect(screen.getByText('Recovered')).toBeOnTheScreen();
+it('returns the screen to screen readers when its sheet closes', () => {
+  const buildScreen = (isSheetVisible: boolean) => (
+    <SheetHost>
+      <Text>Forecast</Text>
+      <Sheet visible={isSheetVisible} onClose={jest.fn()} />
+    </SheetHost>
+  );
+  const { rerender } = renderWithProviders(buildScreen(true));
+
+  rerender(buildScreen(false));
+
+  expect(screen.getByText('Forecast')).toBeOnTheScreen();
+});
+
+it('hides a dialog when another screen opens above its own', async () => {
+  function DialogScreen({ navigation }: ScreenProps<'Boards'>) {
+    return (
+      <Dialog
+        visible
+        title="New board"
+        confirmLabel="Upgrade"
+        onConfirm={() => navigation.navigate('Paywall')}
+        onCancel={jest.fn()}
+      />
+    );
+  }
+  renderStack(
+    <>
+      <TestStack.Screen name="Boards" component={DialogScreen} />
+      <TestStack.Screen name="Paywall">{() => <Text>Sunslate Pro</Text>}</TestStack.Screen>
+    </>,
+  );
+
+  fireEvent.press(screen.getByText('Upgrade'));
+  await screen.findByText('Sunslate Pro');
+
+  expect(screen.queryByText('New board', { includeHiddenElements: true })).toBeNull();
+});
+
+it('gives the native slider its label and value', () => {
+  renderWithProviders(
+    <Slider label="Wind" value={3} valueText="3 of 10" min={0} max={10} onChange={jest.fn()} />,
+  );
+
+  expect(screen.getByLabelText('Wind').props).toMatchObject({
+    accessibilityLabel: 'Wind',
+    accessibilityValue: { text: '3 of 10' },
+  });
+});
+
+it.each([
+  ['a field error', <TextField label="Email" error="Enter your email." />, 'Enter your email.'],
+  ['a failure banner', <Banner tone="danger" message="No connection." />, 'No connection.'],
+])('announces %s on iOS', (_name, element, expectedMessage) => {
+  renderWithProviders(element);
+
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
+    expectedMessage,
+    { queue: true },
+  );
+});
+
+it('lets the screen, not a multiline field, scroll its text into view', () => {
+  renderWithProviders(<TextField label="Notes" multiline />);
+
+  expect(screen.getByLabelText('Notes')).toHaveProp('scrollEnabled', false);
 });

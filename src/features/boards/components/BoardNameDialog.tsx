@@ -1,9 +1,6 @@
 import { z } from 'zod';
 import type { BoardName } from '../../../api/generated';
-import { FailureBanner } from '../../../components/FailureBanner';
-import { Dialog, FormTextField } from '../../../components/ui';
-import { useSubmission } from '../../../hooks/useSubmission';
-import { useSubmissionForm } from '../../../hooks/useSubmissionForm';
+import { TextFieldDialog } from '../../../components/TextFieldDialog';
 
 const NAME_MAX_LENGTH = 60;
 
@@ -16,8 +13,6 @@ const boardNameSchema = z.object({
 });
 
 interface BoardNameDialogProps {
-  /** False hides the dialog and keeps what was typed. */
-  visible?: boolean;
   title: string;
   confirmLabel: string;
   initialName?: string;
@@ -25,31 +20,13 @@ interface BoardNameDialogProps {
   onCancel: () => void;
 }
 
-export function BoardNameDialog({
-  visible = true,
-  initialName = '',
-  onSubmit,
-  ...dialogProps
-}: BoardNameDialogProps) {
-  const submission = useSubmission(onSubmit);
-  const form = useSubmissionForm(boardNameSchema, { name: initialName }, submission);
+export function BoardNameDialog({ initialName = '', ...dialogProps }: BoardNameDialogProps) {
   return (
-    <Dialog
+    <TextFieldDialog
       {...dialogProps}
-      visible={visible}
-      loading={submission.isPending}
-      onConfirm={form.submitForm}
-    >
-      <FailureBanner message={form.bannerMessage} />
-      <FormTextField
-        control={form.control}
-        name="name"
-        label="Board name"
-        placeholder="Studio crew"
-        autoFocus
-        returnKeyType="done"
-        onSubmitEditing={form.submitForm}
-      />
-    </Dialog>
+      field={{ name: 'name', label: 'Board name', placeholder: 'Studio crew' }}
+      schema={boardNameSchema}
+      initialValues={{ name: initialName }}
+    />
   );
 }

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { createBoard, type BoardName } from '../../../api/generated';
@@ -15,7 +14,6 @@ export function BoardsScreen({ navigation }: ScreenProps<'Boards'>) {
   const boardsResult = useQuery(boardsQuery);
   const loadState = useLoadState(boardsResult);
   const isPro = useIsPro();
-  const isFocused = useIsFocused();
   const { requirePro, runWithPaywall } = usePaywall();
   const [isCreating, setIsCreating] = useState(false);
 
@@ -43,7 +41,6 @@ export function BoardsScreen({ navigation }: ScreenProps<'Boards'>) {
       />
       {isCreating && (
         <BoardNameDialog
-          visible={isFocused}
           title="New board"
           confirmLabel="Create board"
           onSubmit={handleSubmitName}

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { Category, NewCategory } from '../../../api/generated';
 import { usePaywall } from '../../../hooks/usePaywall';
 import { useSubmission } from '../../../hooks/useSubmission';
@@ -24,8 +23,6 @@ function findUnusedColor(categories: Category[]): string {
 export function CategoryEditor({ category, onSaved, onClose }: CategoryEditorProps) {
   const categories = useCategories();
   const { runWithPaywall } = usePaywall();
-  // A sheet is drawn above every screen, so it hides while the Paywall is open.
-  const isFocused = useIsFocused();
   const submission = useSubmission(async (values: NewCategory) => {
     const savedCategory = await runWithPaywall(() => saveCategory(values, category?.id));
     if (savedCategory) {
@@ -36,7 +33,6 @@ export function CategoryEditor({ category, onSaved, onClose }: CategoryEditorPro
 
   return (
     <CategorySheet
-      visible={isFocused}
       title={category ? 'Edit category' : 'New category'}
       initialValues={category ?? { name: '', color: findUnusedColor(categories) }}
       submission={submission}

@@ -19,7 +19,6 @@ const categorySchema = z.object({
 });
 
 interface CategorySheetProps {
-  visible: boolean;
   title: string;
   initialValues: NewCategory;
   submission: Submission<NewCategory>;
@@ -31,6 +30,7 @@ export function CategorySheet({ initialValues, submission, ...sheetProps }: Cate
 
   return (
     <Sheet
+      visible
       {...sheetProps}
       footer={
         <Button label="Save category" loading={submission.isPending} onPress={form.submitForm} />

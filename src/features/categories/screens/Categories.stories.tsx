@@ -24,7 +24,6 @@ export const Editing: Story = {
     <>
       <CategoriesView {...args} />
       <CategorySheet
-        visible
         title="Edit category"
         initialValues={couplesCategory}
         submission={{ isPending: false, async submit() {} }}

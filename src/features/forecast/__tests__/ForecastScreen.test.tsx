@@ -224,12 +224,12 @@ describe('30-day', () => {
     renderHome({}, { tab: 'Month' });
 
     for (let dayNumber = 1; dayNumber < 16; dayNumber++) {
-      fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+      fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
         nativeEvent: { actionName: 'increment' },
       });
     }
 
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
       text: /^Wednesday, Oct 27, .*Low confidence$/,
     });
     expect(screen.queryByRole('button', { name: 'Plan shoot' })).toBeNull();

@@ -76,7 +76,8 @@ export function MonthChart({
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <Plot
           accessible
-          role="slider"
+          // iOS gives role="slider" no trait, so VoiceOver could not adjust it.
+          accessibilityRole="adjustable"
           aria-label="Daily scores"
           aria-valuemin={1}
           aria-valuemax={days.length}

@@ -1,13 +1,11 @@
 import { useEffect } from 'react';
 import { z } from 'zod';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
 import { onSessionEnd } from '../../../api/session';
 import { canCountDownTo, REMINDER_LEAD_MS } from '../../../domain/scout';
 import { useNow } from '../../../hooks/useNow';
 import { useServices } from '../../../services';
 import type { Countdown, CountdownEvent, CountdownOutcome } from '../../../services/countdown';
-import { deviceStorage } from '../../../store/storage';
+import { createPersistedStore } from '../../../store/createPersistedStore';
 import { useIsInForeground } from './useIsInForeground';
 
 const targetSchema = z.object({
@@ -21,13 +19,7 @@ const stateSchema = z.object({ target: targetSchema.optional() });
 
 export type CountdownTarget = z.infer<typeof targetSchema>;
 
-const useCountdownStore = create<z.infer<typeof stateSchema>>()(
-  persist(() => ({}), {
-    name: 'countdown',
-    storage: createJSONStorage(() => deviceStorage),
-    merge: (storedState, state) => stateSchema.safeParse(storedState).data ?? state,
-  }),
-);
+export const useCountdownStore = createPersistedStore('countdown', stateSchema, {});
 
 function clearTarget(countdown: Countdown): Promise<void> {
   useCountdownStore.setState({ target: undefined });

@@ -3,7 +3,6 @@ import { useMemo } from 'react';
 import type { Shoot, ShootAuthor } from '../../../api/generated';
 import { queryClient } from '../../../api/queryClient';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
-import { waitForHydration } from '../../../store/waitForHydration';
 import { categoriesQuery, useCategories } from '../../categories';
 import { shootListQuery } from '../queries';
 import { applyEdits } from '../sync/applyEdits';
@@ -44,11 +43,7 @@ export function useShoots() {
 }
 
 /** Returns the shoots of useShoots, for code that runs without a component. */
-export async function applyQueuedEdits(
-  serverShoots: Shoot[],
-  author: ShootAuthor,
-): Promise<Shoot[]> {
-  await waitForHydration(useEditQueueStore);
+export function applyQueuedEdits(serverShoots: Shoot[], author: ShootAuthor): Shoot[] {
   const queue = selectQueue(useEditQueueStore.getState(), author.id);
   const categories = queryClient.getQueryData(categoriesQuery.queryKey) ?? [];
   return applyEdits(serverShoots, queue, { author, categories });

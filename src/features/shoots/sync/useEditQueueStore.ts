@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { ShootType } from '../../../api/generated';
 import { onSessionEnd } from '../../../api/session';
-import { deviceStorage } from '../../../store/storage';
+import { createPersistedStore } from '../../../store/createPersistedStore';
+import { placeSchema } from '../../../store/placeSchema';
 import type { QueuedEdit } from './editQueue';
 
 interface EditQueueState {
@@ -13,12 +13,20 @@ const EMPTY_QUEUE: QueuedEdit[] = [];
 
 const fieldsSchema = z.object({
   title: z.string(),
-  location: z.object({ name: z.string(), lat: z.number(), lon: z.number(), timezone: z.string() }),
+  notes: z.string().optional(),
+  location: placeSchema,
   start: z.iso.datetime({ offset: true }),
   end: z.iso.datetime({ offset: true }),
+  shootType: z.enum(ShootType).nullish(),
 });
 const editSchema = z
-  .object({ editId: z.string(), shootId: z.string(), editedAt: z.iso.datetime() })
+  .object({
+    editId: z.string(),
+    shootId: z.string(),
+    shootTitle: z.string(),
+    editedAt: z.iso.datetime(),
+    refusal: z.object({ code: z.string(), message: z.string() }).optional(),
+  })
   .and(
     z.discriminatedUnion('kind', [
       z.object({ kind: z.literal('create'), fields: fieldsSchema }),
@@ -35,13 +43,10 @@ function isQueuedEdit(value: unknown): value is QueuedEdit {
 const queueSchema = z.array(z.unknown()).transform(values => values.filter(isQueuedEdit));
 const storedStateSchema = z.object({ queuesByUserId: z.record(z.string(), queueSchema.catch([])) });
 
-export const useEditQueueStore = create<EditQueueState>()(
-  persist((): EditQueueState => ({ queuesByUserId: {} }), {
-    name: 'shootEditQueues',
-    storage: createJSONStorage(() => deviceStorage),
-    merge: (storedState, currentState) =>
-      storedStateSchema.safeParse(storedState).data ?? currentState,
-  }),
+export const useEditQueueStore = createPersistedStore<EditQueueState>(
+  'shootEditQueues',
+  storedStateSchema,
+  { queuesByUserId: {} },
 );
 
 export function selectQueue(state: EditQueueState, userId: string): QueuedEdit[] {

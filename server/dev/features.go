@@ -23,6 +23,7 @@ func newFeatures(flags options) []feature {
 		{configure: configureClock},
 		newMailFeature(),
 		newWeatherFeature(flags),
+		newRadarFeature(flags),
 		{configure: configureGoogle},
 		{configure: configureBilling, addControls: addPlanControls},
 		{addControls: addJobControls},

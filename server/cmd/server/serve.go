@@ -28,6 +28,7 @@ func serveAPI(ctx context.Context, settings config.Config, db *database.DB, outp
 	if dependencies.WeatherSources, err = app.NewWeatherSources(settings); err != nil {
 		return err
 	}
+	dependencies.RadarSources = app.NewRadarSources(settings)
 	if settings.SMTP.Host != "" {
 		if dependencies.Mailer, err = mail.NewSMTPSender(settings.SMTP); err != nil {
 			return err

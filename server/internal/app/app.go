@@ -38,6 +38,7 @@ type Dependencies struct {
 	// ReceiptVerifier is nil when purchases are disabled.
 	ReceiptVerifier billing.ReceiptVerifier
 	WeatherSources  WeatherSources
+	RadarSources    RadarSources
 }
 
 // App is a wired server.
@@ -72,6 +73,7 @@ func New(dependencies Dependencies) (*App, error) {
 		a.wireLocations,
 		a.wireProviderCache,
 		a.wireWeather,
+		a.wireRadar,
 		a.wireAurora,
 		a.wireClimate,
 		a.wireShoots,

@@ -24,6 +24,7 @@ type Config struct {
 	SMTP                   SMTP
 	ProviderUserAgent      string `env:"PROVIDER_USER_AGENT" envDefault:"Sunslate"`
 	Weather                Weather
+	Radar                  Radar
 }
 
 // Load parses and validates environment, which maps variable names to values.

@@ -33,6 +33,8 @@ type Limits struct {
 	Timeout time.Duration
 	// MaxBodyBytes is the largest decompressed response. Default 4 MiB.
 	MaxBodyBytes int64
+	// RefusesRedirects makes a redirect a *StatusError, so only the configured host is requested.
+	RefusesRedirects bool
 }
 
 // Request is a GET request relative to the source's base URL.
@@ -42,6 +44,8 @@ type Request struct {
 	Accept string
 	// Cost is the number of calls that the request counts as in each quota. Default 1.
 	Cost int
+	// ErrorHeader names a response header that marks a failure despite status 200.
+	ErrorHeader string
 }
 
 // StatusError reports a response whose status is not 200.
@@ -72,9 +76,13 @@ func NewClient(source Source, limits Limits) *Client {
 	concurrency := cmp.Or(limits.Concurrency, defaultConcurrency)
 	transport := http.DefaultTransport.(*http.Transport).Clone()
 	transport.MaxIdleConnsPerHost = concurrency
+	httpClient := &http.Client{Transport: transport, Timeout: cmp.Or(limits.Timeout, defaultTimeout)}
+	if limits.RefusesRedirects {
+		httpClient.CheckRedirect = func(*http.Request, []*http.Request) error { return http.ErrUseLastResponse }
+	}
 	return &Client{
 		source:       source,
-		httpClient:   &http.Client{Transport: transport, Timeout: cmp.Or(limits.Timeout, defaultTimeout)},
+		httpClient:   httpClient,
 		slots:        semaphore.NewWeighted(int64(concurrency)),
 		quotas:       limits.Quotas,
 		maxBodyBytes: cmp.Or(limits.MaxBodyBytes, defaultMaxBodyBytes),
@@ -155,6 +163,8 @@ func (c *Client) send(ctx context.Context, request Request) ([]byte, error) {
 		return nil, fmt.Errorf("body exceeds %d bytes", c.maxBodyBytes)
 	case response.StatusCode != http.StatusOK:
 		return nil, &StatusError{StatusCode: response.StatusCode, Body: bytes.Clone(body[:min(len(body), maxErrorBodyBytes)])}
+	case len(response.Header.Values(request.ErrorHeader)) > 0:
+		return nil, fmt.Errorf("%s: %.200q", request.ErrorHeader, response.Header.Get(request.ErrorHeader))
 	}
 	return body, nil
 }

@@ -1,6 +1,7 @@
 const path = require('node:path');
 const connect = require('connect');
 const serveStatic = require('serve-static');
+const { serveBaseMap } = require('./serveBaseMap');
 
 const DEFAULT_API_PORT = 8080;
 
@@ -10,6 +11,7 @@ function createPageServer() {
   return connect()
     .use(serveStatic(path.join(__dirname, 'public')))
     .use('/fonts', serveStatic(path.join(__dirname, '../../src/assets/fonts')))
+    .use('/base-map', serveBaseMap)
     .use('/settings.js', (_request, response) => {
       response.setHeader('Content-Type', 'text/javascript');
       response.end(`window.sunslateApiUrl ??= ${JSON.stringify(apiUrl)};`);

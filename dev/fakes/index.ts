@@ -13,6 +13,7 @@ import { fakeHaptics } from './haptics';
 import { fakeIncomingLinks } from './incomingLinks';
 import { fakeMotion } from './motion';
 import { fakePhotoLibrary } from './photoLibrary';
+import { PreviewRadarMap } from './PreviewRadarMap';
 import { fakePush } from './push';
 import { fakeRegionalSettings } from './regionalSettings';
 import { fakeSharing } from './sharing';
@@ -40,6 +41,7 @@ export const fakeServices: Services = {
   motion: fakeMotion,
   photoLibrary: fakePhotoLibrary,
   push: fakePush,
+  RadarMap: PreviewRadarMap,
   regionalSettings: fakeRegionalSettings,
   sharing: fakeSharing,
   systemSettings: fakeSystemSettings,

@@ -10,6 +10,7 @@ import { NotificationSettingsScreen } from '../features/notifications';
 import { OnboardingScreen } from '../features/onboarding';
 import { PaywallScreen } from '../features/paywall';
 import { PreferencesScreen } from '../features/preferences';
+import { RadarScreen } from '../features/radar';
 import { SavedLocationsScreen } from '../features/savedLocations';
 import { SeasonalPlannerScreen } from '../features/seasonal';
 import {
@@ -53,6 +54,11 @@ export function SignedInStack() {
             <RootStack.Screen name="Assistant" component={AssistantScreen} />
             <RootStack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
             <RootStack.Screen name="CalendarSync" component={CalendarSyncScreen} />
+            <RootStack.Screen
+              name="Radar"
+              component={RadarScreen}
+              options={{ fullScreenGestureEnabled: false }}
+            />
             <RootStack.Screen name="Aurora" component={AuroraScreen} />
             <RootStack.Screen name="SeasonalPlanner" component={SeasonalPlannerScreen} />
             <RootStack.Screen name="Preferences" component={PreferencesScreen} />

@@ -15,6 +15,7 @@ import type { LinearGradientProps } from './linearGradient';
 import type { Motion } from './motion';
 import type { PhotoLibrary } from './photoLibrary';
 import type { Push } from './push';
+import type { RadarMapProps } from './radarMap';
 import type { RegionalSettings } from './regionalSettings';
 import type { Sharing } from './sharing';
 import type { SystemSettings } from './systemSettings';
@@ -41,6 +42,7 @@ export interface Services {
   motion: Motion;
   photoLibrary: PhotoLibrary;
   push: Push;
+  RadarMap: ComponentType<RadarMapProps>;
   regionalSettings: RegionalSettings;
   sharing: Sharing;
   systemSettings: SystemSettings;

@@ -22,7 +22,8 @@ export interface Artwork {
     auroraHigh: string;
     brandBackground: string;
   };
-  map: { land: string; water: string; outline: string };
+  /** `tint` multiplies the map's tiles, whose own colours are fixed. */
+  map: { land: string; water: string; outline: string; tint?: string };
 }
 
 export const standardArtwork: Artwork = {
@@ -113,5 +114,5 @@ export const nightVisionArtwork: Artwork = {
     auroraHigh: '#590805',
     brandBackground: '#1F0000',
   },
-  map: { land: '#1A0000', water: '#000000', outline: '#590805' },
+  map: { land: '#1A0000', water: '#000000', outline: '#590805', tint: '#FF1A0D' },
 };

@@ -16,6 +16,7 @@ import { nativeGoogleSignIn } from './googleSignIn';
 import { nativeHaptics } from './haptics';
 import { nativePhotoLibrary } from './photoLibrary';
 import { createNativePush } from './push';
+import { NativeRadarMap } from './NativeRadarMap';
 import { nativeSharing } from './sharing';
 import { nativeSystemSettings } from './systemSettings';
 import { nativeTokenVault } from './tokenVault';
@@ -40,6 +41,7 @@ export function createNativeServices(apiUrl: string): Services {
     motion: nativeMotion,
     photoLibrary: nativePhotoLibrary,
     push: createNativePush(),
+    RadarMap: NativeRadarMap,
     regionalSettings: { getTimeZone, uses24HourClock, usesMetricSystem },
     sharing: nativeSharing,
     systemSettings: nativeSystemSettings,

@@ -18,7 +18,7 @@ const tileStyle = "10/1_0"
 
 // Attributions is the credit that the data's licence requires.
 var Attributions = []provider.Attribution{
-	{Text: "Weather data via LibreWXR (librewxr.net) and its source agencies", URL: "https://librewxr.net"},
+	{Text: "Weather data via LibreWXR (librewxr.net) and its sources"},
 }
 
 // legend samples the colour scheme of tileStyle.

@@ -18,9 +18,10 @@ interface HourlyTabProps {
   /** Says why official notices may be missing. */
   noticeFootnote?: string;
   onPlan: PlanHandler;
+  onOpenRadar: () => void;
 }
 
-export function HourlyTab({ forecast, now, noticeFootnote, onPlan }: HourlyTabProps) {
+export function HourlyTab({ forecast, now, noticeFootnote, onPlan, onOpenRadar }: HourlyTabProps) {
   const { scored } = forecast;
   const { clock } = useFormatters(scored.location.timezone);
   const rainMessage = describeRain(scored.upcomingHours, now, clock);
@@ -34,6 +35,7 @@ export function HourlyTab({ forecast, now, noticeFootnote, onPlan }: HourlyTabPr
           icon={CloudRain}
           tone={forecast.isStale ? 'neutral' : 'primary'}
           message={rainMessage}
+          action={{ label: 'Radar', onPress: onOpenRadar }}
         />
       )}
       {isAstro(scored) && today && (

@@ -29,6 +29,7 @@ const meta = {
     onOpenDay: noop,
     onOpenPicker: noop,
     onOpenAssistant: noop,
+    onOpenRadar: noop,
     onOpenPreferences: noop,
   },
   render: args => (

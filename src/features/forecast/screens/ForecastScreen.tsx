@@ -64,6 +64,7 @@ function ForecastTabs({ place, isSaved, onSelectPlace }: ForecastTabsProps) {
     onOpenDay: (date: string) => navigation.navigate('Day', { place, date }),
     onOpenPicker: () => setIsPickerVisible(true),
     onOpenAssistant: () => navigation.navigate('Assistant'),
+    onOpenRadar: () => navigation.navigate('Radar'),
     onOpenPreferences: () => navigation.navigate('Preferences'),
   };
 

@@ -21,6 +21,7 @@ interface ForecastViewProps extends HomeHeaderActions {
   isSaving: boolean;
   onSave: () => void;
   onOpenDay: (localDate: string) => void;
+  onOpenRadar: () => void;
 }
 
 function getNoticeFootnote(noticeList: WeatherNoticeList | undefined, hasError: boolean) {
@@ -39,6 +40,7 @@ export function ForecastView({
   isSaving,
   onSave,
   onOpenDay,
+  onOpenRadar,
   ...headerActions
 }: ForecastViewProps) {
   const { place, now, onPlan } = state;
@@ -51,7 +53,11 @@ export function ForecastView({
     switch (tab) {
       case 'Hourly':
         return (
-          <HourlyTab {...tabProps} noticeFootnote={getNoticeFootnote(noticeList, hasNoticeError)} />
+          <HourlyTab
+            {...tabProps}
+            noticeFootnote={getNoticeFootnote(noticeList, hasNoticeError)}
+            onOpenRadar={onOpenRadar}
+          />
         );
       case 'Week':
         return <WeekTab {...tabProps} onOpenDay={onOpenDay} />;

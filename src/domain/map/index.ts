@@ -1,0 +1,4 @@
+export * from './baseMap';
+export * from './camera';
+export * from './labels';
+export * from './tiles';

@@ -1,0 +1,1 @@
+export { RadarScreen } from './screens/RadarScreen';

@@ -75,7 +75,7 @@ export function describeView(coordinates: Coordinates, view: OvalView): string {
 export function describeRequiredKp(coordinates: Coordinates): string {
   const nakedEyeKp = getRequiredKp(coordinates, 'horizon');
   if (nakedEyeKp !== null) {
-    return `By eye from Kp ${formatKp(nakedEyeKp)} here`;
+    return `By eye from Kp ${formatKp(nakedEyeKp)}`;
   }
   const cameraKp = getRequiredKp(coordinates, 'camera');
   return cameraKp === null

@@ -28,7 +28,7 @@ it("shows the month's averages in the user's units", () => {
   renderPlanner({});
 
   expect(screen.getByText('21 of 31 days')).toBeOnTheScreen();
-  expect(screen.getByText('Monthly total 0.99 in')).toBeOnTheScreen();
+  expect(screen.getByText('Total 0.99 in')).toBeOnTheScreen();
   expect(screen.getByText('41° to 73°')).toBeOnTheScreen();
 });
 

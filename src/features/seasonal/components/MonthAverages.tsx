@@ -26,7 +26,7 @@ export function MonthAverages({ summary }: { summary: MonthSummary }) {
   const rainDays = rainDayPercent !== null &&
     dailyPrecip !== null && {
       value: String(convertPercentToDays(rainDayPercent, summary)),
-      detail: `Monthly total ${formatPrecipitation(dailyPrecip * dayCount, units)}`,
+      detail: `Total ${formatPrecipitation(dailyPrecip * dayCount, units)}`,
     };
   const temperature = tempLow !== null &&
     tempHigh !== null && {

@@ -24,6 +24,7 @@ func newFeatures(flags options) []feature {
 		newMailFeature(),
 		newWeatherFeature(flags),
 		newRadarFeature(flags),
+		newTideFeature(flags),
 		{configure: configureGoogle},
 		{configure: configureBilling, addControls: addPlanControls},
 		{addControls: addJobControls},

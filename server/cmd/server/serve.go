@@ -19,11 +19,12 @@ const bcryptCost = 12
 // serveAPI passes no receipt verifier, so no request can grant Pro.
 func serveAPI(ctx context.Context, settings config.Config, db *database.DB, output io.Writer) (err error) {
 	dependencies := app.Dependencies{
-		Config:     settings,
-		DB:         db,
-		Clock:      clock.System{},
-		Logger:     slog.New(slog.NewJSONHandler(output, &slog.HandlerOptions{Level: settings.LogLevel})),
-		BcryptCost: bcryptCost,
+		Config:      settings,
+		DB:          db,
+		Clock:       clock.System{},
+		Logger:      slog.New(slog.NewJSONHandler(output, &slog.HandlerOptions{Level: settings.LogLevel})),
+		BcryptCost:  bcryptCost,
+		TideSources: app.NewTideSources(settings),
 	}
 	if dependencies.WeatherSources, err = app.NewWeatherSources(settings); err != nil {
 		return err

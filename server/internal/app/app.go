@@ -39,6 +39,7 @@ type Dependencies struct {
 	ReceiptVerifier billing.ReceiptVerifier
 	WeatherSources  WeatherSources
 	RadarSources    RadarSources
+	TideSources     TideSources
 }
 
 // App is a wired server.
@@ -76,6 +77,7 @@ func New(dependencies Dependencies) (*App, error) {
 		a.wireRadar,
 		a.wireAurora,
 		a.wireClimate,
+		a.wireTide,
 		a.wireShoots,
 		a.wireSharing,
 		a.wireCaptures,

@@ -23,6 +23,7 @@ type Config struct {
 	GoogleClientIDs        []string   `env:"GOOGLE_CLIENT_IDS"`
 	SMTP                   SMTP
 	ProviderUserAgent      string `env:"PROVIDER_USER_AGENT" envDefault:"Sunslate"`
+	Tide                   Tide
 	Weather                Weather
 	Radar                  Radar
 }

@@ -1,29 +1,19 @@
 package nws
 
-import (
-	"slices"
+import "sunslate.app/server/internal/geo"
 
-	"sunslate.app/server/internal/geo"
-)
-
-type boundingBox struct {
-	south, north, west, east float64
-}
-
-// coverageBoxes are generous: inside them the NWS itself rejects the points that it does not cover.
-var coverageBoxes = []boundingBox{
-	{south: 23, north: 50, west: -127, east: -65},    // contiguous states
-	{south: 50, north: 73, west: -180, east: -129},   // Alaska
-	{south: 50, north: 55, west: 171, east: 180},     // western Aleutians
-	{south: 17, north: 30, west: -180, east: -153},   // Hawaii
-	{south: 16, north: 20, west: -69, east: -63},     // Puerto Rico and the Virgin Islands
-	{south: 12, north: 22, west: 143, east: 147},     // Guam and the Northern Marianas
-	{south: -16, north: -10, west: -172, east: -167}, // American Samoa
+// coverage is generous: inside it the NWS itself rejects the points that it does not cover.
+var coverage = geo.Region{
+	{South: 23, North: 50, West: -127, East: -65},    // contiguous states
+	{South: 50, North: 73, West: -180, East: -129},   // Alaska
+	{South: 50, North: 55, West: 171, East: 180},     // western Aleutians
+	{South: 17, North: 30, West: -180, East: -153},   // Hawaii
+	{South: 16, North: 20, West: -69, East: -63},     // Puerto Rico and the Virgin Islands
+	{South: 12, North: 22, West: 143, East: 147},     // Guam and the Northern Marianas
+	{South: -16, North: -10, West: -172, East: -167}, // American Samoa
 }
 
 // MayCover reports whether point is near enough to the United States to be worth a request.
 func (c *Client) MayCover(point geo.Point) bool {
-	return slices.ContainsFunc(coverageBoxes, func(box boundingBox) bool {
-		return point.Lat >= box.south && point.Lat <= box.north && point.Lon >= box.west && point.Lon <= box.east
-	})
+	return coverage.Contains(point)
 }

@@ -4,10 +4,8 @@ import (
 	"context"
 	"fmt"
 	"net/url"
-	"strings"
 
 	"sunslate.app/server/internal/geo"
-	"sunslate.app/server/internal/provider"
 	"sunslate.app/server/internal/timezone"
 )
 
@@ -37,28 +35,9 @@ func (c *Client) FetchTimezones(ctx context.Context, points []geo.Point) ([]stri
 	if len(points) == 0 {
 		return nil, nil
 	}
-	var latitudes, longitudes []string
-	for _, point := range points {
-		latitudes = append(latitudes, provider.FormatDegrees(point.Lat))
-		longitudes = append(longitudes, provider.FormatDegrees(point.Lon))
-	}
-	request := provider.Request{Path: "/v1/forecast", Cost: len(points), Query: url.Values{
-		"latitude":  {strings.Join(latitudes, ",")},
-		"longitude": {strings.Join(longitudes, ",")},
-		"timezone":  {"auto"},
-	}}
-
-	// The response is an object for one point and an array for several.
-	responses := make([]timezoneResponse, 1)
-	var target any = &responses
-	if len(points) == 1 {
-		target = &responses[0]
-	}
-	if err := c.GetJSON(ctx, request, target); err != nil {
+	responses, err := fetchForPoints[timezoneResponse](ctx, c, "/v1/forecast", points, url.Values{"timezone": {"auto"}})
+	if err != nil {
 		return nil, err
-	}
-	if len(responses) != len(points) {
-		return nil, fmt.Errorf("received %d time zones for %d points", len(responses), len(points))
 	}
 	names := make([]string, len(points))
 	for index, response := range responses {

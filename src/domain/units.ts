@@ -74,3 +74,11 @@ export function formatDistance(metres: number | null, units: Units): string {
   const distance = metres / (isMetric ? 1000 : METRES_PER_MILE);
   return `${Number(distance.toFixed(distance < 10 ? 1 : 0))} ${isMetric ? 'km' : 'mi'}`;
 }
+
+/** "−0.14 m" or "−0.45 ft". */
+export function formatHeight(metres: number, units: Units): string {
+  const height = units === 'metric' ? metres : metres / METRES_PER_FOOT;
+  // Rounding first keeps a tiny negative height from showing as "−0.00".
+  const digits = (Math.round(height * 100) / 100).toFixed(2).replace('-', '−');
+  return `${digits} ${units === 'metric' ? 'm' : 'ft'}`;
+}

@@ -49,8 +49,12 @@ function describeLight(location: GeoLocation, range: TimeRange): string {
   return hour < 17 ? 'Afternoon' : 'Evening';
 }
 
+/** "Low tide at Baker Beach", cut to the length that a shoot allows. */
+export function buildTitle(subject: string, placeName: string): string {
+  return truncateText(`${subject} at ${placeName}`, TITLE_MAX_LENGTH);
+}
+
 /** "Sunset at Baker Beach". */
 export function suggestTitle(location: GeoLocation & { name: string }, range: TimeRange): string {
-  const title = `${describeLight(location, range)} at ${location.name}`;
-  return truncateText(title, TITLE_MAX_LENGTH);
+  return buildTitle(describeLight(location, range), location.name);
 }

@@ -1,9 +1,8 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Line } from 'react-native-svg';
 import styled, { useTheme } from 'styled-components/native';
 import { AxisLabels } from '../../../components/charts/AxisLabels';
+import { ScrubArea } from '../../../components/charts/ScrubArea';
 import { Column, Text } from '../../../components/ui';
 import { type DaySummary, WINDOW_MIN_SCORE } from '../../../domain/scoring';
 import { formatDate } from '../../../domain/time';
@@ -15,8 +14,6 @@ const MIN_BAR_HEIGHT = 4;
 const LABEL_INTERVAL_DAYS = 7;
 /** A label needs the width of this many bars. */
 const LABEL_SPAN_DAYS = 4;
-const SCRUB_THRESHOLD = 8;
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface MonthChartProps {
   days: readonly DaySummary[];
@@ -40,7 +37,6 @@ export function MonthChart({
   onSelect,
 }: MonthChartProps) {
   const { colors } = useTheme();
-  const [width, setWidth] = useState(0);
   const lowConfidenceIndex = days.findIndex(day => day.isLowConfidence);
   const thresholdY = PLOT_HEIGHT - getBarHeight(WINDOW_MIN_SCORE);
 
@@ -62,70 +58,58 @@ export function MonthChart({
     return muted ? 'neutral' : 'success';
   }
 
-  const selectAt = ({ x }: { x: number }) => selectIndex(Math.floor((x / width) * days.length));
-  const gesture = Gesture.Race(
-    Gesture.Pan()
-      .runOnJS(true)
-      .activeOffsetX([-SCRUB_THRESHOLD, SCRUB_THRESHOLD])
-      .onUpdate(selectAt),
-    Gesture.Tap().runOnJS(true).onEnd(selectAt),
-  );
-
   return (
     <Column gap="sm">
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <Plot
-          accessible
-          // iOS gives role="slider" no trait, so VoiceOver could not adjust it.
-          accessibilityRole="adjustable"
-          aria-label="Daily scores"
-          aria-valuemin={1}
-          aria-valuemax={days.length}
-          aria-valuenow={selectedIndex + 1}
-          aria-valuetext={selectionSummary}
-          accessibilityActions={ACCESSIBILITY_ACTIONS}
-          onAccessibilityAction={({ nativeEvent }) =>
-            selectIndex(selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1))
-          }
-          onLayout={event => setWidth(event.nativeEvent.layout.width)}
-        >
-          {lowConfidenceIndex >= 0 && (
-            <LowConfidenceZone style={{ left: `${(100 * lowConfidenceIndex) / days.length}%` }} />
-          )}
-          {lowConfidenceIndex >= 0 && (
-            <ZoneLabel
-              variant="caption"
-              weight="semibold"
-              color="textMuted"
-              maxFontSizeMultiplier={1.2}
-            >
-              Low confidence
-            </ZoneLabel>
-          )}
-          {days.map((day, index) => (
-            <Bar
-              key={day.localDate}
-              $color={getBarColor(day, index)}
-              $isFaded={
-                day.isLowConfidence &&
-                index !== selectedIndex &&
-                (day.score ?? 0) >= WINDOW_MIN_SCORE
-              }
-              style={{ height: getBarHeight(day.score) }}
-            />
-          ))}
-          <Svg width="100%" height={PLOT_HEIGHT} style={StyleSheet.absoluteFill}>
-            <Line
-              x1="0"
-              x2="100%"
-              y1={thresholdY}
-              y2={thresholdY}
-              stroke={colors.textMuted}
-              strokeDasharray="2 4"
-            />
-          </Svg>
-        </Plot>
-      </GestureDetector>
+      <ScrubArea
+        height={PLOT_HEIGHT}
+        aria-label="Daily scores"
+        aria-valuemin={1}
+        aria-valuemax={days.length}
+        aria-valuenow={selectedIndex + 1}
+        aria-valuetext={selectionSummary}
+        onScrub={fraction => selectIndex(Math.floor(fraction * days.length))}
+        onStep={direction => selectIndex(selectedIndex + direction)}
+      >
+        {width => (
+          <>
+            {lowConfidenceIndex >= 0 && (
+              <LowConfidenceZone style={{ left: `${(100 * lowConfidenceIndex) / days.length}%` }} />
+            )}
+            {lowConfidenceIndex >= 0 && (
+              <ZoneLabel
+                variant="caption"
+                weight="semibold"
+                color="textMuted"
+                maxFontSizeMultiplier={1.2}
+              >
+                Low confidence
+              </ZoneLabel>
+            )}
+            {days.map((day, index) => (
+              <Bar
+                key={day.localDate}
+                $color={getBarColor(day, index)}
+                $isFaded={
+                  day.isLowConfidence &&
+                  index !== selectedIndex &&
+                  (day.score ?? 0) >= WINDOW_MIN_SCORE
+                }
+                style={{ height: getBarHeight(day.score) }}
+              />
+            ))}
+            <Svg width="100%" height={PLOT_HEIGHT} style={StyleSheet.absoluteFill}>
+              <Line
+                x1="0"
+                x2="100%"
+                y1={thresholdY}
+                y2={thresholdY}
+                stroke={colors.textMuted}
+                strokeDasharray="2 4"
+              />
+            </Svg>
+          </>
+        )}
+      </ScrubArea>
       <AxisLabels
         labels={days.map((day, index) =>
           index % LABEL_INTERVAL_DAYS === 0 && index + LABEL_SPAN_DAYS <= days.length
@@ -136,12 +120,6 @@ export function MonthChart({
     </Column>
   );
 }
-
-const Plot = styled.View`
-  height: ${PLOT_HEIGHT}px;
-  flex-direction: row;
-  align-items: flex-end;
-`;
 
 const LowConfidenceZone = styled.View`
   position: absolute;

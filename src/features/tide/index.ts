@@ -1,0 +1,1 @@
+export { TideScreen } from './screens/TideScreen';

@@ -1,0 +1,30 @@
+import styled from 'styled-components/native';
+import { Column, Row, Text } from '../../../components/ui';
+import type { Tone } from '../../../theme';
+import type { LightMatch } from '../lightMatch';
+
+export const LIGHT_TONES: Record<LightMatch['phase'], Tone> = {
+  golden: 'warning',
+  blue: 'primary',
+};
+
+export const CardBody = styled(Column)`
+  padding: ${({ theme }) => theme.spacing.lg}px;
+`;
+
+export const TableRow = styled(Row)`
+  min-height: ${({ theme }) => theme.sizes.touchTarget}px;
+  padding: 0 ${({ theme }) => theme.spacing.lg}px;
+`;
+
+export const TimeCell = styled(Column)`
+  padding: ${({ theme }) => theme.spacing.sm}px 0;
+`;
+
+export const KindCell = styled(Text)`
+  min-width: 36px;
+`;
+
+export const HeightCell = styled(Text)`
+  min-width: 56px;
+`;

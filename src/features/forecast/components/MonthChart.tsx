@@ -97,10 +97,10 @@ export function MonthChart({
                 style={{ height: getBarHeight(day.score) }}
               />
             ))}
-            <Svg width="100%" height={PLOT_HEIGHT} style={StyleSheet.absoluteFill}>
+            <Svg width={width} height={PLOT_HEIGHT} style={StyleSheet.absoluteFill}>
               <Line
                 x1="0"
-                x2="100%"
+                x2={width}
                 y1={thresholdY}
                 y2={thresholdY}
                 stroke={colors.textMuted}

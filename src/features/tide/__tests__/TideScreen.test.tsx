@@ -69,7 +69,7 @@ test('an interpolated curve is labelled', () => {
 test('Plan passes the golden and blue hour around the low tide', () => {
   const onPlan = renderTide();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Plan' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Plan a shoot at 6:10 PM' }));
 
   expect(screen.getByText('Low tide meets golden hour')).toBeOnTheScreen();
   expect(onPlan).toHaveBeenCalledWith('Low', {

@@ -24,6 +24,8 @@ export interface Artwork {
   };
   /** `tint` multiplies the map's tiles, whose own colours are fixed. */
   map: { land: string; water: string; outline: string; tint?: string };
+  /** Replaces the colours of categories and calendars, in a theme that allows only one hue. */
+  userColorOverride?: string;
 }
 
 export const standardArtwork: Artwork = {
@@ -115,4 +117,5 @@ export const nightVisionArtwork: Artwork = {
     brandBackground: '#1F0000',
   },
   map: { land: '#1A0000', water: '#000000', outline: '#590805', tint: '#FF1A0D' },
+  userColorOverride: '#8C110B',
 };

@@ -23,5 +23,17 @@ export const typography = {
   caption: { fontSize: 12, lineHeight: 16, letterSpacing: 0, weight: 'regular' },
 } as const;
 
+/** Limits of the system's text size. Headlines are large already, so they grow less. */
+export const maxFontScales: Record<TextVariant, number> = {
+  display: 1.2,
+  largeTitle: 1.3,
+  title: 1.6,
+  heading: 2,
+  body: 2,
+  label: 2,
+  small: 2,
+  caption: 2,
+};
+
 export type FontWeight = keyof typeof fonts;
 export type TextVariant = keyof typeof typography;

@@ -13,9 +13,9 @@ import {
   lightColors,
   nightVisionColors,
 } from './colors';
-import { fonts, radii, sizes, spacing, typography } from './scales';
+import { fonts, maxFontScales, radii, sizes, spacing, typography } from './scales';
 
-const scales = { fonts, radii, sizes, spacing, typography };
+const scales = { fonts, maxFontScales, radii, sizes, spacing, typography };
 
 export type Theme = typeof scales & Artwork & { isDark: boolean; colors: Colors };
 

@@ -4,7 +4,7 @@ import Svg, { Circle, Defs, LinearGradient, Stop } from 'react-native-svg';
 import styled, { useTheme } from 'styled-components/native';
 import { Text } from '../ui';
 
-const STROKE_WIDTH = 9;
+const STROKE_WIDTH = 8;
 const MAX_FONT_SCALE = 1.1;
 
 interface ScoreRingProps {

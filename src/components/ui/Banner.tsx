@@ -1,11 +1,13 @@
 import styled from 'styled-components/native';
 import { type Tone, withOpacity } from '../../theme';
+import { Button } from './Button';
 import { Column, Row } from './Flex';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
 import type { Action, IconComponent } from './types';
 import { useAnnouncement } from './useAnnouncement';
+import { useIsStacked } from './useIsStacked';
 
 interface BannerProps {
   message: string;
@@ -17,22 +19,26 @@ interface BannerProps {
 }
 
 export function Banner({ message, title, tone = 'primary', icon, action }: BannerProps) {
+  const isStacked = useIsStacked();
   useAnnouncement(tone === 'danger' ? [title, message].filter(Boolean).join('. ') : undefined);
 
   return (
     <Container gap="md" $tone={tone}>
       {icon && <Icon icon={icon} color={tone} />}
-      <Message flex accessible role={tone === 'danger' ? 'alert' : 'status'} aria-live="polite">
-        {title ? (
-          <Text variant="label" color={tone}>
-            {title}
+      <Column flex>
+        <Message accessible role={tone === 'danger' ? 'alert' : 'status'} aria-live="polite">
+          {title ? (
+            <Text variant="label" color={tone}>
+              {title}
+            </Text>
+          ) : null}
+          <Text variant={title ? 'small' : 'label'} color={tone}>
+            {message}
           </Text>
-        ) : null}
-        <Text variant={title ? 'small' : 'label'} color={tone}>
-          {message}
-        </Text>
-      </Message>
-      {action && <TextButton color={tone} {...action} />}
+        </Message>
+        {action && isStacked && <StackedAction variant="secondary" size="small" {...action} />}
+      </Column>
+      {action && !isStacked && <TextButton color={tone} {...action} />}
     </Container>
   );
 }
@@ -46,4 +52,9 @@ const Container = styled(Row)<{ $tone: Tone }>`
 
 const Message = styled(Column)`
   padding: ${({ theme }) => theme.spacing.md}px 0;
+`;
+
+const StackedAction = styled(Button)`
+  align-self: flex-start;
+  margin-bottom: ${({ theme }) => theme.spacing.md}px;
 `;

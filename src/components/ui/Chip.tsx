@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import styled from 'styled-components/native';
+import { UserColorDot } from '../ColorDot';
 import { Row } from './Flex';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -31,7 +32,7 @@ export function Chip({
       {...touchableProps}
     >
       <Pill gap="xs" $isSelected={selected}>
-        {dotColor ? <Dot $color={dotColor} /> : null}
+        {dotColor ? <Dot $color={dotColor} $size={8} /> : null}
         {icon && <Icon icon={icon} size={16} color={contentColor} />}
         <Text variant="label" color={contentColor} numberOfLines={1}>
           {label}
@@ -64,12 +65,8 @@ const Pill = styled(Row)<{ $isSelected?: boolean }>`
   background-color: ${({ theme, $isSelected }) => theme.colors[$isSelected ? 'text' : 'surface']};
 `;
 
-const Dot = styled.View<{ $color: string }>`
-  width: 8px;
-  height: 8px;
+const Dot = styled(UserColorDot)`
   margin-right: 2px;
-  border-radius: 4px;
-  background-color: ${({ $color }) => $color};
 `;
 
 const Scroller = styled.ScrollView`

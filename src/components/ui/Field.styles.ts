@@ -13,6 +13,7 @@ export const fieldFrame = css<{ $borderColor: ColorName }>`
 /** A borderless input. The frame around it shows the focus. */
 export const Input = styled.TextInput.attrs(({ theme }) => ({
   placeholderTextColor: theme.colors.textMuted,
+  maxFontSizeMultiplier: theme.maxFontScales.body,
   cursorColor: theme.colors.primary,
   keyboardAppearance: theme.isDark ? 'dark' : 'light',
 }))`

@@ -9,6 +9,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import type { IconComponent } from './types';
+import { useIsStacked } from './useIsStacked';
 
 const ACCESSORIES = {
   chevron: <Icon icon={ChevronRight} size={18} />,
@@ -44,6 +45,7 @@ export function ListRow({
   accessory = onPress && !destructive ? 'chevron' : 'none',
   ...accessibilityProps
 }: ListRowProps) {
+  const isStacked = useIsStacked();
   const content = (
     <>
       {leading}
@@ -57,8 +59,13 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {value && isStacked ? (
+          <Text variant="small" color="textMuted">
+            {value}
+          </Text>
+        ) : null}
       </Column>
-      {value ? (
+      {value && !isStacked ? (
         <Value variant="small" color="textMuted" align="right" numberOfLines={2}>
           {value}
         </Value>

@@ -5,9 +5,9 @@ import { Text } from './Text';
 const MAX_FONT_SCALE = 1.3;
 
 const SIZES = {
-  small: { width: 38, height: 28, radius: 8, variant: 'label' },
-  regular: { width: 42, height: 30, radius: 8, variant: 'heading' },
-  large: { width: 60, height: 50, radius: 14, variant: 'largeTitle' },
+  small: { width: 38, height: 28, padding: 2, radius: 8, variant: 'label' },
+  regular: { width: 42, height: 30, padding: 6, radius: 8, variant: 'heading' },
+  large: { width: 60, height: 50, padding: 8, radius: 14, variant: 'largeTitle' },
 } as const;
 
 type Size = keyof typeof SIZES;
@@ -56,7 +56,7 @@ const Container = styled.View<{ $size: Size; $fill: ColorName }>`
   min-width: ${({ $size }) => SIZES[$size].width}px;
   min-height: ${({ $size }) => SIZES[$size].height}px;
   justify-content: center;
-  padding: 0 ${({ theme }) => theme.spacing.xs}px;
+  padding: 0 ${({ $size }) => SIZES[$size].padding}px;
   border-radius: ${({ $size }) => SIZES[$size].radius}px;
   background-color: ${({ theme, $fill }) => theme.colors[$fill]};
 `;

@@ -9,6 +9,9 @@ import { Text } from './Text';
 import { TextButton } from './TextButton';
 import type { Action } from './types';
 
+/** The title and the buttons share one line. */
+const MAX_FONT_SCALE = 1.2;
+
 interface ScreenHeaderProps {
   title?: string;
   onBack?: () => void;
@@ -37,14 +40,26 @@ export function ScreenHeader({
   const trailingControls = (
     <>
       {right}
-      {action && <ActionButton color={onSky ? 'onSky' : 'primary'} {...action} />}
+      {action && (
+        <ActionButton
+          color={onSky ? 'onSky' : 'primary'}
+          maxFontScale={MAX_FONT_SCALE}
+          {...action}
+        />
+      )}
     </>
   );
 
   if (large) {
     return (
       <LargeBar $topInset={insets.top}>
-        <LargeTitle role="heading" variant="largeTitle" color={color}>
+        <LargeTitle
+          role="heading"
+          variant="largeTitle"
+          color={color}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
           {title}
         </LargeTitle>
         {trailingControls}
@@ -58,7 +73,13 @@ export function ScreenHeader({
         {onClose && <IconButton icon={X} label="Close" color={color} onPress={onClose} />}
       </Side>
       {title ? (
-        <Title role="heading" variant="heading" color={color} numberOfLines={1}>
+        <Title
+          role="heading"
+          variant="heading"
+          color={color}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
           {title}
         </Title>
       ) : null}

@@ -1,3 +1,4 @@
+import { Children } from 'react';
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -5,8 +6,7 @@ import {
 } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import type { ColorName, FontWeight, TextVariant } from '../../theme';
-
-const MAX_FONT_SCALE = 2;
+import { joinTimeRanges } from './joinTimeRanges';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -21,6 +21,8 @@ export function Text({
   weight,
   align,
   style,
+  maxFontSizeMultiplier,
+  children,
   ...textProps
 }: TextProps) {
   const theme = useTheme();
@@ -36,9 +38,14 @@ export function Text({
   };
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontSizeMultiplier ?? theme.maxFontScales[variant]}
       style={[variantStyle, style]}
       {...textProps}
-    />
+    >
+      {Children.map(children, child =>
+        // Selectable text must be copied exactly as it was written.
+        typeof child === 'string' && !textProps.selectable ? joinTimeRanges(child) : child,
+      )}
+    </NativeText>
   );
 }

@@ -6,13 +6,19 @@ import { Touchable, type TouchableProps } from './Touchable';
 interface TextButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
   color?: ColorName;
+  maxFontScale?: number;
 }
 
 /** A link-like button without padding, so that its label aligns with the content around it. */
-export function TextButton({ label, color = 'primary', ...touchableProps }: TextButtonProps) {
+export function TextButton({
+  label,
+  color = 'primary',
+  maxFontScale,
+  ...touchableProps
+}: TextButtonProps) {
   return (
     <Container {...touchableProps}>
-      <Text variant="label" color={color}>
+      <Text variant="label" color={color} maxFontSizeMultiplier={maxFontScale}>
         {label}
       </Text>
     </Container>

@@ -32,14 +32,23 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   const validBorderColor = isFocused ? 'primary' : 'border';
+  const { value, defaultValue, placeholder } = inputProps;
+  const isBlank = !isFocused && !value && !defaultValue && !placeholder;
 
   return (
     <Column gap="sm">
       <Frame $borderColor={error ? 'danger' : validBorderColor}>
         <Column flex>
           <Label aria-hidden variant="caption" color="textMuted">
-            {label}
+            {isBlank ? ' ' : label}
           </Label>
+          {isBlank && (
+            <CenteredLabel aria-hidden>
+              <Text color="textMuted" numberOfLines={1}>
+                {label}
+              </Text>
+            </CenteredLabel>
+          )}
           <LabelledInput
             aria-label={label}
             secureTextEntry={secureTextEntry && !isRevealed}
@@ -83,6 +92,16 @@ const Frame = styled.View<{ $borderColor: ColorName }>`
 
 const Label = styled(Text)`
   padding: 9px 14px 0;
+`;
+
+const CenteredLabel = styled.View`
+  position: absolute;
+  top: 0;
+  right: 0;
+  bottom: 0;
+  left: 14px;
+  justify-content: center;
+  pointer-events: none;
 `;
 
 // The negative margin extends the input under the label, so that a press on the label focuses it.

@@ -37,7 +37,7 @@ const TabList = styled.View`
 `;
 
 const Tab = styled(Touchable)`
-  flex: 1;
+  flex: 1 1 auto;
   min-height: ${({ theme }) => theme.sizes.touchTarget}px;
   justify-content: center;
 `;

@@ -35,3 +35,4 @@ export { showToast, ToastHost } from './Toast';
 export { Touchable } from './Touchable';
 export type { Action, IconComponent } from './types';
 export { UnderlineTabs } from './UnderlineTabs';
+export { useIsStacked } from './useIsStacked';

@@ -1,4 +1,5 @@
 import { Text } from '../../../components/ui';
+import { joinTimeRanges } from '../../../components/ui/joinTimeRanges';
 
 const NO_BREAK_SPACE = '\u00a0';
 
@@ -14,7 +15,7 @@ export function ReplyText({ text }: { text: string }) {
           part
         ) : (
           <Text key={index} weight="semibold">
-            {part.replace(/ /g, NO_BREAK_SPACE)}
+            {joinTimeRanges(part).replace(/ /g, NO_BREAK_SPACE)}
           </Text>
         ),
       )}

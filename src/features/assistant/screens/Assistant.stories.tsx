@@ -1,6 +1,7 @@
 import type { Meta, StoryObj } from '@storybook/react-native';
 import { buildExchange, buildReply, weekendReply } from '../../../../dev/fixtures/assistant';
 import { FORECAST_NOW, FORECAST_PLACE } from '../../../../dev/fixtures/forecast';
+import { LONG_TEXT } from '../../../../dev/fixtures/longText';
 import { DAY_MS } from '../../../domain/time';
 import { AssistantView } from './AssistantScreen.view';
 
@@ -75,7 +76,7 @@ export const OfflineDaysLater: Story = {
 };
 export const LongText: Story = {
   args: {
-    placeName: 'Point Reyes National Seashore, Chimney Rock overlook',
+    placeName: LONG_TEXT.placeName,
     draft: 'Will it rain? '.repeat(40),
   },
 };

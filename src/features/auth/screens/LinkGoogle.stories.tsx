@@ -1,4 +1,5 @@
 import type { Meta, StoryObj } from '@storybook/react-native';
+import { LONG_TEXT } from '../../../../dev/fixtures/longText';
 import { buildInvalidSubmission, idleSubmission } from '../../../../dev/fixtures/submission';
 import { LinkGoogleView } from './LinkGoogleScreen.view';
 
@@ -21,3 +22,5 @@ export const Empty: Story = {};
 export const WrongPassword: Story = {
   args: { submission: buildInvalidSubmission({ password: 'This password is incorrect.' }) },
 };
+
+export const LongEmail: Story = { args: { email: LONG_TEXT.email } };

@@ -1,4 +1,5 @@
 import type { Meta, StoryObj } from '@storybook/react-native';
+import { LONG_TEXT } from '../../../../dev/fixtures/longText';
 import { buildInvalidSubmission, idleSubmission } from '../../../../dev/fixtures/submission';
 import { ResetPasswordView } from './ResetPasswordScreen.view';
 
@@ -36,3 +37,5 @@ export const WrongCode: Story = {
     },
   },
 };
+
+export const LongEmail: Story = { args: { flow: { ...flow, codeRecipient: LONG_TEXT.email } } };

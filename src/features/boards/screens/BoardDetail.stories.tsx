@@ -1,5 +1,5 @@
 import type { Meta, StoryObj } from '@storybook/react-native';
-import { ownedBoard, viewedBoard } from '../../../../dev/fixtures/shoots';
+import { longNameBoard, ownedBoard, viewedBoard } from '../../../../dev/fixtures/shoots';
 import { BoardDetailView } from './BoardDetailScreen.view';
 
 const meta: Meta<typeof BoardDetailView> = {
@@ -21,3 +21,4 @@ export const Owner: Story = {};
 export const Viewer: Story = { args: { board: viewedBoard } };
 export const Removed: Story = { args: { board: undefined } };
 export const Offline: Story = { args: { isOnline: false } };
+export const LongNames: Story = { args: { board: longNameBoard } };

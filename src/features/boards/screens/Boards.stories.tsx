@@ -1,5 +1,5 @@
 import type { Meta, StoryObj } from '@storybook/react-native';
-import { ownedBoard, viewedBoard } from '../../../../dev/fixtures/shoots';
+import { longNameBoard, ownedBoard, viewedBoard } from '../../../../dev/fixtures/shoots';
 import { BoardsView } from './BoardsScreen.view';
 
 const meta: Meta<typeof BoardsView> = {
@@ -18,3 +18,4 @@ export const Offline: Story = { args: { isOnline: false } };
 export const Failed: Story = {
   args: { boards: undefined, errorMessage: 'The server took too long to answer. Try again.' },
 };
+export const LongName: Story = { args: { boards: [longNameBoard] } };

@@ -1,6 +1,6 @@
 import { useTheme } from 'styled-components/native';
 import type { CalendarFeedFilter, Category } from '../../../api/generated';
-import { ColorDot } from '../../../components/ColorDot';
+import { UserColorDot } from '../../../components/ColorDot';
 import { ListGroup, SwitchRow } from '../../../components/ui';
 
 interface CategoryFilterProps {
@@ -22,14 +22,14 @@ export function CategoryFilter({ categories, filter, onChange }: CategoryFilterP
       {categories.map(({ id, name, color }) => (
         <SwitchRow
           key={id}
-          leading={<ColorDot $color={color} $size={12} />}
+          leading={<UserColorDot $color={color} $size={12} />}
           title={name}
           value={!filter.excludedCategoryIds.includes(id)}
           onValueChange={isIncluded => setCategoryIncluded(id, isIncluded)}
         />
       ))}
       <SwitchRow
-        leading={<ColorDot $color={colors.track} $size={12} />}
+        leading={<UserColorDot $color={colors.track} $size={12} />}
         title="Uncategorised"
         value={filter.includeUncategorised}
         onValueChange={includeUncategorised => onChange({ ...filter, includeUncategorised })}

@@ -1,7 +1,7 @@
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
-import { ColorDot } from '../../../components/ColorDot';
+import { UserColorDot } from '../../../components/ColorDot';
 import {
   Button,
   ListGroup,
@@ -75,7 +75,7 @@ export function DeviceCalendars({
         {calendars.map(({ id, title, accountName, color }) => (
           <SwitchRow
             key={id}
-            leading={<ColorDot $color={color} $size={12} />}
+            leading={<UserColorDot $color={color} $size={12} />}
             title={title}
             subtitle={accountName === title ? undefined : accountName}
             value={selectedIds.includes(id)}

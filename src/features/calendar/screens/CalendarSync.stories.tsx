@@ -1,6 +1,7 @@
 import type { Meta, StoryObj } from '@storybook/react-native';
 import { sampleCalendars } from '../../../../dev/fakes/deviceCalendar';
-import { categories } from '../../../../dev/fixtures/shoots';
+import { LONG_TEXT } from '../../../../dev/fixtures/longText';
+import { categories, longNameCategory } from '../../../../dev/fixtures/shoots';
 import { idleSubmission, offlineSubmission } from '../../../../dev/fixtures/submission';
 import type { DeviceCalendarsProps } from '../components/DeviceCalendars';
 import type { FeedSubscriptionProps } from '../components/FeedSubscription';
@@ -68,5 +69,16 @@ export const Failed: Story = {
   args: {
     filter: undefined,
     loadState: { ...loadState, errorMessage: 'The server took too long to answer. Try again.' },
+  },
+};
+export const LongNames: Story = {
+  args: {
+    categories: [longNameCategory],
+    device: {
+      ...device,
+      calendars: [
+        { ...sampleCalendars[0]!, title: LONG_TEXT.calendarTitle, accountName: LONG_TEXT.email },
+      ],
+    },
   },
 };

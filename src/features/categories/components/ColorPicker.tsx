@@ -1,8 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
 import styled from 'styled-components/native';
-import { ColorDot } from '../../../components/ColorDot';
-import { Icon, Row, Touchable } from '../../../components/ui';
+import { UserColorDot } from '../../../components/ColorDot';
+import { Icon, Row, Text, Touchable } from '../../../components/ui';
 import { CATEGORY_COLORS } from '../../../theme/categoryColors';
+
+const MAX_FONT_SCALE = 1.3;
 
 interface ColorPickerProps {
   value: string;
@@ -18,13 +20,20 @@ export function ColorPicker({ value, onChange }: ColorPickerProps) {
           <Swatch
             key={color.value}
             role="radio"
-            aria-label={color.name}
             aria-checked={isSelected}
             onPress={() => onChange(color.value)}
           >
-            <ColorDot $color={color.value} $size={44}>
+            <UserColorDot $color={color.value} $size={44}>
               {isSelected && <Icon icon={Check} size={22} color="onSky" />}
-            </ColorDot>
+            </UserColorDot>
+            <Text
+              variant="caption"
+              weight={isSelected ? 'semibold' : 'regular'}
+              color={isSelected ? 'text' : 'textMuted'}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >
+              {color.name}
+            </Text>
           </Swatch>
         );
       })}
@@ -35,5 +44,6 @@ export function ColorPicker({ value, onChange }: ColorPickerProps) {
 const Swatch = styled(Touchable)`
   width: 20%;
   align-items: center;
+  gap: ${({ theme }) => theme.spacing.xs}px;
   padding: ${({ theme }) => theme.spacing.sm}px 0;
 `;

@@ -1,5 +1,5 @@
 import type { Meta, StoryObj } from '@storybook/react-native';
-import { categories, couplesCategory } from '../../../../dev/fixtures/shoots';
+import { categories, couplesCategory, longNameCategory } from '../../../../dev/fixtures/shoots';
 import { CategorySheet } from '../components/CategorySheet';
 import { CategoriesView } from './CategoriesScreen.view';
 
@@ -32,3 +32,4 @@ export const Editing: Story = {
     </>
   ),
 };
+export const LongName: Story = { args: { categories: [longNameCategory, ...categories] } };

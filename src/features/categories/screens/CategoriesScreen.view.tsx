@@ -3,7 +3,7 @@ import Tags from 'lucide-react-native/icons/tags';
 import Trash from 'lucide-react-native/icons/trash';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { Category } from '../../../api/generated';
-import { ColorDot } from '../../../components/ColorDot';
+import { UserColorDot } from '../../../components/ColorDot';
 import { PendingList } from '../../../components/PendingList';
 import {
   Banner,
@@ -52,7 +52,7 @@ function CategoryList(props: CategoriesViewProps) {
               <ListRow
                 title={category.name}
                 aria-label={`Edit ${category.name}`}
-                leading={<ColorDot $color={category.color} $size={20} />}
+                leading={<UserColorDot $color={category.color} $size={20} />}
                 accessory="none"
                 onPress={() => onEdit(category)}
               />

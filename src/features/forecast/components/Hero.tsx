@@ -1,6 +1,6 @@
 import styled from 'styled-components/native';
 import { ScoreRing } from '../../../components/charts/ScoreRing';
-import { Button, Column, Row, Text } from '../../../components/ui';
+import { Button, Column, Row, Text, useIsStacked } from '../../../components/ui';
 import { useWidthClass } from '../hooks/useWidthClass';
 import type { PlanHandler } from '../types';
 import type { Headline } from '../utils/dayText';
@@ -16,39 +16,55 @@ interface HeroProps {
 /** The score ring and the best window, on the sky of a header. */
 export function Hero({ headline, onPlan, ...ringProps }: HeroProps) {
   const isCompact = useWidthClass() !== 'regular';
+  const isStacked = useIsStacked();
   const { label, title, detail, window } = headline;
+  const details = (
+    <>
+      <Text variant={isCompact ? 'caption' : 'small'} weight="medium" color="onSky">
+        {detail}
+      </Text>
+      {window && (
+        <PlanButton
+          label="Plan this shoot"
+          variant="onSky"
+          size="small"
+          onPress={() => onPlan(window)}
+        />
+      )}
+    </>
+  );
+
   return (
-    <Container gap="lg">
-      <ScoreRing size={isCompact ? 96 : 118} {...ringProps} />
-      <Column flex align="flex-start">
-        <Text variant="caption" weight="semibold" color="onSkyMuted">
-          {label}
-        </Text>
-        <Text variant={isCompact ? 'title' : 'largeTitle'} color="onSky">
-          {title}
-        </Text>
-        <Text variant={isCompact ? 'caption' : 'small'} weight="medium" color="onSky">
-          {detail}
-        </Text>
-        {window && (
-          <PlanButton
-            label="Plan this shoot"
-            variant="onSky"
-            size="small"
-            onPress={() => onPlan(window)}
-          />
-        )}
-      </Column>
+    <Container gap="sm" justify="center">
+      <Row gap={isCompact ? 'md' : 'lg'}>
+        <ScoreRing size={isCompact ? 104 : 118} {...ringProps} />
+        <Column flex>
+          <Text variant="caption" weight="semibold" color="onSkyMuted">
+            {label}
+          </Text>
+          <Text
+            variant={isCompact ? 'title' : 'largeTitle'}
+            color="onSky"
+            numberOfLines={isStacked ? 1 : undefined}
+            adjustsFontSizeToFit={isStacked}
+          >
+            {title}
+          </Text>
+          {!isStacked && details}
+        </Column>
+      </Row>
+      {isStacked && <Column>{details}</Column>}
     </Container>
   );
 }
 
-const Container = styled(Row)`
+const Container = styled(Column)`
   min-height: 122px;
   padding: 0 20px;
 `;
 
 const PlanButton = styled(Button)`
+  align-self: flex-start;
   margin-top: ${({ theme }) => theme.spacing.sm}px;
   border-radius: ${({ theme }) => theme.radii.pill}px;
 `;

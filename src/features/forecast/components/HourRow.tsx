@@ -1,6 +1,6 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo } from 'react';
-import { Icon, ScoreBadge } from '../../../components/ui';
+import { Icon, Row, ScoreBadge, Text } from '../../../components/ui';
 import type { ScoredHour } from '../../../domain/scoring';
 import {
   formatPercent,
@@ -17,6 +17,7 @@ import {
   IconCell,
   RowButton,
   ScoreCell,
+  StackedLines,
   TimeCell,
   ValueCell,
   WarningMark,
@@ -41,6 +42,7 @@ interface HourRowProps {
   units: Units;
   isStale: boolean;
   widthClass: WidthClass;
+  isStacked: boolean;
   onPress: (start: number) => void;
 }
 
@@ -51,6 +53,7 @@ function HourRowContent({
   units,
   isStale,
   widthClass,
+  isStacked,
   onPress,
 }: HourRowProps) {
   const { weather, warnings } = hour;
@@ -66,6 +69,7 @@ function HourRowContent({
     return (
       <ValueCell
         $flex={COLUMN_FLEX[column]}
+        $isStacked={isStacked}
         variant={variant}
         weight={hasWarning ? 'semibold' : 'regular'}
         color={hasWarning ? warningColor : valueColor}
@@ -75,6 +79,31 @@ function HourRowContent({
     );
   }
 
+  const scoreCell = (
+    <ScoreCell $isStacked={isStacked}>
+      <ScoreBadge
+        size={isStacked ? 'regular' : 'small'}
+        score={hour.score}
+        solid={highlight === 'best'}
+        muted={isStale || isUnlit || hour.isLowConfidence}
+      />
+      {hasWarningMark && (
+        <WarningMark>
+          <Icon icon={TriangleAlert} size={12} color={warningColor} />
+        </WarningMark>
+      )}
+    </ScoreCell>
+  );
+  const valueCells = (
+    <>
+      {renderValue('rain', formatPercent(weather.precipProb))}
+      {renderValue('cloud', formatPercent(weather.cloud))}
+      {renderValue('wind', formatWindValue(weather.wind, units))}
+      {renderValue('temp', formatTemperature(weather.temp, units))}
+      {renderValue('humidity', formatPercent(weather.humidity))}
+    </>
+  );
+
   return (
     <RowButton
       aria-label={`${timeLabel}, ${describeHour(hour, units)}${HIGHLIGHTS[highlight].spokenSuffix}`}
@@ -82,32 +111,31 @@ function HourRowContent({
       $hasDivider={highlight === 'none'}
       onPress={() => onPress(hour.start)}
     >
-      <TimeCell variant={variant} weight="semibold">
-        {timeLabel}
-      </TimeCell>
-      {widthClass !== 'narrow' && (
-        <IconCell>
-          <Icon size={18} {...getHourIcon(hour)} />
-        </IconCell>
+      {isStacked ? (
+        <StackedLines>
+          <Row justify="space-between">
+            <Row gap="sm">
+              <Text variant="heading">{timeLabel}</Text>
+              <Icon size={24} {...getHourIcon(hour)} />
+            </Row>
+            {scoreCell}
+          </Row>
+          <Row>{valueCells}</Row>
+        </StackedLines>
+      ) : (
+        <>
+          <TimeCell variant={variant} weight="semibold">
+            {timeLabel}
+          </TimeCell>
+          {widthClass !== 'narrow' && (
+            <IconCell>
+              <Icon size={18} {...getHourIcon(hour)} />
+            </IconCell>
+          )}
+          {scoreCell}
+          {valueCells}
+        </>
       )}
-      <ScoreCell>
-        <ScoreBadge
-          size="small"
-          score={hour.score}
-          solid={highlight === 'best'}
-          muted={isStale || isUnlit || hour.isLowConfidence}
-        />
-        {hasWarningMark && (
-          <WarningMark>
-            <Icon icon={TriangleAlert} size={12} color={warningColor} />
-          </WarningMark>
-        )}
-      </ScoreCell>
-      {renderValue('rain', formatPercent(weather.precipProb))}
-      {renderValue('cloud', formatPercent(weather.cloud))}
-      {renderValue('wind', formatWindValue(weather.wind, units))}
-      {renderValue('temp', formatTemperature(weather.temp, units))}
-      {renderValue('humidity', formatPercent(weather.humidity))}
     </RowButton>
   );
 }

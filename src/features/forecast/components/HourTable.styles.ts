@@ -2,8 +2,9 @@ import styled from 'styled-components/native';
 import { Row, Text, Touchable } from '../../../components/ui';
 import type { ColorName } from '../../../theme';
 
-/** The eight columns leave no room for larger text; the hour sheet shows the same values scaled. */
-const MAX_FONT_SCALE = 1.2;
+/** Eight columns on one line leave no room for larger text. */
+const MAX_FONT_SCALE = 1.15;
+const MAX_STACKED_FONT_SCALE = 1.6;
 const TIME_WIDTH = 46;
 const ICON_WIDTH = 26;
 const SCORE_WIDTH = 40;
@@ -27,8 +28,12 @@ export const RowButton = styled(Touchable)<{ $fill: ColorName; $hasDivider: bool
 
 export const WindowButton = styled(RowButton)`
   min-height: ${({ theme }) => theme.sizes.touchTarget}px;
+  flex-wrap: wrap;
+  align-content: center;
   justify-content: space-between;
-  gap: ${({ theme }) => theme.spacing.sm}px;
+  column-gap: ${({ theme }) => theme.spacing.sm}px;
+  padding-top: ${({ theme }) => theme.spacing.sm}px;
+  padding-bottom: ${({ theme }) => theme.spacing.sm}px;
 `;
 
 const TableText = styled(Text).attrs({ maxFontSizeMultiplier: MAX_FONT_SCALE })``;
@@ -49,11 +54,22 @@ export const ScoreHeading = styled(TableText)`
   text-align: center;
 `;
 
-export const ValueCell = styled(TableText).attrs({ numberOfLines: 1, adjustsFontSizeToFit: true })<{
-  $flex: number;
-}>`
+export const ValueCell = styled(Text).attrs<{ $flex: number; $isStacked: boolean }>(
+  ({ $isStacked }) => ({
+    numberOfLines: 1,
+    adjustsFontSizeToFit: true,
+    maxFontSizeMultiplier: $isStacked ? MAX_STACKED_FONT_SCALE : MAX_FONT_SCALE,
+  }),
+)`
   flex: ${({ $flex }) => $flex};
-  text-align: right;
+  text-align: ${({ $isStacked }) => ($isStacked ? 'left' : 'right')};
+`;
+
+/** With large text, the values of an hour are on a line below its time and score. */
+export const StackedLines = styled.View`
+  flex: 1;
+  gap: ${({ theme }) => theme.spacing.xs}px;
+  padding: 10px 0;
 `;
 
 export const IconCell = styled.View`
@@ -61,8 +77,8 @@ export const IconCell = styled.View`
   padding-left: 2px;
 `;
 
-export const ScoreCell = styled.View`
-  width: ${SCORE_WIDTH}px;
+export const ScoreCell = styled.View<{ $isStacked: boolean }>`
+  width: ${({ $isStacked }) => ($isStacked ? 'auto' : `${SCORE_WIDTH}px`)};
 `;
 
 export const WarningMark = styled.View`

@@ -1,15 +1,14 @@
 import { Fragment, useState } from 'react';
-import { Card } from '../../../components/ui';
+import { Card, useIsStacked } from '../../../components/ui';
 import type { ScoredHour } from '../../../domain/scoring';
 import { formatDayLabel, getLocalDate } from '../../../domain/time';
-import { getWindUnit, type Units } from '../../../domain/units';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useWidthClass } from '../hooks/useWidthClass';
 import type { LoadedForecast, PlanHandler } from '../types';
 import { groupHours, type HourRun, isInBestWindow } from '../utils/hourSections';
+import { ColumnHeadings } from './ColumnHeadings';
 import { HourRow } from './HourRow';
 import { HourSheet } from './HourSheet';
-import { COLUMN_FLEX, DateCell, HeadingRow, ScoreHeading, ValueCell } from './HourTable.styles';
 import { WindowHeading } from './WindowHeading';
 
 interface HourTableProps {
@@ -25,6 +24,7 @@ export function HourTable({ forecast, hours, now, onPlan }: HourTableProps) {
   const { timezone } = scored.location;
   const { formatHour, units } = useFormatters(timezone);
   const widthClass = useWidthClass();
+  const isStacked = useIsStacked();
   const [selectedStart, setSelectedStart] = useState<number>();
   const selectedHour = scored.hours.find(hour => hour.start === selectedStart);
   const today = getLocalDate(now, timezone);
@@ -50,6 +50,7 @@ export function HourTable({ forecast, hours, now, onPlan }: HourTableProps) {
             units={units}
             isStale={isStale}
             widthClass={widthClass}
+            isStacked={isStacked}
             onPress={setSelectedStart}
           />
         ))}
@@ -78,33 +79,5 @@ export function HourTable({ forecast, hours, now, onPlan }: HourTableProps) {
         />
       )}
     </>
-  );
-}
-
-function ColumnHeadings({ dateLabel, units }: { dateLabel: string; units: Units }) {
-  const isNarrow = useWidthClass() === 'narrow';
-  const textProps = { variant: 'caption', color: 'textMuted', 'aria-hidden': true } as const;
-  return (
-    <HeadingRow>
-      <DateCell $isNarrow={isNarrow} role="heading" variant="caption" weight="bold">
-        {dateLabel}
-      </DateCell>
-      {!isNarrow && <ScoreHeading {...textProps}>Score</ScoreHeading>}
-      <ValueCell $flex={COLUMN_FLEX.rain} {...textProps}>
-        Rain
-      </ValueCell>
-      <ValueCell $flex={COLUMN_FLEX.cloud} {...textProps}>
-        Cloud
-      </ValueCell>
-      <ValueCell $flex={COLUMN_FLEX.wind} {...textProps}>
-        {getWindUnit(units)}
-      </ValueCell>
-      <ValueCell $flex={COLUMN_FLEX.temp} {...textProps}>
-        Temp
-      </ValueCell>
-      <ValueCell $flex={COLUMN_FLEX.humidity} {...textProps}>
-        Hum.
-      </ValueCell>
-    </HeadingRow>
   );
 }

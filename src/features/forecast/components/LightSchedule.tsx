@@ -60,7 +60,7 @@ export function LightSchedule({
       {intervals.length > 0 && (
         <ListGroup>
           {intervals.map(interval => (
-            <PhaseRow key={interval.start} accessible gap="md">
+            <PhaseRow key={interval.start} accessible wrap gap="md">
               <ColorDot $color={lightPhases[interval.phase]} $size={10} />
               <PhaseName variant="label">{LIGHT_PHASE_LABELS[interval.phase]}</PhaseName>
               <Text variant="small">{formatInterval(interval, day, clock)}</Text>
@@ -79,6 +79,7 @@ export function LightSchedule({
 }
 
 const PhaseRow = styled(Row)`
+  row-gap: 0;
   padding: ${({ theme }) => `${theme.spacing.md}px ${theme.spacing.lg}px`};
 `;
 

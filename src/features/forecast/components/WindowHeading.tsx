@@ -39,7 +39,7 @@ export function WindowHeading({
         {title}
       </Text>
       <Row>
-        <Text variant="caption" weight="bold" color={color} maxFontSizeMultiplier={1.2}>
+        <Text variant="caption" weight="bold" color={color}>
           {planLabel}
         </Text>
         <Icon icon={ChevronRight} size={16} color={color} />

@@ -1,5 +1,6 @@
 import type { Meta, StoryObj } from '@storybook/react-native';
-import { ASTRO_PROFILE } from '../../../../dev/fixtures/forecast';
+import { ASTRO_PROFILE, FORECAST_PLACE } from '../../../../dev/fixtures/forecast';
+import { LONG_TEXT } from '../../../../dev/fixtures/longText';
 import { buildPlaceForecast } from '../../../../dev/fixtures/placeForecast';
 import { DayView } from './DayScreen.view';
 
@@ -29,3 +30,7 @@ export const Astro: Story = {
 };
 
 export const OutsideForecast: Story = { args: { localDate: '2027-10-11' } };
+
+export const LongName: Story = {
+  args: { state: buildPlaceForecast({ place: { ...FORECAST_PLACE, name: LONG_TEXT.placeName } }) },
+};

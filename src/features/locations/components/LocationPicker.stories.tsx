@@ -1,5 +1,6 @@
 import type { Meta, StoryObj } from '@storybook/react-native';
 import { bakerBeach, savedLocations } from '../../../../dev/fixtures/locations';
+import { LONG_TEXT } from '../../../../dev/fixtures/longText';
 import { LocationPickerSheetView } from './LocationPickerSheet.view';
 
 const doNothing = () => {};
@@ -35,4 +36,8 @@ export const Failed: Story = {
 
 export const PositionUnavailable: Story = {
   args: { position: { ...meta.args.position, failure: 'unavailable' } },
+};
+
+export const LongName: Story = {
+  args: { locations: [{ ...bakerBeach, name: LONG_TEXT.placeName }] },
 };

@@ -1,5 +1,6 @@
 import type { Meta, StoryObj } from '@storybook/react-native';
 import { bakerBeach } from '../../../../dev/fixtures/locations';
+import { LONG_TEXT } from '../../../../dev/fixtures/longText';
 import { PlaceSearchView } from '../components/PlaceSearch.view';
 import { LocationSearchView } from './LocationSearchScreen.view';
 
@@ -97,4 +98,8 @@ export const Failed: Story = {
     text: 'Baker',
     state: { status: 'failed', message: 'The server took too long to answer. Try again.' },
   },
+};
+
+export const LongName: Story = {
+  args: { currentPlace: { ...bakerBeach, name: LONG_TEXT.placeName }, savedLocations: [] },
 };

@@ -1,5 +1,6 @@
 import type { Meta, StoryObj } from '@storybook/react-native';
 import { buildScoredForecast, FORECAST_PLACE } from '../../../../dev/fixtures/forecast';
+import { LONG_TEXT } from '../../../../dev/fixtures/longText';
 import { buildUserPreferences } from '../../../../dev/fixtures/preferences';
 import { idleSubmission, offlineSubmission } from '../../../../dev/fixtures/submission';
 import { formatHour } from '../../../domain/time';
@@ -10,14 +11,16 @@ import { PreferencesFallbackView, PreferencesView } from './PreferencesScreen.vi
 const saved = buildUserPreferences();
 const clock = { timezone: FORECAST_PLACE.timezone, is24Hour: false };
 
+function buildPreview(placeName: string) {
+  return buildScorePreview(placeName, buildScoredForecast(), instant => formatHour(instant, clock));
+}
+
 const meta = {
   title: 'Preferences',
   component: PreferencesView,
   args: {
     draft: buildDraft(saved, { changes: {} }, false),
-    preview: buildScorePreview(FORECAST_PLACE.name, buildScoredForecast(), instant =>
-      formatHour(instant, clock),
-    ),
+    preview: buildPreview(FORECAST_PLACE.name),
     submission: idleSubmission,
     units: 'imperial',
     isPro: true,
@@ -71,4 +74,8 @@ export const LoadFailed: Story = {
       onBack={onBack}
     />
   ),
+};
+
+export const LongName: Story = {
+  args: { preview: buildPreview(LONG_TEXT.placeName) },
 };

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { SectionList } from 'react-native';
+import { SectionList, useWindowDimensions } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import type { Location } from '../../../api/generated';
 import { Banner, Skeleton, SkeletonBlock } from '../../../components/ui';
@@ -7,7 +7,14 @@ import { getLocalDate } from '../../../domain/time';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { findBestPick, type ComparisonRow } from '../comparison';
 import { BEST_PICK_HEIGHT, BestPickCard } from './BestPickCard';
-import { CardTop, StickyArea, Summary } from './CompareGrid.styles';
+import {
+  CardTop,
+  FullWidthArea,
+  MIN_INSET_GRID_WIDTH,
+  PageMargins,
+  StickyArea,
+  Summary,
+} from './CompareGrid.styles';
 import { CompareRow } from './CompareRow';
 import { WeekdayLabels } from './WeekdayLabels';
 
@@ -36,6 +43,7 @@ export function CompareGrid({
   onOpenDay,
 }: CompareGridProps) {
   const { radii } = useTheme();
+  const isInset = useWindowDimensions().width >= MIN_INSET_GRID_WIDTH;
   const { clock } = useFormatters(rows[0]?.location.timezone);
   const today = getLocalDate(now, clock.timezone);
   const headerDate = rows[0]?.cells?.[0]?.date ?? today;
@@ -43,48 +51,51 @@ export function CompareGrid({
   const isLoading = rows.some(row => !row.cells && !row.hasFailed);
 
   return (
-    <SectionList
-      stickySectionHeadersEnabled
-      sections={[{ data: rows }]}
-      keyExtractor={row => row.location.id}
-      windowSize={WINDOW_SIZE}
-      showsVerticalScrollIndicator={false}
-      refreshing={isRefreshing}
-      onRefresh={onRefresh}
-      ListHeaderComponent={
-        <Summary>
-          {pick && (
-            <BestPickCard
-              pick={pick}
-              now={now}
-              onPress={() => onOpenDay(pick.row.location, pick.date)}
-            />
-          )}
-          {!pick && isLoading && (
-            <Skeleton label="Finding the best pick">
-              <SkeletonBlock height={BEST_PICK_HEIGHT} radius={radii.card} />
-            </Skeleton>
-          )}
-          {note ? <Banner message={note} /> : null}
-        </Summary>
-      }
-      renderSectionHeader={() => (
-        <StickyArea>
-          <CardTop>
-            <WeekdayLabels firstDate={headerDate} today={today} />
-          </CardTop>
-        </StickyArea>
-      )}
-      renderItem={({ item, index }) => (
-        <CompareRow
-          {...item}
-          headerDate={headerDate}
-          isLast={index === rows.length - 1}
-          now={now}
-          onOpenDay={onOpenDay}
-        />
-      )}
-      ListFooterComponent={footer}
-    />
+    <FullWidthArea>
+      <SectionList
+        stickySectionHeadersEnabled
+        sections={[{ data: rows }]}
+        keyExtractor={row => row.location.id}
+        windowSize={WINDOW_SIZE}
+        showsVerticalScrollIndicator={false}
+        refreshing={isRefreshing}
+        onRefresh={onRefresh}
+        ListHeaderComponent={
+          <Summary>
+            {pick && (
+              <BestPickCard
+                pick={pick}
+                now={now}
+                onPress={() => onOpenDay(pick.row.location, pick.date)}
+              />
+            )}
+            {!pick && isLoading && (
+              <Skeleton label="Finding the best pick">
+                <SkeletonBlock height={BEST_PICK_HEIGHT} radius={radii.card} />
+              </Skeleton>
+            )}
+            {note ? <Banner message={note} /> : null}
+          </Summary>
+        }
+        renderSectionHeader={() => (
+          <StickyArea>
+            <CardTop $isInset={isInset}>
+              <WeekdayLabels firstDate={headerDate} today={today} />
+            </CardTop>
+          </StickyArea>
+        )}
+        renderItem={({ item, index }) => (
+          <CompareRow
+            {...item}
+            headerDate={headerDate}
+            isLast={index === rows.length - 1}
+            isInset={isInset}
+            now={now}
+            onOpenDay={onOpenDay}
+          />
+        )}
+        ListFooterComponent={<PageMargins>{footer}</PageMargins>}
+      />
+    </FullWidthArea>
   );
 }

@@ -14,6 +14,7 @@ interface CompareRowProps extends ComparisonRow {
   /** The first date of the grid's header. A row that starts on another date labels its own days. */
   headerDate: string;
   isLast: boolean;
+  isInset: boolean;
   now: number;
   onOpenDay: (location: Location, date: string) => void;
 }
@@ -26,6 +27,7 @@ function CompareRowContent({
   hasFailed,
   headerDate,
   isLast,
+  isInset,
   now,
   onOpenDay,
 }: CompareRowProps) {
@@ -33,7 +35,7 @@ function CompareRowContent({
   const formatters = useFormatters(location.timezone);
   const firstDate = cells?.[0]?.date ?? headerDate;
   return (
-    <CardRow $isLast={isLast}>
+    <CardRow $isLast={isLast} $isInset={isInset}>
       <Inset>
         <Text role="heading" variant="label" numberOfLines={1}>
           {location.name}

@@ -16,6 +16,7 @@ export function WeekdayLabels({ firstDate, today }: { firstDate: string; today: 
             color="textMuted"
             align="center"
             numberOfLines={1}
+            adjustsFontSizeToFit
             maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
           >
             {date === today ? 'Today' : formatDate(date, 'weekday')}

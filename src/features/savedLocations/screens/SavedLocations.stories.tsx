@@ -6,6 +6,7 @@ import {
   LANDSCAPE_PROFILE,
 } from '../../../../dev/fixtures/forecast';
 import { bakerBeach, buildLocation, savedLocations } from '../../../../dev/fixtures/locations';
+import { LONG_TEXT } from '../../../../dev/fixtures/longText';
 import { HOUR_MS } from '../../../domain/time';
 import { buildRows } from '../comparison';
 import { DeleteLocationDialog } from '../components/DeleteLocationDialog';
@@ -40,7 +41,7 @@ const worldRows = buildSampleRows({
       timezone: 'Pacific/Auckland',
     }),
     buildLocation(2, {
-      name: 'The old lighthouse above the black sand beach, past the second gate on the left',
+      name: LONG_TEXT.placeName,
       lat: 63.4,
       lon: -19.13,
       timezone: 'Atlantic/Reykjavik',
@@ -117,7 +118,7 @@ export const CompareAstro: Story = {
 export const Menu: Story = {
   render: () => (
     <LocationMenu
-      title={bakerBeach.name}
+      title={LONG_TEXT.placeName}
       index={1}
       locationCount={3}
       onSelect={doNothing}
@@ -132,4 +133,13 @@ export const Rename: Story = {
 
 export const Delete: Story = {
   render: () => <DeleteLocationDialog location={bakerBeach} onClose={doNothing} />,
+};
+
+export const DeleteLongName: Story = {
+  render: () => (
+    <DeleteLocationDialog
+      location={{ ...bakerBeach, name: LONG_TEXT.placeName }}
+      onClose={doNothing}
+    />
+  ),
 };

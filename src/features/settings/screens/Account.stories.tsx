@@ -1,4 +1,5 @@
 import type { Meta, StoryObj } from '@storybook/react-native';
+import { LONG_TEXT } from '../../../../dev/fixtures/longText';
 import { buildUser } from '../../../../dev/fixtures/user';
 import { NameDialog } from '../components/NameDialog';
 import { AccountView } from './AccountScreen.view';
@@ -28,4 +29,8 @@ export const EditingName: Story = {
       <NameDialog displayName={args.user.displayName} onSave={async () => {}} onCancel={() => {}} />
     </>
   ),
+};
+
+export const LongName: Story = {
+  args: { user: buildUser({ displayName: LONG_TEXT.displayName, email: LONG_TEXT.email }) },
 };

@@ -1,4 +1,5 @@
 import type { Meta, StoryObj } from '@storybook/react-native';
+import { LONG_TEXT } from '../../../../dev/fixtures/longText';
 import { idleSubmission, offlineSubmission } from '../../../../dev/fixtures/submission';
 import { DeleteAccountView } from './DeleteAccountScreen.view';
 
@@ -18,3 +19,5 @@ type Story = StoryObj<typeof meta>;
 export const Default: Story = {};
 
 export const Offline: Story = { args: { submission: offlineSubmission } };
+
+export const LongEmail: Story = { args: { email: LONG_TEXT.email } };

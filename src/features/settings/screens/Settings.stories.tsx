@@ -1,4 +1,5 @@
 import type { Meta, StoryObj } from '@storybook/react-native';
+import { LONG_TEXT } from '../../../../dev/fixtures/longText';
 import { buildUser } from '../../../../dev/fixtures/user';
 import { SignOutDialog } from '../components/SignOutDialog';
 import { SettingsView } from './SettingsScreen.view';
@@ -23,8 +24,8 @@ export const Free: Story = {};
 export const ProWithLongName: Story = {
   args: {
     user: buildUser({
-      displayName: 'Maximiliana Featherstonehaugh-Lindqvist Photography Studio',
-      email: 'maximiliana.featherstonehaugh@photography-studio.example.com',
+      displayName: LONG_TEXT.displayName,
+      email: LONG_TEXT.email,
     }),
     proStatus: 'Active until Oct 12, 2028',
   },

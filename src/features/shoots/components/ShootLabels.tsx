@@ -4,7 +4,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTheme } from 'styled-components/native';
 import type { Category } from '../../../api/generated';
-import { ColorDot } from '../../../components/ColorDot';
+import { UserColorDot } from '../../../components/ColorDot';
 import { Badge, Icon, Row, Text, type IconComponent } from '../../../components/ui';
 import { WARNING_LABELS, type Warning } from '../../../domain/scoring';
 import type { LocalShoot } from '../sync/applyEdits';
@@ -13,7 +13,7 @@ export function CategoryLine({ category, boardName }: { category?: Category; boa
   const { colors } = useTheme();
   return (
     <Row gap="sm">
-      <ColorDot $color={category?.color ?? colors.track} $size={8} />
+      <UserColorDot $color={category?.color ?? colors.track} $size={8} />
       <Text variant="caption" weight="semibold" color="textMuted" numberOfLines={1}>
         {category?.name ?? 'Uncategorised'}
         {boardName && ` · ${boardName}`}

@@ -9,6 +9,9 @@ import {
   categories,
   clearShoot,
   distantShoot,
+  longNameBoard,
+  longNameCategory,
+  longNameShoot,
   ownedBoard,
   viewedBoard,
   viewedShoot,
@@ -20,7 +23,7 @@ import { groupShoots } from '../shootColumns';
 import type { LocalShoot } from '../sync/applyEdits';
 import { MyShootsView } from './MyShootsScreen.view';
 
-const boards = [ownedBoard, viewedBoard];
+const boards = [ownedBoard, viewedBoard, longNameBoard];
 const toColumns = (...shoots: LocalShoot[]) => groupShoots(shoots, {}, FORECAST_NOW);
 
 const meta: Meta<typeof MyShootsView> = {
@@ -81,5 +84,12 @@ export const RefusedEdit: Story = {
   args: {
     columns: toColumns({ ...clearShoot, syncState: 'refused' }, viewedShoot),
     refusalCards: <RefusalCard refusal={planLimitRefusal} onEdit={() => {}} />,
+  },
+};
+export const LongNames: Story = {
+  args: {
+    columns: toColumns(longNameShoot),
+    categories: [longNameCategory],
+    filter: { boardId: longNameBoard.id },
   },
 };

@@ -1,6 +1,7 @@
 import type { Meta, StoryObj } from '@storybook/react-native';
 import { FORECAST_NOW } from '../../../../dev/fixtures/forecast';
 import { mountTamalpais } from '../../../../dev/fixtures/locations';
+import { LONG_TEXT } from '../../../../dev/fixtures/longText';
 import {
   buildOutlook,
   listBetterOptions,
@@ -9,6 +10,7 @@ import {
 import {
   clearShoot,
   distantShoot,
+  longNameShoot,
   ownedBoard,
   viewedBoard,
   viewedShoot,
@@ -65,3 +67,9 @@ export const Stale = buildStory(wetShoot, {
 export const Gone: Story = {
   render: ({ onBack }) => <MissingShoot isGone isOnline onRetry={onBack} onBack={onBack} />,
 };
+export const LongNames = buildStory(longNameShoot, {
+  boardName: LONG_TEXT.boardName,
+  betterOptions: listBetterOptions(longNameShoot, [
+    { ...mountTamalpais, name: LONG_TEXT.placeName },
+  ]),
+});

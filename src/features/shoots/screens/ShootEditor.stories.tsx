@@ -4,6 +4,9 @@ import {
   categories,
   clearShoot,
   distantShoot,
+  longNameBoard,
+  longNameCategory,
+  longNameShoot,
   ownedBoard,
   wetShoot,
 } from '../../../../dev/fixtures/shoots';
@@ -73,5 +76,13 @@ export const RefusedWithoutForecast: Story = {
     values: { ...values, categoryId: 'deleted' },
     forecast: { isLoading: false, isStale: false },
     refusalMessage: 'This category no longer exists.',
+  },
+};
+export const LongNames: Story = {
+  args: {
+    shoot: longNameShoot,
+    values: getShootValues(longNameShoot),
+    categories: [longNameCategory],
+    boards: [longNameBoard],
   },
 };

@@ -108,6 +108,7 @@ func TestServerRefusesInvalidSetting(t *testing.T) {
 		{"JWT_SECRET", ""},
 		{"JWT_SECRET", "change-me"},
 		{"JWT_SECRET", strings.Repeat("secret", 8)},
+		{"DATABASE_MAX_CONNECTIONS", "1"},
 		{"AUTH_REQUESTS_PER_MINUTE", "0"},
 		{"SMTP_PORT", "submission"},
 		{"TRUSTED_PROXIES", "the-proxy"},

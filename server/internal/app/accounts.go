@@ -9,7 +9,7 @@ import (
 )
 
 func (a *App) wireAccounts() (err error) {
-	a.Users = user.NewService(user.NewStore(a.DB), a.DB, a.Clock, a.Logger)
+	a.Users = user.NewService(a.DB, a.Clock)
 	a.Auth, err = auth.NewService(auth.Dependencies{
 		DB:             a.DB,
 		Clock:          a.Clock,

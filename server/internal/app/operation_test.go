@@ -48,9 +48,15 @@ func (o operation) listURLParameters() []*openapi3.Parameter {
 	return parameters
 }
 
-func (o operation) getJSONBodySchema() *openapi3.Schema {
-	if o.RequestBody == nil || o.RequestBody.Value.Content["application/json"] == nil {
+// getBodySchema returns nil for an operation without a body.
+func (o operation) getBodySchema() *openapi3.Schema {
+	if o.RequestBody == nil {
 		return nil
 	}
-	return o.RequestBody.Value.Content["application/json"].Schema.Value
+	content := o.RequestBody.Value.Content
+	return cmp.Or(content["application/json"], content["multipart/form-data"]).Schema.Value
+}
+
+func (o operation) hasMultipartBody() bool {
+	return o.RequestBody != nil && o.RequestBody.Value.Content["multipart/form-data"] != nil
 }

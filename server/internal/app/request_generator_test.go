@@ -7,6 +7,7 @@ import (
 	"net/url"
 	"slices"
 	"strings"
+	"testing"
 	"time"
 
 	"github.com/getkin/kin-openapi/openapi3"
@@ -24,10 +25,16 @@ var unusualTexts = []string{
 // plausibleTextsByField lets requests pass the rules that the schema does not express.
 var plausibleTextsByField = map[string]string{"timezone": "Europe/Oslo", "email": "ana@example.test"}
 
+// knownValues are favoured over random ones, so that requests reach existing records.
+type knownValues struct {
+	ids  []string
+	jpeg []byte
+}
+
 // generatedRequest holds schema-valid input for one operation.
 type generatedRequest struct {
 	operation  operation
-	knownIDs   []string
+	known      knownValues
 	parameters map[string]any
 	body       any
 	fields     []generatedField
@@ -40,13 +47,12 @@ type generatedField struct {
 	schema *openapi3.Schema
 }
 
-// drawRequest favours knownIDs for UUIDs, so that requests reach existing records.
-func drawRequest(t *rapid.T, target operation, knownIDs []string) *generatedRequest {
-	request := &generatedRequest{operation: target, knownIDs: knownIDs, parameters: map[string]any{}}
+func drawRequest(t *rapid.T, target operation, known knownValues) *generatedRequest {
+	request := &generatedRequest{operation: target, known: known, parameters: map[string]any{}}
 	for _, parameter := range target.listURLParameters() {
 		request.drawField(t, request.parameters, parameter.Name, parameter.Schema.Value)
 	}
-	if schema := target.getJSONBodySchema(); schema != nil {
+	if schema := target.getBodySchema(); schema != nil {
 		request.body = request.drawValue(t, "body", schema)
 	}
 	return request
@@ -57,7 +63,10 @@ func (r *generatedRequest) drawField(t *rapid.T, parent map[string]any, name str
 		schema = schema.AllOf[0].Value
 	}
 	parent[name] = r.drawValue(t, name, schema)
-	r.fields = append(r.fields, generatedField{parent: parent, name: name, schema: schema})
+	// A file has no value that the schema forbids.
+	if schema.Format != "binary" {
+		r.fields = append(r.fields, generatedField{parent: parent, name: name, schema: schema})
+	}
 }
 
 func (r *generatedRequest) drawValue(t *rapid.T, name string, schema *openapi3.Schema) any {
@@ -70,6 +79,9 @@ func (r *generatedRequest) drawValue(t *rapid.T, name string, schema *openapi3.S
 		return rapid.Int64Range(int64(optional.GetOr(schema.Min, -1<<62)), int64(optional.GetOr(schema.Max, 1<<62))).Draw(t, name)
 	case schema.Type.Is("number"):
 		return rapid.Float64Range(optional.GetOr(schema.Min, -1e300), optional.GetOr(schema.Max, 1e300)).Draw(t, name)
+	case schema.Format == "binary":
+		truncated := r.known.jpeg[:rapid.IntRange(0, len(r.known.jpeg)).Draw(t, "length")]
+		return rapid.OneOf(rapid.Just(r.known.jpeg), rapid.Just(truncated), rapid.SliceOf(rapid.Byte())).Draw(t, name)
 	case schema.Type.Is("string"):
 		return r.drawString(t, name, schema)
 	case schema.Type.Is("array"):
@@ -92,8 +104,8 @@ func (r *generatedRequest) drawValue(t *rapid.T, name string, schema *openapi3.S
 func (r *generatedRequest) drawString(t *rapid.T, name string, schema *openapi3.Schema) string {
 	isPlausible := rapid.SampledFrom([]bool{true, true, false}).Draw(t, "is plausible")
 	switch {
-	case schema.Format == "uuid" && isPlausible && len(r.knownIDs) > 0:
-		return rapid.SampledFrom(r.knownIDs).Draw(t, name)
+	case schema.Format == "uuid" && isPlausible && len(r.known.ids) > 0:
+		return rapid.SampledFrom(r.known.ids).Draw(t, name)
 	case schema.Format == "uuid":
 		return rapid.Make[uuid.UUID]().Draw(t, name).String()
 	case schema.Format == "date-time" && isPlausible:
@@ -112,10 +124,6 @@ func (r *generatedRequest) drawString(t *rapid.T, name string, schema *openapi3.
 
 // corruptField replaces one field with a value that its schema or the router forbids.
 func (r *generatedRequest) corruptField(t *rapid.T) {
-	if len(r.fields) == 0 {
-		r.body = []byte("{")
-		return
-	}
 	field := rapid.SampledFrom(r.fields).Draw(t, "field")
 	field.parent[field.name] = rapid.SampledFrom(listInvalidValues(field.schema)).Draw(t, "invalid value")
 }
@@ -148,4 +156,11 @@ func (r *generatedRequest) formatURL() string {
 		}
 	}
 	return path + "?" + query.Encode()
+}
+
+func (r *generatedRequest) encodeBody(t *testing.T) (content []byte, contentType string) {
+	if r.operation.hasMultipartBody() {
+		return apptest.EncodeBody(t, apptest.EncodeForm(t, r.body.(apptest.Object)))
+	}
+	return apptest.EncodeBody(t, r.body)
 }

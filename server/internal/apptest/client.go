@@ -7,6 +7,7 @@ import (
 	"net/http"
 	"net/http/httptest"
 	"sync"
+	"testing"
 
 	"github.com/stretchr/testify/assert"
 )
@@ -14,8 +15,7 @@ import (
 // Object is a JSON object in a request body.
 type Object = map[string]any
 
-// Client sends requests to the router. A body of type []byte is sent unchanged, and any other as
-// JSON. It is safe for concurrent use.
+// Client sends requests to the router. It is safe for concurrent use.
 type Client struct {
 	server *Server
 	header http.Header
@@ -68,9 +68,10 @@ func (c Client) Delete(path string) *Response {
 // Send sends a request, and fails the test if the response violates the OpenAPI file.
 func (c Client) Send(method, path string, body any) *Response {
 	t := c.server.t
-	request := httptest.NewRequestWithContext(t.Context(), method, path, bytes.NewReader(c.encodeBody(body)))
+	content, contentType := EncodeBody(t, body)
+	request := httptest.NewRequestWithContext(t.Context(), method, path, bytes.NewReader(content))
 	if body != nil {
-		request.Header.Set("Content-Type", "application/json")
+		request.Header.Set("Content-Type", contentType)
 	}
 	if c.getAccessToken != nil {
 		request.Header.Set("Authorization", "Bearer "+c.getAccessToken())
@@ -84,13 +85,20 @@ func (c Client) Send(method, path string, body any) *Response {
 	return response
 }
 
-func (c Client) encodeBody(body any) []byte {
-	if raw, isRaw := body.([]byte); isRaw || body == nil {
-		return raw
+// EncodeBody encodes a request body as JSON, unless it is nil, a []byte or a Form.
+func EncodeBody(t testing.TB, body any) (content []byte, contentType string) {
+	switch body := body.(type) {
+	case nil:
+		return nil, ""
+	case Form:
+		return body.Body, body.ContentType
+	case []byte:
+		return body, "application/json"
+	default:
+		encoded, err := json.Marshal(body)
+		assert.NoError(t, err, "encode request body")
+		return encoded, "application/json"
 	}
-	encoded, err := json.Marshal(body)
-	assert.NoError(c.server.t, err, "encode request body")
-	return encoded
 }
 
 // SendConcurrently calls send from requestCount goroutines and counts the responses by status.

@@ -19,7 +19,7 @@ import (
 	"sunslate.app/server/internal/timezone"
 )
 
-// namingRadiusKm is how near a saved location must be to lend its name to a position.
+// namingRadiusKm is how near a saved location must be for a position to take its name.
 const namingRadiusKm = 1
 
 // account is what the user's questions can refer to.
@@ -70,7 +70,7 @@ func (s *Service) loadAccount(ctx context.Context, userID uuid.UUID, message api
 	if err != nil {
 		return account{}, err
 	}
-	shoots, err := s.Shoots.List(ctx, userID)
+	shoots, err := s.Shoots.ListActive(ctx, userID)
 	if err != nil {
 		return account{}, err
 	}
@@ -82,9 +82,6 @@ func (s *Service) loadAccount(ctx context.Context, userID uuid.UUID, message api
 			places = append(places, saved.Place)
 		}
 	}
-	shoots = slices.DeleteFunc(shoots, func(shoot api.Shoot) bool {
-		return shoot.Status != api.ShootStatusUpcoming && shoot.Status != api.ShootStatusToday
-	})
 	return account{userID: userID, units: owner.Units, preferences: preferences, places: places, shoots: shoots}, nil
 }
 
@@ -124,10 +121,6 @@ func (a account) selectPlaces(parsed question.Question) []api.Place {
 	}
 }
 
-// selectProfile returns the user's preferences, or a preset when shootType is not their own.
 func (a account) selectProfile(shootType *api.ShootType) scoring.Profile {
-	if shootType == nil || *shootType == a.preferences.ShootType {
-		return preference.ToScoringProfile(a.preferences.ShootType, a.preferences.Effective)
-	}
-	return preference.ToScoringProfile(*shootType, preference.GetPreset(*shootType))
+	return a.preferences.SelectScoringProfile(optional.GetOr(shootType, ""))
 }

@@ -11,6 +11,7 @@ import (
 	"sunslate.app/server/internal/assistant/question"
 	"sunslate.app/server/internal/assistant/wording"
 	"sunslate.app/server/internal/geo"
+	"sunslate.app/server/internal/optional"
 	"sunslate.app/server/internal/provider"
 	"sunslate.app/server/internal/scoring"
 	"sunslate.app/server/internal/timezone"
@@ -41,7 +42,7 @@ func (s *Service) composeReply(ctx context.Context, userID uuid.UUID, message ap
 	if err != nil {
 		return parsed, reply, err
 	}
-	style := wording.Style{IsImperial: owner.units == api.UnitsImperial, Is24Hour: message.Is24Hour != nil && *message.Is24Hour}
+	style := wording.Style{Units: owner.units, Is24Hour: optional.GetOr(message.Is24Hour, false)}
 	return parsed, buildReply(input, style, currentForecast.Attributions), nil
 }
 

@@ -91,3 +91,16 @@ func TestInvalidTextIsRefusedWithItsCause(t *testing.T) {
 		assert.Equal(t, expected, user.Post(messagesPath, newMessage(text)).RequireInvalidField("text"))
 	}
 }
+
+func TestConcurrentRetriesOfTheLastAllowedMessageAllGetItsReply(t *testing.T) {
+	user := newFineServer(t).NewFreeUser()
+	for range 4 {
+		askQuestion(user, "When is sunset?")
+	}
+	message := newMessage("When should I shoot?")
+	message.ID = new(uuid.New())
+
+	countByStatus := apptest.SendConcurrently(10, func(int) *apptest.Response { return user.Post(messagesPath, message) })
+
+	assert.Equal(t, map[int]int{http.StatusOK: 10}, countByStatus)
+}

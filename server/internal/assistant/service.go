@@ -62,8 +62,8 @@ func (s *Service) Reply(ctx context.Context, userID uuid.UUID, message api.Assis
 	if state.hasAnswered(message.ID) {
 		return state.LastReply, nil
 	}
-	// This check only spares the providers a request; the one in recordReply is atomic.
-	if err := s.checkLimit(ctx, userID); err != nil {
+	// This check only avoids provider requests; the one in recordReply is atomic.
+	if err := s.checkLimit(ctx, state); err != nil {
 		return api.AssistantReply{}, err
 	}
 
@@ -74,26 +74,25 @@ func (s *Service) Reply(ctx context.Context, userID uuid.UUID, message api.Assis
 	return s.recordReply(ctx, userID, message.ID, parsed, reply)
 }
 
-func (s *Service) checkLimit(ctx context.Context, userID uuid.UUID) error {
-	return s.Plans.CheckLimit(ctx, userID, plan.AssistantMessages, func(ctx context.Context) (int64, error) {
-		usage, err := s.GetUsage(ctx, userID)
-		return int64(usage.MessageCount), err
+func (s *Service) checkLimit(ctx context.Context, state conversation) error {
+	return s.Plans.CheckLimit(ctx, state.UserID, plan.AssistantMessages, func(context.Context) (int64, error) {
+		return int64(state.getUsage(s.Clock.Now()).MessageCount), nil
 	})
 }
 
 // recordReply counts reply against the limit, and returns it with the new usage.
 func (s *Service) recordReply(ctx context.Context, userID uuid.UUID, messageID *uuid.UUID, parsed question.Question, reply api.AssistantReply) (api.AssistantReply, error) {
 	err := s.DB.Transaction(ctx, func(ctx context.Context) error {
-		if err := s.checkLimit(ctx, userID); err != nil {
-			return err
-		}
-		state, err := s.store.get(ctx, userID)
+		state, err := s.store.getForUpdate(ctx, userID)
 		if err != nil {
 			return err
 		}
 		if state.hasAnswered(messageID) {
 			reply = state.LastReply
 			return nil
+		}
+		if err := s.checkLimit(ctx, state); err != nil {
+			return err
 		}
 
 		now := s.Clock.Now()

@@ -66,6 +66,14 @@ func (s store) get(ctx context.Context, userID uuid.UUID) (conversation, error) 
 	return result, nil
 }
 
+// getForUpdate uses an advisory lock, because a user's first message has no row to lock.
+func (s store) getForUpdate(ctx context.Context, userID uuid.UUID) (conversation, error) {
+	if err := s.db.AcquireLock(ctx, "conversation:"+userID.String()); err != nil {
+		return conversation{}, err
+	}
+	return s.get(ctx, userID)
+}
+
 func (s store) save(ctx context.Context, value conversation) error {
 	if err := s.db.WithContext(ctx).Clauses(clause.OnConflict{UpdateAll: true}).Create(&value).Error; err != nil {
 		return fmt.Errorf("save conversation: %w", err)

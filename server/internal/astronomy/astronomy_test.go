@@ -14,7 +14,7 @@ import (
 
 func TestSolarDayIncludesASunsetPastMidnight(t *testing.T) {
 	reykjavik := geo.Point{Lat: 64.15, Lon: -21.94}
-	day := astronomy.SolarDay(reykjavik, localdate.New(2027, time.June, 21), time.UTC)
+	day := astronomy.FindSolarDay(reykjavik, localdate.New(2027, time.June, 21), time.UTC)
 
 	events := astronomy.FindSunEvents(reykjavik, day, astronomy.HorizonAltitude)
 
@@ -25,7 +25,7 @@ func TestSolarDayIncludesASunsetPastMidnight(t *testing.T) {
 
 func TestPolarNightHasOneGoldenInterval(t *testing.T) {
 	point := geo.Point{Lat: 69.12, Lon: 18.12}
-	day := astronomy.SolarDay(point, localdate.New(2019, time.December, 25), time.UTC)
+	day := astronomy.FindSolarDay(point, localdate.New(2019, time.December, 25), time.UTC)
 
 	var phases []astronomy.Phase
 	for _, interval := range astronomy.FindLightIntervals(point, day) {
@@ -35,14 +35,14 @@ func TestPolarNightHasOneGoldenInterval(t *testing.T) {
 	assert.Equal(t, []astronomy.Phase{"night", "blue", "golden", "blue", "night"}, phases)
 }
 
-func TestFindStretchesIncludesBothEndsOfTheInterval(t *testing.T) {
+func TestFindIntervalsIncludesBothEndsOfTheInterval(t *testing.T) {
 	start := time.Date(2027, time.January, 1, 0, 0, 0, 0, time.UTC)
 	interval := astronomy.Interval{Start: start, End: start.Add(3 * time.Hour)}
 
-	stretches := astronomy.FindStretches(interval, func(instant time.Time) bool { return instant.Hour() != 1 })
+	matches := astronomy.FindIntervals(interval, func(instant time.Time) bool { return instant.Hour() != 1 })
 
 	assert.Equal(t, []astronomy.Interval{
 		{Start: start, End: start.Add(time.Hour)},
 		{Start: start.Add(2 * time.Hour), End: interval.End},
-	}, stretches)
+	}, matches)
 }

@@ -49,9 +49,9 @@ func TestConformancePositionsMatchPyEphem(t *testing.T) {
 		instant, err := time.Parse(time.RFC3339, row[1])
 		require.NoError(t, err)
 
-		assert.InDelta(t, parseNumber(t, row[sunColumn]), astronomy.SunAltitude(point, instant), 0.02, row)
-		assert.InDelta(t, parseNumber(t, row[moonColumn]), astronomy.MoonAltitude(point, instant), 0.02, row)
-		assert.InDelta(t, 100*parseNumber(t, row[illuminationColumn]), astronomy.MoonIllumination(instant), 0.1, row)
+		assert.InDelta(t, parseNumber(t, row[sunColumn]), astronomy.ComputeSunAltitude(point, instant), 0.02, row)
+		assert.InDelta(t, parseNumber(t, row[moonColumn]), astronomy.ComputeMoonAltitude(point, instant), 0.02, row)
+		assert.InDelta(t, 100*parseNumber(t, row[illuminationColumn]), astronomy.ComputeMoonIllumination(instant), 0.1, row)
 		assert.Equal(t, parseNumber(t, row[galacticCenterColumn]) > -34.0/60, astronomy.IsGalacticCenterVisible(point, instant), row)
 	}
 }

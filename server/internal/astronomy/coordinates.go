@@ -32,13 +32,13 @@ func wrapAngle(degrees, period float64) float64 {
 	return degrees - period*math.Floor(degrees/period)
 }
 
-func daysSinceJ2000(instant time.Time) float64 {
+func toJ2000Days(instant time.Time) float64 {
 	return float64(instant.UnixMilli()-j2000UnixMilli) / 86_400_000
 }
 
-// julianCenturies returns centuries since J2000 in Terrestrial Time, with Espenak's ΔT for 2005–2050.
-func julianCenturies(instant time.Time) float64 {
-	days := daysSinceJ2000(instant)
+// toJulianCenturies returns centuries since J2000 in Terrestrial Time, with Espenak's ΔT for 2005–2050.
+func toJulianCenturies(instant time.Time) float64 {
+	days := toJ2000Days(instant)
 	years := days / 365.2425
 	deltaTSeconds := 62.92 + 0.32217*years + 0.005589*years*years
 	return (days + deltaTSeconds/86_400) / daysPerCentury
@@ -58,11 +58,11 @@ func toEquatorial(longitude, latitude, t float64) equatorial {
 	}
 }
 
-func (e equatorial) hourAngle(point geo.Point, instant time.Time) float64 {
-	siderealTime := 280.46061837 + 360.98564736629*daysSinceJ2000(instant)
+func (e equatorial) computeHourAngle(point geo.Point, instant time.Time) float64 {
+	siderealTime := 280.46061837 + 360.98564736629*toJ2000Days(instant)
 	return siderealTime + point.Lon - e.rightAscension
 }
 
-func (e equatorial) altitude(point geo.Point, instant time.Time) float64 {
-	return asin(sin(point.Lat)*sin(e.declination) + cos(point.Lat)*cos(e.declination)*cos(e.hourAngle(point, instant)))
+func (e equatorial) computeAltitude(point geo.Point, instant time.Time) float64 {
+	return asin(sin(point.Lat)*sin(e.declination) + cos(point.Lat)*cos(e.declination)*cos(e.computeHourAngle(point, instant)))
 }

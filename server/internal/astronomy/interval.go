@@ -32,26 +32,26 @@ func findChange(interval Interval, condition func(time.Time) bool) time.Time {
 	return interval.End
 }
 
-// samplingStep is the shortest stretch that FindStretches is certain to find.
+// samplingStep is the shortest interval that FindIntervals is certain to find.
 const samplingStep = 10 * time.Minute
 
-// FindStretches returns the parts of interval in which condition holds, in time order.
-func FindStretches(interval Interval, condition func(time.Time) bool) []Interval {
-	var stretches []Interval
-	stretchStart, holds := interval.Start, condition(interval.Start)
+// FindIntervals returns the parts of interval in which condition holds, in time order.
+func FindIntervals(interval Interval, condition func(time.Time) bool) []Interval {
+	var matches []Interval
+	matchStart, isMatching := interval.Start, condition(interval.Start)
 	for start := interval.Start; start.Before(interval.End); start = start.Add(samplingStep) {
 		step := Interval{start, start.Add(min(samplingStep, interval.End.Sub(start)))}
-		if condition(step.End) == holds {
+		if condition(step.End) == isMatching {
 			continue
 		}
 		change := findChange(step, condition)
-		if holds {
-			stretches = append(stretches, Interval{stretchStart, change})
+		if isMatching {
+			matches = append(matches, Interval{matchStart, change})
 		}
-		stretchStart, holds = change, !holds
+		matchStart, isMatching = change, !isMatching
 	}
-	if holds {
-		stretches = append(stretches, Interval{stretchStart, interval.End})
+	if isMatching {
+		matches = append(matches, Interval{matchStart, interval.End})
 	}
-	return stretches
+	return matches
 }

@@ -26,14 +26,14 @@ const (
 	dayAltitude      = 6
 )
 
-// LightInterval is an unbroken stretch of one phase.
+// LightInterval is an unbroken interval of one phase.
 type LightInterval struct {
 	Interval
 	Phase Phase
 }
 
-// PhaseOf returns the phase at a sun altitude.
-func PhaseOf(altitude float64) Phase {
+// ClassifyAltitude returns the phase at a sun altitude.
+func ClassifyAltitude(altitude float64) Phase {
 	switch {
 	case altitude > dayAltitude:
 		return PhaseDay
@@ -59,7 +59,7 @@ func FindLightIntervals(point geo.Point, interval Interval) []LightInterval {
 	intervals := make([]LightInterval, len(boundaries)-1)
 	for index := range intervals {
 		part := Interval{boundaries[index], boundaries[index+1]}
-		intervals[index] = LightInterval{part, PhaseOf(SunAltitude(point, part.Start.Add(part.Duration()/2)))}
+		intervals[index] = LightInterval{part, ClassifyAltitude(ComputeSunAltitude(point, part.Start.Add(part.Duration()/2)))}
 	}
 	return intervals
 }

@@ -54,15 +54,15 @@ func locateMoon(t float64) eclipticPosition {
 
 // observeMoon returns the topocentric altitude of the moon's centre and its apparent radius.
 func observeMoon(point geo.Point, instant time.Time) (altitude, radius float64) {
-	t := julianCenturies(instant)
+	t := toJulianCenturies(instant)
 	moon := locateMoon(t)
-	geocentricAltitude := toEquatorial(moon.longitude, moon.latitude, t).altitude(point, instant)
+	geocentricAltitude := toEquatorial(moon.longitude, moon.latitude, t).computeAltitude(point, instant)
 	parallax := asin(earthRadiusKm / moon.distanceKm * cos(geocentricAltitude))
 	return geocentricAltitude - parallax, asin(moonRadiusKm / moon.distanceKm)
 }
 
-// MoonAltitude returns the topocentric altitude of the moon's centre.
-func MoonAltitude(point geo.Point, instant time.Time) float64 {
+// ComputeMoonAltitude returns the topocentric altitude of the moon's centre.
+func ComputeMoonAltitude(point geo.Point, instant time.Time) float64 {
 	altitude, _ := observeMoon(point, instant)
 	return altitude
 }
@@ -73,11 +73,11 @@ func IsMoonVisible(point geo.Point, instant time.Time) bool {
 	return altitude+radius+horizonRefraction > 0
 }
 
-// MoonIllumination returns the lit part of the disc in percent (chapter 48).
-func MoonIllumination(instant time.Time) float64 {
-	t := julianCenturies(instant)
+// ComputeMoonIllumination returns the lit part of the disc in percent (chapter 48).
+func ComputeMoonIllumination(instant time.Time) float64 {
+	t := toJulianCenturies(instant)
 	moon := locateMoon(t)
-	elongation := 90 - asin(cos(moon.latitude)*cos(moon.longitude-sunLongitude(t)))
+	elongation := 90 - asin(cos(moon.latitude)*cos(moon.longitude-computeSunLongitude(t)))
 	phaseAngle := atan2(sunDistanceKm*sin(elongation), moon.distanceKm-sunDistanceKm*cos(elongation))
 	return 50 * (1 + cos(phaseAngle))
 }
@@ -85,7 +85,7 @@ func MoonIllumination(instant time.Time) float64 {
 // IsGalacticCenterVisible reports whether the core of the Milky Way is above the horizon.
 func IsGalacticCenterVisible(point geo.Point, instant time.Time) bool {
 	// Sagittarius A* at J2000, with precession as a linear term.
-	t := julianCenturies(instant)
+	t := toJulianCenturies(instant)
 	center := equatorial{rightAscension: 266.41683 + 1.589*t, declination: -29.00781 - 0.033*t}
-	return center.altitude(point, instant)+horizonRefraction > 0
+	return center.computeAltitude(point, instant)+horizonRefraction > 0
 }

@@ -16,8 +16,8 @@ type SunEvent struct {
 	IsRising bool
 }
 
-// sunLongitude returns the ecliptic longitude with aberration at t Julian centuries (chapter 25).
-func sunLongitude(t float64) float64 {
+// computeSunLongitude returns the ecliptic longitude with aberration at t Julian centuries (chapter 25).
+func computeSunLongitude(t float64) float64 {
 	meanLongitude := 280.46646 + 36000.76983*t + 0.0003032*t*t
 	anomaly := 357.52911 + 35999.05029*t - 0.0001537*t*t
 	equationOfCenter := (1.914602-0.004817*t-0.000014*t*t)*sin(anomaly) +
@@ -26,13 +26,13 @@ func sunLongitude(t float64) float64 {
 }
 
 func locateSun(instant time.Time) equatorial {
-	t := julianCenturies(instant)
-	return toEquatorial(sunLongitude(t), 0, t)
+	t := toJulianCenturies(instant)
+	return toEquatorial(computeSunLongitude(t), 0, t)
 }
 
-// SunAltitude returns the altitude of the sun's centre.
-func SunAltitude(point geo.Point, instant time.Time) float64 {
-	return locateSun(instant).altitude(point, instant)
+// ComputeSunAltitude returns the altitude of the sun's centre.
+func ComputeSunAltitude(point geo.Point, instant time.Time) float64 {
+	return locateSun(instant).computeAltitude(point, instant)
 }
 
 // findCulmination returns the instant nearest to estimate at which the sun's hour angle is a
@@ -40,15 +40,15 @@ func SunAltitude(point geo.Point, instant time.Time) float64 {
 func findCulmination(point geo.Point, estimate time.Time, period float64) time.Time {
 	const timePerDegree = float64(4 * time.Minute)
 	for range 2 {
-		excess := wrapAngle(locateSun(estimate).hourAngle(point, estimate)+period/2, period) - period/2
+		excess := wrapAngle(locateSun(estimate).computeHourAngle(point, estimate)+period/2, period) - period/2
 		estimate = estimate.Add(-time.Duration(excess * timePerDegree))
 	}
 	return estimate
 }
 
-// SolarDay returns the time between the solar midnights around the solar noon of date. The sunrise
+// FindSolarDay returns the time between the solar midnights around the solar noon of date. The sunrise
 // and sunset within it are the ones listed for date, even when one falls on another date.
-func SolarDay(point geo.Point, date localdate.Date, zone *time.Location) Interval {
+func FindSolarDay(point geo.Point, date localdate.Date, zone *time.Location) Interval {
 	noon := findCulmination(point, date.At(12*time.Hour, zone), 360)
 	return Interval{
 		Start: findCulmination(point, noon.Add(-12*time.Hour), 180),
@@ -58,7 +58,7 @@ func SolarDay(point geo.Point, date localdate.Date, zone *time.Location) Interva
 
 // FindSunEvents returns every crossing of altitude within interval, in time order.
 func FindSunEvents(point geo.Point, interval Interval, altitude float64) []SunEvent {
-	isAbove := func(instant time.Time) bool { return SunAltitude(point, instant) > altitude }
+	isAbove := func(instant time.Time) bool { return ComputeSunAltitude(point, instant) > altitude }
 	var events []SunEvent
 	// Altitude is monotonic between culminations, so each segment has one crossing at most.
 	culmination := findCulmination(point, interval.Start, 180)

@@ -151,3 +151,15 @@ func TestNoShootCreatedDuringARemovalStaysWithTheRemovedMember(t *testing.T) {
 		assert.Equal(t, board.Owner.ID, shoot.OwnerID)
 	}
 }
+
+func TestAShootThatLeavesItsBoardKeepsOnlyItsOwnersCategory(t *testing.T) {
+	board := apptest.New(t).NewBoard()
+	for categoryOwner, isKept := range map[*apptest.User]bool{board.Owner: true, board.AddMember(api.BoardRoleEditor): false} {
+		shoot := board.Owner.CreateShoot(object{"boardId": board.ID})
+		categoryOwner.EditShoot(shoot, object{"categoryId": categoryOwner.CreateCategory("Family").ID})
+
+		moved := board.Owner.EditShoot(shoot, object{"boardId": nil})
+
+		assert.Equal(t, isKept, moved.Category != nil)
+	}
+}

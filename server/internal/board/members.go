@@ -3,6 +3,7 @@ package board
 import (
 	"context"
 	"errors"
+	"fmt"
 
 	"github.com/google/uuid"
 
@@ -10,7 +11,16 @@ import (
 	"sunslate.app/server/internal/apperror"
 )
 
+const (
+	maxBoardsPerUser   = 20
+	maxMembersPerBoard = 50
+)
+
 var (
+	errBoardLimit = apperror.New(apperror.KindConflict, "board_limit",
+		fmt.Sprintf("You can be on up to %d boards. Leave or delete one first.", maxBoardsPerUser))
+	errMemberLimit = apperror.New(apperror.KindConflict, "member_limit",
+		fmt.Sprintf("This board is full with %d members. Ask its owner to make room.", maxMembersPerBoard))
 	errOwnerCannotLeave = apperror.New(apperror.KindForbidden, "owner_cannot_leave", "You own this board. Delete it instead of leaving.")
 	errOwnerRoleFixed   = apperror.New(apperror.KindForbidden, "owner_role_fixed", "The owner's role can't be changed.")
 )
@@ -96,9 +106,20 @@ func (s *Service) DetachUser(ctx context.Context, userID uuid.UUID) error {
 	return nil
 }
 
+// addMember counts after inserting, so that an existing member passes at either limit. Call it in
+// a transaction.
 func (s *Service) addMember(ctx context.Context, member boardMember) error {
 	if err := s.store.insertMemberIfAbsent(ctx, member); err != nil {
 		return err
 	}
-	return s.publisher.PublishBoardChanged(ctx, member.BoardID)
+	switch memberCount, boardCount, err := s.store.countMemberships(ctx, member); {
+	case err != nil:
+		return err
+	case memberCount > maxMembersPerBoard:
+		return errMemberLimit
+	case boardCount > maxBoardsPerUser:
+		return errBoardLimit
+	default:
+		return s.publisher.PublishBoardChanged(ctx, member.BoardID)
+	}
 }

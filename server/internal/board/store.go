@@ -2,7 +2,6 @@ package board
 
 import (
 	"context"
-	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
@@ -58,34 +57,22 @@ func (s store) listMemberships(ctx context.Context, userID uuid.UUID) ([]members
 }
 
 func (s store) getMembership(ctx context.Context, userID, id uuid.UUID) (membership, error) {
-	var found membership
-	err := s.queryMemberships(ctx, userID).Take(&found, "boards.id = ?", id).Error
-	return found, translateLookupError(err, errNotFound)
+	return database.TakeRow[membership](s.queryMemberships(ctx, userID).Where("boards.id = ?", id), errNotFound)
 }
 
 // lock serializes changes to a board's members with each other and with adding shoots to it.
 func (s store) lock(ctx context.Context, id uuid.UUID) error {
-	return translateLookupError(s.queryForUpdate(ctx).Take(&board{}, "id = ?", id).Error, errNotFound)
+	_, err := database.TakeRow[board](s.queryForUpdate(ctx).Where("id = ?", id), errNotFound)
+	return err
 }
 
 func (s store) lockByInviteCode(ctx context.Context, inviteCode string) (uuid.UUID, error) {
-	var found board
-	err := s.queryForUpdate(ctx).Take(&found, "invite_code = ?", inviteCode).Error
-	return found.ID, translateLookupError(err, errUnknownCode)
+	found, err := database.TakeRow[board](s.queryForUpdate(ctx).Where("invite_code = ?", inviteCode), errUnknownCode)
+	return found.ID, err
 }
 
 func (s store) queryForUpdate(ctx context.Context) *gorm.DB {
 	return s.db.WithContext(ctx).Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate})
-}
-
-func translateLookupError(err, notFoundError error) error {
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return notFoundError
-	}
-	if err != nil {
-		return fmt.Errorf("select board: %w", err)
-	}
-	return nil
 }
 
 func (s store) insert(ctx context.Context, created board) error {
@@ -118,6 +105,19 @@ func (s store) insertMemberIfAbsent(ctx context.Context, member boardMember) err
 		return fmt.Errorf("insert board member: %w", err)
 	}
 	return nil
+}
+
+// countMemberships returns the number of members on member's board and of boards that its user is
+// on. The caller holds the board's lock; the lock here does the same for the user's count.
+func (s store) countMemberships(ctx context.Context, member boardMember) (memberCount, boardCount int, err error) {
+	if err := s.db.AcquireLock(ctx, "board_count:"+member.UserID.String()); err != nil {
+		return 0, 0, err
+	}
+	const query = "SELECT (SELECT count(*) FROM board_members WHERE board_id = ?), (SELECT count(*) FROM board_members WHERE user_id = ?)"
+	if err := s.db.WithContext(ctx).Raw(query, member.BoardID, member.UserID).Row().Scan(&memberCount, &boardCount); err != nil {
+		return 0, 0, fmt.Errorf("count board members: %w", err)
+	}
+	return memberCount, boardCount, nil
 }
 
 func (s store) updateMember(ctx context.Context, member boardMember) error {

@@ -2,12 +2,10 @@ package calendarfeed
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"time"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
 	"sunslate.app/server/internal/apperror"
@@ -35,15 +33,7 @@ func (s store) getByUser(ctx context.Context, userID uuid.UUID) (calendarFeed, e
 }
 
 func (s store) getByToken(ctx context.Context, token string) (calendarFeed, error) {
-	var feed calendarFeed
-	err := s.db.WithContext(ctx).Take(&feed, "token = ?", token).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return calendarFeed{}, errUnknownAddress
-	}
-	if err != nil {
-		return calendarFeed{}, fmt.Errorf("select calendar feed by token: %w", err)
-	}
-	return feed, nil
+	return database.TakeRow[calendarFeed](s.db.WithContext(ctx).Where("token = ?", token), errUnknownAddress)
 }
 
 // upsertColumn inserts feed, or updates only column when the user already has one.

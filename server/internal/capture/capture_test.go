@@ -1,6 +1,9 @@
 package capture_test
 
 import (
+	"context"
+	"errors"
+	"io"
 	"net/http"
 	"path"
 	"strings"
@@ -13,6 +16,8 @@ import (
 
 	"sunslate.app/server/internal/api"
 	"sunslate.app/server/internal/apptest"
+	"sunslate.app/server/internal/capture"
+	"sunslate.app/server/internal/database"
 )
 
 const cleanupJob = "delete-orphan-captures"
@@ -44,17 +49,38 @@ func TestViewerDownloadsImageUnchanged(t *testing.T) {
 	response := board.AddMember(api.BoardRoleViewer).Get(capturePath + "/image")
 
 	assert.Equal(t, "image/jpeg", response.Header.Get("Content-Type"))
-	assert.Equal(t, encodeJPEG(t, 8), response.Body)
+	assert.Equal(t, apptest.EncodeJPEG(t, 8), response.Body)
 }
 
 func TestRepeatedUploadStoresOneFile(t *testing.T) {
 	server, board, shoot := newBoardShoot(t)
 	capturePath := attachCapture(t, board.Owner, shoot)
 
-	newValidForm(t).send(board.Owner, capturePath).RequireStatus(http.StatusNoContent)
+	board.Owner.Put(capturePath, apptest.NewCaptureForm(t)).RequireStatus(http.StatusNoContent)
 
 	assert.Len(t, listCaptures(board.Owner, shoot), 1)
 	assert.Equal(t, 1, countFiles(t, server))
+}
+
+// lostCommitTransactor commits and reports a failure, as when the connection breaks during COMMIT.
+type lostCommitTransactor struct {
+	db *database.DB
+}
+
+func (l lostCommitTransactor) Transaction(ctx context.Context, run func(context.Context) error) error {
+	return errors.Join(l.db.Transaction(ctx, run), io.ErrUnexpectedEOF)
+}
+
+func TestImageSurvivesLostCommitAcknowledgement(t *testing.T) {
+	server, board, shoot := newBoardShoot(t)
+	service, err := capture.NewService(server.App.DB, server.App.Shoots, server.App.Config.UploadDirectory)
+	require.NoError(t, err)
+	service.SetTransactor(lostCommitTransactor{server.App.DB})
+	details, image := api.ScoutCapture{ID: uuid.New(), LocationName: "Pier", Timezone: "UTC"}, apptest.EncodeJPEG(t, 8)
+
+	require.ErrorIs(t, service.Attach(t.Context(), board.Owner.ID, shoot.ID, details, image), io.ErrUnexpectedEOF)
+
+	assert.Equal(t, image, board.Owner.Get(apptest.ShootPath(shoot)+"/captures/"+details.ID.String()+"/image").Body)
 }
 
 func TestInvalidImageIsRefused(t *testing.T) {
@@ -63,9 +89,9 @@ func TestInvalidImageIsRefused(t *testing.T) {
 		"text":     []byte("Meet at the north car park."),
 		"PNG":      []byte("\x89PNG\r\n\x1a\n"),
 		"empty":    {},
-		"too wide": encodeJPEG(t, 4097),
+		"too wide": apptest.EncodeJPEG(t, 4097),
 	} {
-		response := encodeForm(t, newFields(), content).send(board.Owner, newCapturePath(shoot))
+		response := board.Owner.Put(newCapturePath(shoot), apptest.NewCaptureForm(t, apptest.Object{"image": content}))
 
 		assert.NotEmpty(t, response.RequireInvalidField("image"), name)
 	}
@@ -75,6 +101,7 @@ func TestInvalidImageIsRefused(t *testing.T) {
 func TestInvalidFieldIsNamed(t *testing.T) {
 	_, board, shoot := newBoardShoot(t)
 	for _, invalid := range []struct{ field, value string }{
+		{"locationName", "  "},
 		{"locationName", " \x00 "},
 		{"locationName", "\xff"},
 		{"locationName", strings.Repeat("a", 81)},
@@ -83,18 +110,17 @@ func TestInvalidFieldIsNamed(t *testing.T) {
 		{"eventType", "noon"},
 		{"eventTime", "tomorrow"},
 	} {
-		fields := newFields()
-		fields[invalid.field] = invalid.value
+		form := apptest.NewCaptureForm(t, apptest.Object{invalid.field: invalid.value})
 
-		encodeForm(t, fields, encodeJPEG(t, 8)).send(board.Owner, newCapturePath(shoot)).RequireInvalidField(invalid.field)
+		board.Owner.Put(newCapturePath(shoot), form).RequireInvalidField(invalid.field)
 	}
 }
 
 func TestOversizedUploadIsRefused(t *testing.T) {
 	_, board, shoot := newBoardShoot(t)
-	content := append(encodeJPEG(t, 8), make([]byte, 5<<20)...)
+	content := append(apptest.EncodeJPEG(t, 8), make([]byte, 5<<20)...)
 
-	response := encodeForm(t, newFields(), content).send(board.Owner, newCapturePath(shoot))
+	response := board.Owner.Put(newCapturePath(shoot), apptest.NewCaptureForm(t, apptest.Object{"image": content}))
 
 	response.RequireError(http.StatusRequestEntityTooLarge, "body_too_large")
 }
@@ -102,10 +128,10 @@ func TestOversizedUploadIsRefused(t *testing.T) {
 func TestShootLimitHoldsUnderConcurrentUploads(t *testing.T) {
 	server, board, shoot := newBoardShoot(t)
 	uploaders := []*apptest.User{board.Owner, board.AddMember(api.BoardRoleEditor)}
-	upload := newValidForm(t)
+	upload := apptest.NewCaptureForm(t)
 
 	countByStatus := apptest.SendConcurrently(16, func(index int) *apptest.Response {
-		return upload.send(uploaders[index%2], newCapturePath(shoot))
+		return uploaders[index%2].Put(newCapturePath(shoot), upload)
 	})
 
 	assert.Equal(t, map[int]int{http.StatusNoContent: 12, http.StatusConflict: 4}, countByStatus)
@@ -120,7 +146,7 @@ func TestAccountLimitCountsEveryShoot(t *testing.T) {
 		SELECT gen_random_uuid(), shoot_id, uploader_id, gen_random_uuid(), location_name, lat, lon, timezone, event_type, event_time, saved_at
 		FROM captures, generate_series(1, 499)`).Error)
 
-	response := newValidForm(t).send(board.Owner, newCapturePath(board.Owner.CreateShoot()))
+	response := board.Owner.Put(newCapturePath(board.Owner.CreateShoot()), apptest.NewCaptureForm(t))
 
 	response.RequireError(http.StatusConflict, "capture_limit")
 }
@@ -129,7 +155,7 @@ func TestViewerCannotAttachOrRemove(t *testing.T) {
 	_, board, shoot := newBoardShoot(t)
 	viewer := board.AddMember(api.BoardRoleViewer)
 
-	newValidForm(t).send(viewer, newCapturePath(shoot)).RequireError(http.StatusForbidden, "read_only")
+	viewer.Put(newCapturePath(shoot), apptest.NewCaptureForm(t)).RequireError(http.StatusForbidden, "read_only")
 	viewer.Delete(attachCapture(t, board.Owner, shoot)).RequireError(http.StatusForbidden, "read_only")
 }
 
@@ -152,7 +178,7 @@ func TestNonMemberGetsNotFound(t *testing.T) {
 	nonMember.Get(path.Dir(capturePath)).RequireStatus(http.StatusNotFound)
 	nonMember.Get(capturePath + "/image").RequireStatus(http.StatusNotFound)
 	nonMember.Delete(capturePath).RequireStatus(http.StatusNotFound)
-	newValidForm(t).send(nonMember, newCapturePath(shoot)).RequireStatus(http.StatusNotFound)
+	nonMember.Put(newCapturePath(shoot), apptest.NewCaptureForm(t)).RequireStatus(http.StatusNotFound)
 }
 
 func TestRemovingCaptureDeletesOnlyItsFile(t *testing.T) {

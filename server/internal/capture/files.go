@@ -3,6 +3,7 @@ package capture
 import (
 	"errors"
 	"fmt"
+	"io"
 	"io/fs"
 	"os"
 	"path/filepath"
@@ -26,12 +27,23 @@ func (f fileStore) getPath(fileID uuid.UUID) string {
 	return filepath.Join(f.directory, fileID.String()+".jpg")
 }
 
+// write returns once content is on disk, so that a committed row has its file after a power failure.
 func (f fileStore) write(fileID uuid.UUID, content []byte) error {
-	return os.WriteFile(f.getPath(fileID), content, 0o600)
+	file, err := os.OpenFile(f.getPath(fileID), os.O_WRONLY|os.O_CREATE|os.O_TRUNC, 0o600)
+	if err != nil {
+		return err
+	}
+	_, err = file.Write(content)
+	return errors.Join(err, file.Sync(), file.Close())
 }
 
-func (f fileStore) read(fileID uuid.UUID) ([]byte, error) {
-	return os.ReadFile(f.getPath(fileID))
+func (f fileStore) open(fileID uuid.UUID) (file io.ReadCloser, sizeBytes int64, err error) {
+	info, err := os.Stat(f.getPath(fileID))
+	if err != nil {
+		return nil, 0, err
+	}
+	file, err = os.Open(f.getPath(fileID))
+	return file, info.Size(), err
 }
 
 // delete succeeds when the file is already gone, since another replica may have deleted it.

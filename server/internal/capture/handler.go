@@ -1,7 +1,6 @@
 package capture
 
 import (
-	"bytes"
 	"context"
 	"mime/multipart"
 
@@ -59,8 +58,8 @@ func (h handler) RemoveCapture(ctx context.Context, request capturesapi.RemoveCa
 }
 
 func (h handler) GetCaptureImage(ctx context.Context, request capturesapi.GetCaptureImageRequestObject) (capturesapi.GetCaptureImageResponseObject, error) {
-	image, err := h.service.ReadImage(ctx, principal.UserID(ctx), request.ID, request.CaptureID)
-	return capturesapi.GetCaptureImage200ImageJpegResponse{Body: bytes.NewReader(image), ContentLength: int64(len(image))}, err
+	image, sizeBytes, err := h.service.OpenImage(ctx, principal.UserID(ctx), request.ID, request.CaptureID)
+	return capturesapi.GetCaptureImage200ImageJpegResponse{Body: image, ContentLength: sizeBytes}, err
 }
 
 // parseUpload reads a form whose fields the router has validated against the OpenAPI schema.

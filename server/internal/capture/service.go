@@ -5,6 +5,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"io"
 	"slices"
 
 	"github.com/google/uuid"
@@ -64,13 +65,13 @@ func (s *Service) List(ctx context.Context, userID, shootID uuid.UUID) ([]api.Sh
 	return captures, nil
 }
 
-// ReadImage returns a capture's JPEG.
-func (s *Service) ReadImage(ctx context.Context, userID, shootID, id uuid.UUID) ([]byte, error) {
+// OpenImage returns a capture's JPEG, which the caller closes.
+func (s *Service) OpenImage(ctx context.Context, userID, shootID, id uuid.UUID) (image io.ReadCloser, sizeBytes int64, err error) {
 	found, err := s.store.getView(ctx, userID, shootID, id)
 	if err != nil {
-		return nil, err
+		return nil, 0, err
 	}
-	return s.files.read(found.FileID)
+	return s.files.open(found.FileID)
 }
 
 // Attach adds a capture to a shoot that the user can edit. It changes nothing when the shoot
@@ -84,13 +85,13 @@ func (s *Service) Attach(ctx context.Context, userID, shootID uuid.UUID, details
 		return err
 	}
 	created := capture{ScoutCapture: details, FileID: uuid.New(), ShootID: shootID, UploaderID: userID}
-	err := s.transactor.Transaction(ctx, func(ctx context.Context) error {
-		return s.insertWithinLimits(ctx, created, image)
+	// The file stays when COMMIT fails, because the row may have been committed nevertheless.
+	return s.transactor.Transaction(ctx, func(ctx context.Context) error {
+		if err := s.insertWithinLimits(ctx, created, image); err != nil {
+			return errors.Join(err, s.files.delete(created.FileID))
+		}
+		return nil
 	})
-	if err != nil {
-		return errors.Join(err, s.files.delete(created.FileID))
-	}
-	return nil
 }
 
 func (s *Service) insertWithinLimits(ctx context.Context, created capture, image []byte) error {

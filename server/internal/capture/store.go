@@ -65,9 +65,10 @@ func (s store) getView(ctx context.Context, userID, shootID, id uuid.UUID) (foun
 
 // lockCounts serializes the uploads of one user, and those to one shoot, until the transaction ends.
 func (s store) lockCounts(ctx context.Context, userID, shootID uuid.UUID) error {
-	const query = "SELECT pg_advisory_xact_lock(hashtextextended(?, 0)), pg_advisory_xact_lock(hashtextextended(?, 0))"
-	err := s.db.WithContext(ctx).Exec(query, "captures by "+userID.String(), "captures on "+shootID.String()).Error
-	return translateError("lock capture counts", err)
+	if err := s.db.AcquireLock(ctx, "captures_by_user:"+userID.String()); err != nil {
+		return err
+	}
+	return s.db.AcquireLock(ctx, "captures_on_shoot:"+shootID.String())
 }
 
 func (s store) countUploadedBy(ctx context.Context, userID uuid.UUID) (count int64, err error) {

@@ -1,12 +1,7 @@
 package capture_test
 
 import (
-	"bytes"
-	"image"
-	"image/jpeg"
-	"mime/multipart"
 	"net/http"
-	"net/textproto"
 	"os"
 	"testing"
 
@@ -17,56 +12,6 @@ import (
 	"sunslate.app/server/internal/apptest"
 )
 
-// form is an encoded multipart request body.
-type form struct {
-	contentType string
-	body        []byte
-}
-
-func encodeJPEG(t *testing.T, width int) []byte {
-	var encoded bytes.Buffer
-	require.NoError(t, jpeg.Encode(&encoded, image.NewGray(image.Rect(0, 0, width, 8)), nil))
-	return encoded.Bytes()
-}
-
-func newFields() map[string]string {
-	return map[string]string{
-		"locationName": "Baker Beach",
-		"lat":          "37.7936",
-		"lon":          "-122.4836",
-		"timezone":     "America/Los_Angeles",
-		"eventType":    "sunset",
-		"eventTime":    "2027-06-17T03:34:00.000Z",
-		"savedAt":      "2027-06-15T11:00:00.000Z",
-	}
-}
-
-// encodeForm declares content as image/jpeg, whatever it is.
-func encodeForm(t *testing.T, fields map[string]string, content []byte) form {
-	var body bytes.Buffer
-	writer := multipart.NewWriter(&body)
-	for name, value := range fields {
-		require.NoError(t, writer.WriteField(name, value))
-	}
-	part, err := writer.CreatePart(textproto.MIMEHeader{
-		"Content-Disposition": {multipart.FileContentDisposition("image", "capture.jpg")},
-		"Content-Type":        {"image/jpeg"},
-	})
-	require.NoError(t, err)
-	_, err = part.Write(content)
-	require.NoError(t, err)
-	require.NoError(t, writer.Close())
-	return form{contentType: writer.FormDataContentType(), body: body.Bytes()}
-}
-
-func newValidForm(t *testing.T) form {
-	return encodeForm(t, newFields(), encodeJPEG(t, 8))
-}
-
-func (f form) send(user *apptest.User, path string) *apptest.Response {
-	return user.WithHeader("Content-Type", f.contentType).Put(path, f.body)
-}
-
 func newCapturePath(shoot api.Shoot) string {
 	return apptest.ShootPath(shoot) + "/captures/" + uuid.NewString()
 }
@@ -74,7 +19,7 @@ func newCapturePath(shoot api.Shoot) string {
 // attachCapture returns the path of the new capture.
 func attachCapture(t *testing.T, user *apptest.User, shoot api.Shoot) string {
 	path := newCapturePath(shoot)
-	newValidForm(t).send(user, path).RequireStatus(http.StatusNoContent)
+	user.Put(path, apptest.NewCaptureForm(t)).RequireStatus(http.StatusNoContent)
 	return path
 }
 

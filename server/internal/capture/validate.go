@@ -4,7 +4,6 @@ import (
 	"bytes"
 	"fmt"
 	"image/jpeg"
-	"unicode/utf8"
 
 	"sunslate.app/server/internal/api"
 	"sunslate.app/server/internal/apperror"
@@ -17,7 +16,7 @@ const maxImageSidePixels = 4096
 // validateUpload checks what the OpenAPI schema cannot express. The image's type comes from its content.
 func validateUpload(details api.ScoutCapture, image []byte) error {
 	fields := map[string]string{}
-	if details.LocationName == "" || !utf8.ValidString(details.LocationName) {
+	if details.LocationName == "" {
 		fields["locationName"] = "Enter the name of the place."
 	}
 	if _, err := timezone.Load(details.Timezone); err != nil {

@@ -19,7 +19,7 @@ func (c Config) validate() error {
 	case isWeakSecret(c.JWTSecret):
 		return fmt.Errorf("JWT_SECRET must be at least %d random characters; generate one with `openssl rand -base64 48`", minSecretLength)
 	case c.DatabaseMaxConnections < 2:
-		return errors.New("DATABASE_MAX_CONNECTIONS must be at least 2")
+		return errors.New("DATABASE_MAX_CONNECTIONS must be at least 2, because the score refresh holds one connection for its lock")
 	case c.AuthRequestsPerMinute < 1:
 		return errors.New("AUTH_REQUESTS_PER_MINUTE must be at least 1")
 	}

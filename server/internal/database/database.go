@@ -24,19 +24,12 @@ const (
 	maxConnectionIdleTime = 5 * time.Minute
 )
 
-// Transactor runs a function atomically. Services depend on it instead of on GORM.
-type Transactor interface {
-	Transaction(ctx context.Context, run func(ctx context.Context) error) error
-}
-
 // DB is a connection pool. A transaction travels in the context, so the stores of several
 // features can take part in one.
 type DB struct {
 	orm  *gorm.DB
 	pool *sql.DB
 }
-
-type transactionKey struct{}
 
 // Open connects to the database at url. Its errors never contain the password.
 func Open(ctx context.Context, url string, maxConnections int) (*DB, error) {
@@ -75,21 +68,6 @@ func scanInstantsAsUTC(_ context.Context, connection *pgx.Conn) error {
 		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
 	})
 	return nil
-}
-
-// WithContext returns a GORM session that runs in the transaction of ctx, if it has one.
-func (db *DB) WithContext(ctx context.Context) *gorm.DB {
-	if transaction, ok := ctx.Value(transactionKey{}).(*gorm.DB); ok {
-		return transaction.WithContext(ctx)
-	}
-	return db.orm.WithContext(ctx)
-}
-
-// Transaction commits when run returns nil and rolls back otherwise. A nested call uses a savepoint.
-func (db *DB) Transaction(ctx context.Context, run func(ctx context.Context) error) error {
-	return db.WithContext(ctx).Transaction(func(transaction *gorm.DB) error {
-		return run(context.WithValue(ctx, transactionKey{}, transaction))
-	})
 }
 
 // Close waits for running queries and closes every connection.

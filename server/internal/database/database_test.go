@@ -4,6 +4,7 @@ import (
 	"context"
 	"fmt"
 	"net"
+	"sync"
 	"testing"
 	"time"
 
@@ -53,4 +54,23 @@ func TestPoolRecoversFromTerminatedConnection(t *testing.T) {
 	require.Error(t, db.WithContext(t.Context()).Exec("SELECT pg_terminate_backend(pg_backend_pid())").Error)
 
 	assert.Eventually(t, func() bool { return db.WithContext(t.Context()).Exec("SELECT 1").Error == nil }, 10*time.Second, 10*time.Millisecond)
+}
+
+func TestDeadlockedTransactionIsRetried(t *testing.T) {
+	db := databasetest.New(t)
+	var firstLocks, transactions sync.WaitGroup
+	firstLocks.Add(2)
+
+	for _, lockNames := range [][2]string{{"a", "b"}, {"b", "a"}} {
+		reportFirstLock := sync.OnceFunc(firstLocks.Done)
+		transactions.Go(func() {
+			assert.NoError(t, db.Transaction(t.Context(), func(ctx context.Context) error {
+				assert.NoError(t, db.AcquireLock(ctx, lockNames[0]))
+				reportFirstLock()
+				firstLocks.Wait()
+				return db.AcquireLock(ctx, lockNames[1])
+			}))
+		})
+	}
+	transactions.Wait()
 }

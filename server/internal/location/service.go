@@ -30,11 +30,6 @@ func (s *Service) List(ctx context.Context, userID uuid.UUID) ([]Location, error
 	return s.store.list(ctx, userID)
 }
 
-// Get returns one of the user's locations.
-func (s *Service) Get(ctx context.Context, userID, id uuid.UUID) (Location, error) {
-	return s.store.get(ctx, userID, id)
-}
-
 // Create saves place at the end of the user's list, within the plan's limit.
 func (s *Service) Create(ctx context.Context, userID uuid.UUID, place api.Place) (Location, error) {
 	place, err := NormalizePlace(place)

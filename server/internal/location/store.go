@@ -2,7 +2,6 @@ package location
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"strings"
 
@@ -50,24 +49,9 @@ func (s store) count(ctx context.Context, userID uuid.UUID) (int64, error) {
 	return count, err
 }
 
-func (s store) get(ctx context.Context, userID, id uuid.UUID) (Location, error) {
-	return takeLocation(s.queryOwnedBy(ctx, userID), id)
-}
-
 func (s store) getForUpdate(ctx context.Context, userID, id uuid.UUID) (Location, error) {
-	return takeLocation(s.queryOwnedBy(ctx, userID).Clauses(clause.Locking{Strength: "NO KEY UPDATE"}), id)
-}
-
-func takeLocation(query *gorm.DB, id uuid.UUID) (Location, error) {
-	var location Location
-	err := query.Where("id = ?", id).Take(&location).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return Location{}, errNotFound
-	}
-	if err != nil {
-		return Location{}, fmt.Errorf("select location: %w", err)
-	}
-	return location, nil
+	query := s.queryOwnedBy(ctx, userID).Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).Where("id = ?", id)
+	return database.TakeRow[Location](query, errNotFound)
 }
 
 // insertLast sets location.SortOrder past that of the user's other locations and inserts it.

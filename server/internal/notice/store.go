@@ -57,8 +57,8 @@ func (s store) listRecipients(ctx context.Context, shootIDs []uuid.UUID) ([]reci
 // insertInCommitOrder holds a lock until the transaction ends. Without it, a notice could commit
 // after one with a higher sequence, and a cursor that had passed it would skip it.
 func (s store) insertInCommitOrder(ctx context.Context, notices []notice) error {
-	if err := s.db.WithContext(ctx).Exec("SELECT pg_advisory_xact_lock(hashtextextended('notice_sequence', 0))").Error; err != nil {
-		return fmt.Errorf("lock notice sequence: %w", err)
+	if err := s.db.AcquireLock(ctx, "notice_sequence"); err != nil {
+		return err
 	}
 	if err := s.db.WithContext(ctx).CreateInBatches(notices, insertBatchSize).Error; err != nil {
 		return fmt.Errorf("insert notices: %w", err)

@@ -2,7 +2,6 @@ package notice
 
 import (
 	"fmt"
-	"math"
 	"slices"
 	"strings"
 	"time"
@@ -10,11 +9,7 @@ import (
 	"sunslate.app/server/internal/api"
 	"sunslate.app/server/internal/scoring"
 	"sunslate.app/server/internal/shootscore"
-)
-
-const (
-	kilometersPerHourFactor = 3.6
-	milesPerHourFactor      = 2.236936
+	"sunslate.app/server/internal/units"
 )
 
 var factorLabels = map[scoring.Factor]string{
@@ -39,16 +34,16 @@ func formatTitle(shootTitle string, change shootscore.Change) string {
 }
 
 // formatBody names the shoot's date but no time, because the phone's clock format is unknown here.
-func formatBody(change shootscore.Change, localStart time.Time, units api.Units) string {
+func formatBody(change shootscore.Change, localStart time.Time, unitSystem api.Units) string {
 	var sentences []string
 	if change.HasNewWarning(scoring.FactorRain) {
-		sentences = append(sentences, describeWarning(change, scoring.FactorRain, units, "Rain is now forecast."))
+		sentences = append(sentences, describeWarning(change, scoring.FactorRain, unitSystem, "Rain is now forecast."))
 	}
 	if change.HasNewWarning(scoring.FactorWind) {
-		sentences = append(sentences, describeWarning(change, scoring.FactorWind, units, "Strong gusts are now forecast."))
+		sentences = append(sentences, describeWarning(change, scoring.FactorWind, unitSystem, "Strong gusts are now forecast."))
 	}
 	if cause, exists := change.FindCause(); exists && change.IsLarge() {
-		if sentence := describeFactorChange(cause, units); sentence != "" && !slices.Contains(sentences, sentence) {
+		if sentence := describeFactorChange(cause, unitSystem); sentence != "" && !slices.Contains(sentences, sentence) {
 			sentences = append(sentences, sentence)
 		}
 	}
@@ -64,17 +59,17 @@ func formatBody(change shootscore.Change, localStart time.Time, units api.Units)
 
 // describeWarning returns fallback for a warning that the factor's reading does not explain,
 // such as one raised by a thunderstorm or by gusts.
-func describeWarning(change shootscore.Change, factor scoring.Factor, units api.Units, fallback string) string {
+func describeWarning(change shootscore.Change, factor scoring.Factor, unitSystem api.Units, fallback string) string {
 	reading := change.CompareReadings(factor)
-	if sentence := describeFactorChange(reading, units); sentence != "" && reading.To > reading.From {
+	if sentence := describeFactorChange(reading, unitSystem); sentence != "" && reading.To > reading.From {
 		return sentence
 	}
 	return fallback
 }
 
 // describeFactorChange returns "" for a change that disappears in rounding.
-func describeFactorChange(change shootscore.FactorChange, units api.Units) string {
-	from, to := formatReading(change.Factor, change.From, units), formatReading(change.Factor, change.To, units)
+func describeFactorChange(change shootscore.FactorChange, unitSystem api.Units) string {
+	from, to := convertReading(change.Factor, change.From, unitSystem), convertReading(change.Factor, change.To, unitSystem)
 	switch {
 	case from == to:
 		return ""
@@ -85,17 +80,13 @@ func describeFactorChange(change shootscore.FactorChange, units api.Units) strin
 	}
 }
 
-func formatReading(factor scoring.Factor, value float64, units api.Units) string {
-	isImperial, suffix := units == api.UnitsImperial, "%"
-	switch {
-	case factor == scoring.FactorWind && isImperial:
-		value, suffix = value*milesPerHourFactor, " mph"
-	case factor == scoring.FactorWind:
-		value, suffix = value*kilometersPerHourFactor, " km/h"
-	case factor == scoring.FactorTemp && isImperial:
-		value, suffix = value*9/5+32, "°F"
-	case factor == scoring.FactorTemp:
-		suffix = "°C"
+func convertReading(factor scoring.Factor, value float64, unitSystem api.Units) units.Value {
+	switch factor {
+	case scoring.FactorWind:
+		return units.ConvertSpeed(value, unitSystem)
+	case scoring.FactorTemp:
+		return units.ConvertTemperature(value, unitSystem)
+	default:
+		return units.NewValue(value, "%")
 	}
-	return fmt.Sprintf("%d%s", int(math.Round(value)), suffix)
 }

@@ -187,7 +187,7 @@ func TestScoringProfileHasEveryValue(t *testing.T) {
 	expected, err := json.Marshal(customValues)
 	require.NoError(t, err)
 
-	profile := preference.ToScoringProfile(api.ShootTypeAstro, customValues)
+	profile := preference.Profile{ShootType: api.ShootTypeAstro, Effective: customValues}.SelectScoringProfile("")
 
 	actual, err := json.Marshal(profile.Preferences)
 	require.NoError(t, err)

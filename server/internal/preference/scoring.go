@@ -5,8 +5,16 @@ import (
 	"sunslate.app/server/internal/scoring"
 )
 
-// ToScoringProfile returns the input of the scoring package for a shoot type and its values.
-func ToScoringProfile(shootType api.ShootType, values api.Preferences) scoring.Profile {
+// SelectScoringProfile returns the user's effective preferences when shootType is empty or their
+// own, and otherwise the preset of shootType.
+func (p Profile) SelectScoringProfile(shootType api.ShootType) scoring.Profile {
+	if shootType == "" || shootType == p.ShootType {
+		return toScoringProfile(p.ShootType, p.Effective)
+	}
+	return toScoringProfile(shootType, GetPreset(shootType))
+}
+
+func toScoringProfile(shootType api.ShootType, values api.Preferences) scoring.Profile {
 	timeBands := make([]scoring.TimeBand, len(values.TimeBands))
 	for index, band := range values.TimeBands {
 		timeBands[index] = scoring.TimeBand(band)

@@ -4,6 +4,7 @@ import (
 	"fmt"
 	"strings"
 
+	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/routers"
 	"github.com/gin-gonic/gin"
 
@@ -29,6 +30,8 @@ type operation struct {
 	isCompressed bool
 	// maxBodyBytes is set by the extension x-max-body-bytes.
 	maxBodyBytes int64
+	// fileFields names the parts of a multipart body that are not text.
+	fileFields []string
 }
 
 type routeKey struct {
@@ -60,11 +63,27 @@ func newOperation(route *routers.Route) *operation {
 		isRateLimited: extensions["x-rate-limited"] == true,
 		isCompressed:  extensions["x-gzip"] == true,
 		maxBodyBytes:  defaultMaxBodyBytes,
+		fileFields:    listFileFields(route.Operation.RequestBody),
 	}
 	if maxBodyBytes, ok := extensions["x-max-body-bytes"].(float64); ok {
 		result.maxBodyBytes = int64(maxBodyBytes)
 	}
 	return result
+}
+
+func listFileFields(body *openapi3.RequestBodyRef) []string {
+	if body == nil {
+		return nil
+	}
+	var names []string
+	for _, mediaType := range body.Value.Content {
+		for name, property := range mediaType.Schema.Value.Properties {
+			if property.Value.Format == "binary" {
+				names = append(names, name)
+			}
+		}
+	}
+	return names
 }
 
 // matchOperation refuses any route that the OpenAPI file lacks, so none can skip authentication.

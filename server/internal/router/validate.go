@@ -4,6 +4,7 @@ import (
 	"errors"
 	"fmt"
 	"net/http"
+	"slices"
 	"strconv"
 	"strings"
 	"time"
@@ -55,7 +56,7 @@ func validateRequest(c *gin.Context) {
 		abortWithError(c, err)
 		return
 	}
-	if err := validateText(c); err != nil {
+	if err := validateText(c, matched); err != nil {
 		abortWithError(c, err)
 	}
 }
@@ -87,7 +88,7 @@ func validateSchema(c *gin.Context, matched *operation) error {
 }
 
 // validateText refuses the strings that PostgreSQL cannot store: NUL bytes and invalid UTF-8.
-func validateText(c *gin.Context) error {
+func validateText(c *gin.Context, matched *operation) error {
 	fields := fieldMessages{}
 	for _, param := range c.Params {
 		fields.addInvalidText([]string{param.Key}, param.Value)
@@ -95,9 +96,13 @@ func validateText(c *gin.Context) error {
 	for name, values := range c.Request.URL.Query() {
 		fields.addInvalidText([]string{name}, strings.Join(values, " "))
 	}
-	body, ok := c.Request.Body.(interface{ ValidatedValue() any })
-	if ok && c.ContentType() == gin.MIMEJSON {
-		fields.addInvalidText(nil, body.ValidatedValue())
+	if body, ok := c.Request.Body.(interface{ ValidatedValue() any }); ok {
+		properties, _ := body.ValidatedValue().(map[string]any)
+		for name, value := range properties {
+			if !slices.Contains(matched.fileFields, name) {
+				fields.addInvalidText([]string{name}, value)
+			}
+		}
 	}
 	return apperror.InvalidFields(fields)
 }
@@ -115,7 +120,6 @@ func (f fieldMessages) addInvalidText(path []string, value any) {
 		}
 	case map[string]any:
 		for key, item := range value {
-			f.addInvalidText(append(path, key), key)
 			f.addInvalidText(append(path, key), item)
 		}
 	}

@@ -16,8 +16,8 @@ const (
 // classifyHour returns the phase of the hour at start: golden or blue when the two together cover
 // 20 minutes of it, and otherwise day or night.
 func classifyHour(point geo.Point, start time.Time) astronomy.Phase {
-	altitude := astronomy.SunAltitude(point, start.Add(time.Hour/2))
-	if phase := astronomy.PhaseOf(altitude - maxHalfHourClimb); phase == astronomy.PhaseOf(altitude+maxHalfHourClimb) {
+	altitude := astronomy.ComputeSunAltitude(point, start.Add(time.Hour/2))
+	if phase := astronomy.ClassifyAltitude(altitude - maxHalfHourClimb); phase == astronomy.ClassifyAltitude(altitude+maxHalfHourClimb) {
 		return phase
 	}
 
@@ -42,8 +42,8 @@ func classifyHour(point geo.Point, start time.Time) astronomy.Phase {
 func interpolateMoonIllumination(instant time.Time) float64 {
 	const day = 24 * time.Hour
 	midnight := instant.Truncate(day)
-	before := astronomy.MoonIllumination(midnight)
-	after := astronomy.MoonIllumination(midnight.Add(day))
+	before := astronomy.ComputeMoonIllumination(midnight)
+	after := astronomy.ComputeMoonIllumination(midnight.Add(day))
 	return before + (after-before)*instant.Sub(midnight).Hours()/day.Hours()
 }
 
@@ -52,9 +52,9 @@ func scoreNightSky(point geo.Point, instant time.Time, preferences Preferences) 
 		return 0
 	}
 	const twilightSpan = astronomy.BlueAltitude - astronomy.DarknessAltitude
-	darkness := idealRange{-90, astronomy.DarknessAltitude, twilightSpan}.score(astronomy.SunAltitude(point, instant))
+	darkness := idealRange{-90, astronomy.DarknessAltitude, twilightSpan}.score(astronomy.ComputeSunAltitude(point, instant))
 	moon := 1.0
-	if astronomy.MoonAltitude(point, instant) > astronomy.HorizonAltitude {
+	if astronomy.ComputeMoonAltitude(point, instant) > astronomy.HorizonAltitude {
 		limit := float64(preferences.MoonIlluminationMax)
 		moon = idealRange{0, limit, 100 - limit}.score(interpolateMoonIllumination(instant))
 	}

@@ -71,7 +71,7 @@ type Profile struct {
 	IsAstro bool
 }
 
-func timeBandOf(localHour int) TimeBand {
+func getTimeBand(localHour int) TimeBand {
 	switch {
 	case localHour < 4 || localHour >= 22:
 		return BandNight
@@ -87,5 +87,5 @@ func timeBandOf(localHour int) TimeBand {
 }
 
 func isInTimeBands(localHour int, bands []TimeBand) bool {
-	return len(bands) == 0 || slices.Contains(bands, timeBandOf(localHour))
+	return len(bands) == 0 || slices.Contains(bands, getTimeBand(localHour))
 }

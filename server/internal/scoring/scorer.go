@@ -36,8 +36,8 @@ type RangeScore struct {
 	Warnings []Factor
 }
 
-// DayBounds returns date from midnight to midnight, or from noon to noon for astro.
-func (s Scorer) DayBounds(date localdate.Date) astronomy.Interval {
+// GetDayBounds returns date from midnight to midnight, or from noon to noon for astro.
+func (s Scorer) GetDayBounds(date localdate.Date) astronomy.Interval {
 	var timeOfDay time.Duration
 	if s.Profile.IsAstro {
 		timeOfDay = 12 * time.Hour
@@ -47,7 +47,7 @@ func (s Scorer) DayBounds(date localdate.Date) astronomy.Interval {
 
 // ScoreHours scores the forecast hours that overlap [start, end).
 func (s Scorer) ScoreHours(start, end time.Time) []Hour {
-	confidenceEnd := s.DayBounds(localdate.Of(s.Now, s.Zone) + ConfidentDayCount).Start
+	confidenceEnd := s.GetDayBounds(localdate.Of(s.Now, s.Zone) + ConfidentDayCount).Start
 	firstIndex := sort.Search(len(s.Forecast), func(index int) bool {
 		return s.Forecast[index].Time.Add(time.Hour).After(start)
 	})
@@ -63,9 +63,9 @@ func (s Scorer) ScoreHours(start, end time.Time) []Hour {
 	return hours
 }
 
-// ScoreDay scores the remaining hours that start within DayBounds(date).
+// ScoreDay scores the remaining hours that start within GetDayBounds(date).
 func (s Scorer) ScoreDay(date localdate.Date) []Hour {
-	day := s.DayBounds(date)
+	day := s.GetDayBounds(date)
 	return slices.DeleteFunc(s.ScoreHours(day.Start, day.End), func(hour Hour) bool {
 		return hour.Start.Before(day.Start) || !hour.End.After(s.Now)
 	})

@@ -105,7 +105,7 @@ func formatWindow(window scoring.Window) string {
 
 func evaluateDay(scorer scoring.Scorer, date localdate.Date) dayResult {
 	result := dayResult{Date: date.String()}
-	solarDay := astronomy.SolarDay(scorer.Point, date, scorer.Zone)
+	solarDay := astronomy.FindSolarDay(scorer.Point, date, scorer.Zone)
 	for _, event := range astronomy.FindSunEvents(scorer.Point, solarDay, astronomy.HorizonAltitude) {
 		if event.IsRising {
 			result.Sunrise = formatMinute(event.Time)

@@ -103,14 +103,14 @@ func FindBestWindow(hours []Hour, bands []TimeBand) (window Window, found bool) 
 
 	last := first + 1
 	mean := float64(run[first].Score+run[last].Score) / 2
-	neighborScore := func(index int) int {
+	getNeighborScore := func(index int) int {
 		if index < 0 || index >= len(run) || math.Abs(float64(run[index].Score)-mean) > neighborTolerancePoints {
 			return -1
 		}
 		return run[index].Score
 	}
 	for last-first+1 < bestWindowMaxHours {
-		before, after := neighborScore(first-1), neighborScore(last+1)
+		before, after := getNeighborScore(first-1), getNeighborScore(last+1)
 		if before < 0 && after < 0 {
 			break
 		}

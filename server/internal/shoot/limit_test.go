@@ -11,7 +11,10 @@ import (
 	"sunslate.app/server/internal/apptest"
 )
 
-const freeActiveLimit = 10
+const (
+	freeActiveLimit = 10
+	storageLimit    = 2000
+)
 
 func createShoots(user *apptest.User, count int) {
 	for range count {
@@ -65,4 +68,27 @@ func TestTheOwnersLimitDoesNotOpenAnEditorsPaywall(t *testing.T) {
 	createShoots(member, freeActiveLimit)
 
 	board.Owner.SendEdit(cancelled, object{"cancelled": false}).RequireError(http.StatusForbidden, "owner_limit")
+}
+
+func TestDoneShootsCountAgainstTheAccountsStorageLimit(t *testing.T) {
+	server := apptest.New(t)
+	user := server.NewFreeUser()
+	apptest.InsertDoneShoots(t, server.App.DB, user.CreateShoot().ID, storageLimit-2)
+
+	countByStatus := apptest.SendConcurrently(5, func(int) *apptest.Response {
+		return user.Post("/shoots", apptest.NewShoot(apptest.NewSchedule(yesterday), object{"savedAsDone": true}))
+	})
+
+	assert.Equal(t, map[int]int{http.StatusCreated: 1, http.StatusConflict: 4}, countByStatus)
+}
+
+func TestAFullBoardRefusesNewShootsAndAcceptsEdits(t *testing.T) {
+	server := apptest.New(t)
+	board := server.NewBoard()
+	member := board.AddMember(api.BoardRoleEditor)
+	shared := board.Owner.CreateShoot(object{"boardId": board.ID})
+	apptest.InsertDoneShoots(t, server.App.DB, shared.ID, storageLimit-1)
+
+	member.SendEdit(member.CreateShoot(), object{"boardId": board.ID}).RequireError(http.StatusConflict, "shoot_limit")
+	member.SendEdit(shared, object{"title": "Renamed"}).RequireStatus(http.StatusOK)
 }

@@ -2,6 +2,7 @@ package shoot
 
 import (
 	"context"
+	"fmt"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -9,6 +10,7 @@ import (
 
 	"sunslate.app/server/internal/api"
 	"sunslate.app/server/internal/apperror"
+	"sunslate.app/server/internal/database"
 )
 
 var (
@@ -24,21 +26,30 @@ func (s store) queryReferenced(ctx context.Context, table string, id uuid.UUID) 
 }
 
 func (s store) getSavedLocation(ctx context.Context, userID, id uuid.UUID) (Location, error) {
-	return takeRow[Location](s.queryReferenced(ctx, "locations", id).Where("user_id = ?", userID), errLocationNotFound)
+	return database.TakeRow[Location](s.queryReferenced(ctx, "locations", id).Where("user_id = ?", userID), errLocationNotFound)
 }
 
 func (s store) requireCategory(ctx context.Context, userID, id uuid.UUID) error {
-	_, err := takeRow[api.Category](s.queryReferenced(ctx, "categories", id).Where("user_id = ?", userID), errCategoryNotFound)
+	_, err := database.TakeRow[api.Category](s.queryReferenced(ctx, "categories", id).Where("user_id = ?", userID), errCategoryNotFound)
 	return err
+}
+
+// clearCategoryOfOtherUser keeps another member's category from being seen outside their board.
+func (s store) clearCategoryOfOtherUser(ctx context.Context, id uuid.UUID) error {
+	const query = "UPDATE shoots SET category_id = (SELECT id FROM categories WHERE id = category_id AND user_id = owner_id) WHERE id = ?"
+	if err := s.db.WithContext(ctx).Exec(query, id).Error; err != nil {
+		return fmt.Errorf("clear category: %w", err)
+	}
+	return nil
 }
 
 // getBoardRole locks the board first, so that the user cannot be removed from it, and their
 // shoots transferred, before the transaction has added its shoot.
 func (s store) getBoardRole(ctx context.Context, userID, boardID uuid.UUID) (api.BoardRole, error) {
-	if _, err := takeRow[struct{ ID uuid.UUID }](s.queryReferenced(ctx, "boards", boardID), errBoardNotFound); err != nil {
+	if _, err := database.TakeRow[struct{ ID uuid.UUID }](s.queryReferenced(ctx, "boards", boardID), errBoardNotFound); err != nil {
 		return "", err
 	}
 	query := s.db.WithContext(ctx).Table("board_members").Where("board_id = ? AND user_id = ?", boardID, userID)
-	member, err := takeRow[struct{ Role api.BoardRole }](query, errBoardNotFound)
+	member, err := database.TakeRow[struct{ Role api.BoardRole }](query, errBoardNotFound)
 	return member.Role, err
 }

@@ -8,12 +8,7 @@ import (
 	"github.com/google/uuid"
 
 	"sunslate.app/server/internal/api"
-	"sunslate.app/server/internal/apperror"
-	"sunslate.app/server/internal/plan"
 )
-
-// errOwnerLimit replaces plan_limit for a board member, whose own upgrade would not help.
-var errOwnerLimit = apperror.New(apperror.KindForbidden, "owner_limit", "This shoot's owner has reached their limit of active shoots.")
 
 // resolveEdit parses request and looks up the saved location that it names.
 func (s *Service) resolveEdit(ctx context.Context, request api.ShootEdit, authorID uuid.UUID, now time.Time) (Edit, error) {
@@ -40,12 +35,10 @@ func (s *Service) saveEdit(ctx context.Context, current record, merged document,
 	if err := validateStart(current.Fields.Schedule, next.Fields.Schedule, edit.getEffectiveTime(now)); err != nil {
 		return err
 	}
-	if next.Fields.isActive(now) && !current.Fields.isActive(now) {
-		if err := s.checkActiveLimit(ctx, edit.AuthorID, current.OwnerID, now); err != nil {
-			return err
-		}
-	}
 	if err := s.checkNewReferences(ctx, edit.AuthorID, current, next.Fields); err != nil {
+		return err
+	}
+	if err := s.checkLimits(ctx, edit.AuthorID, current, next.Fields, now); err != nil {
 		return err
 	}
 	if err := s.writeRecord(ctx, current, next); err != nil {
@@ -58,15 +51,6 @@ func (s *Service) saveEdit(ctx context.Context, current record, merged document,
 		return err
 	}
 	return s.publisher.PublishToUsers(ctx, api.LiveEvent{Type: api.LiveEventTypeShootsChanged, ShootID: &next.ID}, edit.AuthorID)
-}
-
-func (s *Service) checkActiveLimit(ctx context.Context, userID, ownerID uuid.UUID, now time.Time) error {
-	countActive := func(ctx context.Context) (int64, error) { return s.store.countActive(ctx, ownerID, now) }
-	err := s.plans.CheckLimit(ctx, ownerID, plan.ActiveShoots, countActive)
-	if userID != ownerID && apperror.KindOf(err) == apperror.KindForbidden {
-		return errOwnerLimit
-	}
-	return err
 }
 
 func (s *Service) checkNewReferences(ctx context.Context, userID uuid.UUID, current record, next Fields) error {
@@ -82,14 +66,20 @@ func (s *Service) checkNewReferences(ctx context.Context, userID uuid.UUID, curr
 }
 
 func (s *Service) writeRecord(ctx context.Context, current, next record) error {
+	leavesBoard := current.Fields.BoardID.Valid && next.Fields.BoardID != current.Fields.BoardID
 	// The members of a board that the shoot leaves can only be found before the write.
-	if current.Fields.BoardID.Valid && next.Fields.BoardID != current.Fields.BoardID {
+	if leavesBoard {
 		if err := s.publisher.PublishShootsChanged(ctx, next.ID); err != nil {
 			return err
 		}
 	}
 	if err := s.store.upsert(ctx, &next); err != nil || next.Fields == current.Fields {
 		return err
+	}
+	if leavesBoard {
+		if err := s.store.clearCategoryOfOtherUser(ctx, next.ID); err != nil {
+			return err
+		}
 	}
 	if next.Fields.needsNewBaseline(current.Fields) {
 		if err := s.store.clearScore(ctx, next.ID); err != nil {

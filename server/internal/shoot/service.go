@@ -35,7 +35,16 @@ func NewService(db *database.DB, plans *plan.Service, scorer Scorer, clock clock
 
 // List returns the user's personal shoots and those on their boards, by start.
 func (s *Service) List(ctx context.Context, userID uuid.UUID) ([]api.Shoot, error) {
-	views, err := s.store.listViews(ctx, userID)
+	return s.listMatching(ctx, userID)
+}
+
+// ListActive is List without the done and cancelled shoots.
+func (s *Service) ListActive(ctx context.Context, userID uuid.UUID) ([]api.Shoot, error) {
+	return s.listMatching(ctx, userID, matchActive(s.clock.Now()))
+}
+
+func (s *Service) listMatching(ctx context.Context, userID uuid.UUID, conditions ...any) ([]api.Shoot, error) {
+	views, err := s.store.listViews(ctx, userID, conditions...)
 	if err != nil {
 		return nil, err
 	}

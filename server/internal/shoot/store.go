@@ -30,32 +30,19 @@ type store struct {
 	db *database.DB
 }
 
-// takeRow returns notFoundError when query matches no row.
-func takeRow[Row any](query *gorm.DB, notFoundError error) (Row, error) {
-	var row Row
-	result := query.Take(&row)
-	if errors.Is(result.Error, gorm.ErrRecordNotFound) {
-		return row, notFoundError
-	}
-	if result.Error != nil {
-		return row, fmt.Errorf("select from %s: %w", result.Statement.Table, result.Error)
-	}
-	return row, nil
-}
-
 func (s store) queryAccess(ctx context.Context, userID uuid.UUID) *gorm.DB {
 	return s.db.WithContext(ctx).Table("shoot_access").Where("shoot_access.user_id = ?", userID)
 }
 
 func (s store) getAccess(ctx context.Context, userID, id uuid.UUID) (access, error) {
-	return takeRow[access](s.queryAccess(ctx, userID).Where("shoot_id = ?", id), errNotFound)
+	return database.TakeRow[access](s.queryAccess(ctx, userID).Where("shoot_id = ?", id), errNotFound)
 }
 
 // getForUpdate locks a shoot that the user can read. It returns errDeleted for one that they
 // could read until it was deleted, and otherwise errNotFound.
 func (s store) getForUpdate(ctx context.Context, userID, id uuid.UUID) (record, access, error) {
 	query := s.db.WithContext(ctx).Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).Where("id = ?", id)
-	locked, err := takeRow[record](query, errNotFound)
+	locked, err := database.TakeRow[record](query, errNotFound)
 	if errors.Is(err, errNotFound) {
 		return record{}, access{}, s.getMissingShootError(ctx, userID, id)
 	}
@@ -70,7 +57,7 @@ func (s store) getForUpdate(ctx context.Context, userID, id uuid.UUID) (record, 
 func (s store) getMissingShootError(ctx context.Context, userID, id uuid.UUID) error {
 	query := s.db.WithContext(ctx).Where("id = ?", id).
 		Where("owner_id = ? OR board_id IN (SELECT board_id FROM board_members WHERE user_id = ?)", userID, userID)
-	if _, err := takeRow[shootTombstone](query, errNotFound); err != nil {
+	if _, err := database.TakeRow[shootTombstone](query, errNotFound); err != nil {
 		return err
 	}
 	return errDeleted
@@ -78,8 +65,8 @@ func (s store) getMissingShootError(ctx context.Context, userID, id uuid.UUID) e
 
 // reserveID serializes the creations of id, and reports whether no shoot has ever had it.
 func (s store) reserveID(ctx context.Context, id uuid.UUID) (isUnused bool, err error) {
-	if err := s.db.WithContext(ctx).Exec("SELECT pg_advisory_xact_lock(hashtextextended(?, 0))", id).Error; err != nil {
-		return false, fmt.Errorf("lock shoot id: %w", err)
+	if err := s.db.AcquireLock(ctx, "shoot_id:"+id.String()); err != nil {
+		return false, err
 	}
 	const query = "SELECT NOT EXISTS (SELECT FROM shoots WHERE id = ? UNION ALL SELECT FROM shoot_tombstones WHERE id = ?)"
 	if err := s.db.WithContext(ctx).Raw(query, id, id).Scan(&isUnused).Error; err != nil {
@@ -88,12 +75,26 @@ func (s store) reserveID(ctx context.Context, id uuid.UUID) (isUnused bool, err 
 	return isUnused, nil
 }
 
-// countActive counts the owner's shoots for which Fields.isActive holds.
 func (s store) countActive(ctx context.Context, ownerID uuid.UUID, now time.Time) (count int64, err error) {
-	err = s.db.WithContext(ctx).Model(&record{}).
-		Where("owner_id = ? AND NOT cancelled AND NOT saved_as_done AND end_at > ?", ownerID, now.Add(-doneDelay)).
-		Count(&count).Error
+	err = s.db.WithContext(ctx).Model(&record{}).Where("owner_id = ?", ownerID).Where(matchActive(now)).Count(&count).Error
 	return count, err
+}
+
+// matchActive is Fields.isActive as an SQL condition.
+func matchActive(now time.Time) clause.Expr {
+	return gorm.Expr("NOT cancelled AND NOT saved_as_done AND end_at > ?", now.Add(-doneDelay))
+}
+
+// countWithLock counts the shoots that have id in column. Other calls for id wait until the
+// transaction ends.
+func (s store) countWithLock(ctx context.Context, column string, id uuid.UUID) (count int64, err error) {
+	if err := s.db.AcquireLock(ctx, "shoot_count:"+id.String()); err != nil {
+		return 0, err
+	}
+	if err := s.db.WithContext(ctx).Model(&record{}).Where(clause.Eq{Column: column, Value: id}).Count(&count).Error; err != nil {
+		return 0, fmt.Errorf("count shoots by %s: %w", column, err)
+	}
+	return count, nil
 }
 
 func (s store) upsert(ctx context.Context, row any) error {

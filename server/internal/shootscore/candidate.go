@@ -38,14 +38,6 @@ func (c candidate) getPoint() geo.Point {
 	return geo.Point{Lat: c.LocationLat, Lon: c.LocationLon}
 }
 
-// selectProfile returns the owner's preferences, or a preset when the shoot is of another type.
-func (c candidate) selectProfile(owner preference.Profile) scoring.Profile {
-	if c.ShootType == "" || c.ShootType == owner.ShootType {
-		return preference.ToScoringProfile(owner.ShootType, owner.Effective)
-	}
-	return preference.ToScoringProfile(c.ShootType, preference.GetPreset(c.ShootType))
-}
-
 func hashProfile(profile scoring.Profile) string {
 	profile.TimeBands = nil // Time bands change no score.
 	hash := fnv.New64a()
@@ -59,7 +51,7 @@ func (c candidate) computeUpdate(forecast *weather.Forecast, owner preference.Pr
 	if err != nil {
 		return nil, err
 	}
-	scorer := scoring.Scorer{Point: c.getPoint(), Zone: zone, Forecast: forecast.Hours, Profile: c.selectProfile(owner), Now: now}
+	scorer := scoring.Scorer{Point: c.getPoint(), Zone: zone, Forecast: forecast.Hours, Profile: owner.SelectScoringProfile(c.ShootType), Now: now}
 	assessment, hasScore := assessInterval(scorer, astronomy.Interval{Start: c.StartAt, End: c.EndAt})
 	observed := observation{assessment: assessment, profileHash: hashProfile(scorer.Profile), forecastFetchedAt: forecast.FetchedAt.UTC()}
 

@@ -2,7 +2,6 @@ package user
 
 import (
 	"context"
-	"log/slog"
 
 	"github.com/google/uuid"
 
@@ -34,14 +33,12 @@ type Service struct {
 	store        *Store
 	transactor   database.Transactor
 	clock        clock.Clock
-	logger       *slog.Logger
 	beforeDelete []DeletionHook
-	afterDelete  []DeletionHook
 }
 
 // NewService returns a Service.
-func NewService(store *Store, transactor database.Transactor, clock clock.Clock, logger *slog.Logger) *Service {
-	return &Service{store: store, transactor: transactor, clock: clock, logger: logger}
+func NewService(db *database.DB, clock clock.Clock) *Service {
+	return &Service{store: NewStore(db), transactor: db, clock: clock}
 }
 
 // Create adds a Free account, or returns ErrEmailTaken.
@@ -94,15 +91,9 @@ func (s *Service) BeforeDelete(hook DeletionHook) {
 	s.beforeDelete = append(s.beforeDelete, hook)
 }
 
-// AfterDelete registers a hook for what cannot be rolled back, such as removing files. It runs
-// once the deletion is committed, and its error is logged.
-func (s *Service) AfterDelete(hook DeletionHook) {
-	s.afterDelete = append(s.afterDelete, hook)
-}
-
 // Delete removes the account and everything that it owns.
 func (s *Service) Delete(ctx context.Context, id uuid.UUID) error {
-	err := s.transactor.Transaction(ctx, func(ctx context.Context) error {
+	return s.transactor.Transaction(ctx, func(ctx context.Context) error {
 		// The lock stops the user's other requests from adding rows after a hook has run.
 		if _, err := s.store.GetForUpdate(ctx, id); err != nil {
 			return err
@@ -114,13 +105,4 @@ func (s *Service) Delete(ctx context.Context, id uuid.UUID) error {
 		}
 		return s.store.delete(ctx, id)
 	})
-	if err != nil {
-		return err
-	}
-	for _, hook := range s.afterDelete {
-		if err := hook(context.WithoutCancel(ctx), id); err != nil {
-			s.logger.Error("cleanup after account deletion failed", "user_id", id, "error", err)
-		}
-	}
-	return nil
 }

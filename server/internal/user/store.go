@@ -39,24 +39,24 @@ func NewStore(db *database.DB) *Store {
 
 // Get returns the user with the given id, or ErrNotFound.
 func (s *Store) Get(ctx context.Context, id uuid.UUID) (User, error) {
-	return takeUser(s.db.WithContext(ctx).Where("id = ?", id))
+	return database.TakeRow[User](s.db.WithContext(ctx).Where("id = ?", id), ErrNotFound)
 }
 
 // GetForUpdate is Get with a row lock that lasts until the transaction of ctx ends. The lock
 // also blocks inserts that reference the user.
 func (s *Store) GetForUpdate(ctx context.Context, id uuid.UUID) (User, error) {
 	lock := clause.Locking{Strength: clause.LockingStrengthUpdate}
-	return takeUser(s.db.WithContext(ctx).Clauses(lock).Where("id = ?", id))
+	return database.TakeRow[User](s.db.WithContext(ctx).Clauses(lock).Where("id = ?", id), ErrNotFound)
 }
 
 // GetByEmail returns the user with the given email, ignoring case and surrounding spaces, or ErrNotFound.
 func (s *Store) GetByEmail(ctx context.Context, email string) (User, error) {
-	return takeUser(s.db.WithContext(ctx).Where("email = ?", NormalizeEmail(email)))
+	return database.TakeRow[User](s.db.WithContext(ctx).Where("email = ?", NormalizeEmail(email)), ErrNotFound)
 }
 
 // GetByGoogleSubject returns the user linked to a Google account, or ErrNotFound.
 func (s *Store) GetByGoogleSubject(ctx context.Context, subject string) (User, error) {
-	return takeUser(s.db.WithContext(ctx).Where("google_subject = ?", subject))
+	return database.TakeRow[User](s.db.WithContext(ctx).Where("google_subject = ?", subject), ErrNotFound)
 }
 
 // SetPasswordHash replaces the user's password.
@@ -96,16 +96,4 @@ func (s *Store) delete(ctx context.Context, id uuid.UUID) error {
 		return fmt.Errorf("delete user: %w", err)
 	}
 	return nil
-}
-
-func takeUser(query *gorm.DB) (User, error) {
-	var user User
-	err := query.Take(&user).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return User{}, ErrNotFound
-	}
-	if err != nil {
-		return User{}, fmt.Errorf("select user: %w", err)
-	}
-	return user, nil
 }

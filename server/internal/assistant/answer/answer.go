@@ -75,30 +75,30 @@ func Compute(input Input) Answer {
 			a.focusOnShoot(input.Shoots[0])
 		}
 		if len(a.Period) == 0 {
-			a.Period = a.defaultPeriod()
+			a.Period = a.getDefaultPeriod()
 		}
 		a.Finding, a.Windows = a.computeFinding(input.Sites)
 	}
 	return a
 }
 
-func (s Site) today() localdate.Date {
+func (s Site) getToday() localdate.Date {
 	return localdate.Of(s.Now, s.Zone)
 }
 
-func (a *Answer) defaultPeriod() question.Period {
+func (a *Answer) getDefaultPeriod() question.Period {
 	now := a.Site.Now.In(a.Site.Zone)
 	switch {
 	case a.Question.Intent == question.NightSky:
 		return question.NewPeriod(question.FindTonight(now), 1, question.Night)
 	case a.Question.Intent == question.CompareDays:
-		return question.NewPeriod(a.Site.today(), defaultComparisonDayCount, question.WholeDay)
-	case len(a.Anchors()) > 0:
+		return question.NewPeriod(a.Site.getToday(), defaultComparisonDayCount, question.WholeDay)
+	case len(a.ListAnchors()) > 0:
 		return a.findNextAnchoredDay()
 	case a.Question.Intent == question.ExplainScore:
 		return question.NewCurrentPeriod(now)
 	default:
-		return question.NewPeriod(a.Site.today(), 1, question.WholeDay)
+		return question.NewPeriod(a.Site.getToday(), 1, question.WholeDay)
 	}
 }
 
@@ -112,8 +112,8 @@ func (a *Answer) computeFinding(sites []Site) (Finding, []Window) {
 		return a.describeNight()
 	}
 	// "Is tomorrow better?" compares it with today.
-	if slot := a.Period[0]; intent == question.CompareDays && len(a.Period) == 1 && slot.Date > a.Site.today() {
-		a.Period = question.Period{{Date: a.Site.today(), Hours: slot.Hours}, slot}
+	if slot := a.Period[0]; intent == question.CompareDays && len(a.Period) == 1 && slot.Date > a.Site.getToday() {
+		a.Period = question.Period{{Date: a.Site.getToday(), Hours: slot.Hours}, slot}
 	}
 	if limit := a.trimToForecast(); limit != nil {
 		return limit, nil

@@ -17,9 +17,9 @@ type LongRange struct {
 	Score int
 }
 
-// Anchors returns the events, sunrise or sunset, to which a question such as "wind at sunset"
+// ListAnchors returns the events, sunrise or sunset, to which a question such as "wind at sunset"
 // narrows its period.
-func (a *Answer) Anchors() []question.Subject {
+func (a *Answer) ListAnchors() []question.Subject {
 	q := a.Question
 	if q.Intent == question.LightTimes || q.Intent == question.NightSky || q.Intent == question.ShootStatus || q.IsAboutShoot {
 		return nil
@@ -50,11 +50,11 @@ func selectHalves[T any](period question.Period, morning, evening T) []T {
 }
 
 func (a *Answer) findNextAnchoredDay() question.Period {
-	today := question.NewPeriod(a.Site.today(), 1, question.WholeDay)
+	today := question.NewPeriod(a.Site.getToday(), 1, question.WholeDay)
 	if len(a.collectHours(a.Site, today)) > 0 {
 		return today
 	}
-	return question.NewPeriod(a.Site.today()+1, 1, question.WholeDay)
+	return question.NewPeriod(a.Site.getToday()+1, 1, question.WholeDay)
 }
 
 func scoreAroundAnchors(site Site, slot question.Slot, anchors []question.Subject) []scoring.Hour {
@@ -78,7 +78,7 @@ func (a *Answer) scoreWholeDay(site Site, slot question.Slot) []scoring.Hour {
 	if slices.Contains(weatherIntents, a.Question.Intent) {
 		site.Profile.IsAstro = false // Weather is reported by calendar day, also for astro.
 	}
-	if site.Profile.IsAstro && slot.Date == site.today() {
+	if site.Profile.IsAstro && slot.Date == site.getToday() {
 		lastNight := site.ScoreDay(slot.Date - 1)
 		if slices.ContainsFunc(lastNight, func(hour scoring.Hour) bool { return hour.Phase == astronomy.PhaseNight }) {
 			return lastNight
@@ -91,7 +91,7 @@ func (a *Answer) scoreWholeDay(site Site, slot question.Slot) []scoring.Hour {
 func (a *Answer) scoreSlot(site Site, slot question.Slot) []scoring.Hour {
 	var hours []scoring.Hour
 	start, end := slot.Bounds(site.Zone)
-	switch anchors := a.Anchors(); {
+	switch anchors := a.ListAnchors(); {
 	case slot.IsMoment():
 		hours = site.ScoreHours(start, start.Add(time.Minute))
 	case len(anchors) > 0:
@@ -126,24 +126,24 @@ func (a *Answer) trimToForecast() Finding {
 	if peak, found := scoring.FindPeakHour(a.collectHours(a.Site, a.Period)); found {
 		return LongRange{Score: peak.Score}
 	}
-	if a.Period[0].Date <= a.Site.today() {
+	if a.Period[0].Date <= a.Site.getToday() {
 		return InThePast
 	}
 	return BeyondForecast
 }
 
-// findSpells merges the consecutive hours that satisfy condition into intervals.
-func findSpells(hours []scoring.Hour, condition func(scoring.Hour) bool) []astronomy.Interval {
-	var spells []astronomy.Interval
+// mergeMatchingHours merges the consecutive hours that satisfy condition into intervals.
+func mergeMatchingHours(hours []scoring.Hour, condition func(scoring.Hour) bool) []astronomy.Interval {
+	var intervals []astronomy.Interval
 	for _, hour := range hours {
 		if !condition(hour) {
 			continue
 		}
-		if last := len(spells) - 1; last >= 0 && spells[last].End.Equal(hour.Start) {
-			spells[last].End = hour.End
+		if last := len(intervals) - 1; last >= 0 && intervals[last].End.Equal(hour.Start) {
+			intervals[last].End = hour.End
 		} else {
-			spells = append(spells, hour.Interval)
+			intervals = append(intervals, hour.Interval)
 		}
 	}
-	return spells
+	return intervals
 }

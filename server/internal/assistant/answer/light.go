@@ -44,7 +44,7 @@ var lightPhases = map[question.Subject]astronomy.Phase{
 }
 
 func findLightTime(site Site, date localdate.Date, subject question.Subject) []astronomy.Interval {
-	day := astronomy.SolarDay(site.Point, date, site.Zone)
+	day := astronomy.FindSolarDay(site.Point, date, site.Zone)
 	var intervals []astronomy.Interval
 	if crossing, isEvent := sunEvents[subject]; isEvent {
 		for _, event := range astronomy.FindSunEvents(site.Point, day, crossing.altitude) {
@@ -85,10 +85,10 @@ func describeLightDay(site Site, slot question.Slot, subjects []question.Subject
 		day.Times = append(day.Times, LightTime{subject, intervals})
 	}
 	isSunUp := func(instant time.Time) bool {
-		return astronomy.SunAltitude(site.Point, instant) > astronomy.HorizonAltitude
+		return astronomy.ComputeSunAltitude(site.Point, instant) > astronomy.HorizonAltitude
 	}
-	for _, stretch := range astronomy.FindStretches(astronomy.SolarDay(site.Point, slot.Date, site.Zone), isSunUp) {
-		day.Daylight += stretch.Duration()
+	for _, interval := range astronomy.FindIntervals(astronomy.FindSolarDay(site.Point, slot.Date, site.Zone), isSunUp) {
+		day.Daylight += interval.Duration()
 	}
 	return day
 }

@@ -33,48 +33,48 @@ type MoonDate struct {
 	Date  localdate.Date
 }
 
-func findLongestStretch(interval astronomy.Interval, condition func(time.Time) bool) (longest astronomy.Interval) {
-	for _, stretch := range astronomy.FindStretches(interval, condition) {
-		if stretch.Duration() > longest.Duration() {
-			longest = stretch
+func findLongestInterval(bounds astronomy.Interval, condition func(time.Time) bool) (longest astronomy.Interval) {
+	for _, interval := range astronomy.FindIntervals(bounds, condition) {
+		if interval.Duration() > longest.Duration() {
+			longest = interval
 		}
 	}
 	return longest
 }
 
-func (s Site) midnightAfter(date localdate.Date) time.Time {
+func (s Site) getMidnightAfter(date localdate.Date) time.Time {
 	return (date + 1).At(0, s.Zone)
 }
 
 func computeNight(site Site, date localdate.Date) Night {
 	bounds := astronomy.Interval{Start: date.At(12*time.Hour, site.Zone), End: (date + 1).At(12*time.Hour, site.Zone)}
 	isMoonUp := func(instant time.Time) bool { return astronomy.IsMoonVisible(site.Point, instant) }
-	midnight := site.midnightAfter(date)
+	midnight := site.getMidnightAfter(date)
 
-	night := Night{Date: date, MoonIllumination: astronomy.MoonIllumination(midnight)}
-	night.IsWaxing = astronomy.MoonIllumination(midnight.Add(time.Hour)) > night.MoonIllumination
-	night.Darkness = findLongestStretch(bounds, func(instant time.Time) bool {
-		return astronomy.SunAltitude(site.Point, instant) < astronomy.DarknessAltitude
+	night := Night{Date: date, MoonIllumination: astronomy.ComputeMoonIllumination(midnight)}
+	night.IsWaxing = astronomy.ComputeMoonIllumination(midnight.Add(time.Hour)) > night.MoonIllumination
+	night.Darkness = findLongestInterval(bounds, func(instant time.Time) bool {
+		return astronomy.ComputeSunAltitude(site.Point, instant) < astronomy.DarknessAltitude
 	})
-	night.Moonless = findLongestStretch(night.Darkness, func(instant time.Time) bool { return !isMoonUp(instant) })
-	night.MilkyWayCore = findLongestStretch(night.Darkness, func(instant time.Time) bool {
+	night.Moonless = findLongestInterval(night.Darkness, func(instant time.Time) bool { return !isMoonUp(instant) })
+	night.MilkyWayCore = findLongestInterval(night.Darkness, func(instant time.Time) bool {
 		return astronomy.IsGalacticCenterVisible(site.Point, instant)
 	})
-	for _, stretch := range astronomy.FindStretches(bounds, isMoonUp) {
-		if stretch.Start.After(bounds.Start) {
-			night.Moonrise = stretch.Start
+	for _, interval := range astronomy.FindIntervals(bounds, isMoonUp) {
+		if interval.Start.After(bounds.Start) {
+			night.Moonrise = interval.Start
 		}
-		if stretch.End.Before(bounds.End) {
-			night.Moonset = stretch.End
+		if interval.End.Before(bounds.End) {
+			night.Moonset = interval.End
 		}
 	}
 	return night
 }
 
 func findMoonDate(site Site, phase question.Subject) MoonDate {
-	nights := question.NewPeriod(site.today(), lunationDayCount, question.Night)
+	nights := question.NewPeriod(site.getToday(), lunationDayCount, question.Night)
 	compareIllumination := func(a, b question.Slot) int {
-		return cmp.Compare(astronomy.MoonIllumination(site.midnightAfter(a.Date)), astronomy.MoonIllumination(site.midnightAfter(b.Date)))
+		return cmp.Compare(astronomy.ComputeMoonIllumination(site.getMidnightAfter(a.Date)), astronomy.ComputeMoonIllumination(site.getMidnightAfter(b.Date)))
 	}
 	if phase == question.SubjectFullMoon {
 		return MoonDate{phase, slices.MaxFunc(nights, compareIllumination).Date}
@@ -111,11 +111,11 @@ func (a *Answer) describeNight() (Finding, []Window) {
 			outlooks[index].Window, outlooks[index].Peak = &window, window.Peak
 		}
 	}
-	illuminationOf := func(outlook Outlook) float64 {
-		return astronomy.MoonIllumination(a.Site.midnightAfter(outlook.Slot.Date))
+	getIllumination := func(outlook Outlook) float64 {
+		return astronomy.ComputeMoonIllumination(a.Site.getMidnightAfter(outlook.Slot.Date))
 	}
 	slices.SortFunc(outlooks, func(first, second Outlook) int {
-		return cmp.Or(second.rank()-first.rank(), cmp.Compare(illuminationOf(first), illuminationOf(second)))
+		return cmp.Or(second.getRank()-first.getRank(), cmp.Compare(getIllumination(first), getIllumination(second)))
 	})
 
 	night := computeNight(a.Site, outlooks[0].Slot.Date)

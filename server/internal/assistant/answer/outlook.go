@@ -56,8 +56,8 @@ type Explanation struct {
 	Factors []scoring.FactorPoints
 }
 
-// rank orders outlooks: any window beats a higher hour that has none, which may carry a warning.
-func (o Outlook) rank() int {
+// getRank orders outlooks: any window beats a higher hour that has none, which may carry a warning.
+func (o Outlook) getRank() int {
 	if o.Window != nil {
 		return 100 + o.Peak.Score
 	}
@@ -65,7 +65,7 @@ func (o Outlook) rank() int {
 }
 
 func sortOutlooks(outlooks []Outlook) []Outlook {
-	slices.SortStableFunc(outlooks, func(a, b Outlook) int { return b.rank() - a.rank() })
+	slices.SortStableFunc(outlooks, func(a, b Outlook) int { return b.getRank() - a.getRank() })
 	return outlooks
 }
 
@@ -83,7 +83,7 @@ func (a *Answer) assessSlot(site Site, slot question.Slot) Outlook {
 	hours := a.scoreSlot(site, slot)
 	// Hours that the question names take precedence over the user's usual time bands.
 	var bands []scoring.TimeBand
-	if slot.Hours == question.WholeDay && len(a.Anchors()) == 0 {
+	if slot.Hours == question.WholeDay && len(a.ListAnchors()) == 0 {
 		bands = site.Profile.TimeBands
 	}
 	if window, found := scoring.FindBestWindow(hours, bands); found {
@@ -117,7 +117,7 @@ func (a *Answer) findBestTime(hours []scoring.Hour) (Finding, []Window) {
 		return finding, listWindows(outlooks)
 	}
 
-	for date := a.Period[0].Date; date < a.Site.today()+scoring.ConfidentDayCount; date++ {
+	for date := a.Period[0].Date; date < a.Site.getToday()+scoring.ConfidentDayCount; date++ {
 		if window, found := scoring.FindBestWindow(a.Site.ScoreDay(date), a.Site.Profile.TimeBands); found {
 			finding.Alternative = &window
 			return finding, []Window{{window, a.Site.Place}}

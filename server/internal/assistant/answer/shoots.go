@@ -6,7 +6,6 @@ import (
 
 	"sunslate.app/server/internal/api"
 	"sunslate.app/server/internal/assistant/question"
-	"sunslate.app/server/internal/localdate"
 	"sunslate.app/server/internal/scoring"
 	"sunslate.app/server/internal/timezone"
 )
@@ -82,10 +81,8 @@ func SelectShoots(q question.Question, shoots []api.Shoot) []api.Shoot {
 	}
 }
 
-func (s Shoot) slot() question.Slot {
-	start := s.Start.In(s.Site.Zone)
-	from := time.Duration(start.Hour())*time.Hour + time.Duration(start.Minute())*time.Minute
-	return question.Slot{Date: localdate.New(start.Date()), Hours: question.Hours{From: from, To: from + s.End.Sub(s.Start)}}
+func (s Shoot) getSlot() question.Slot {
+	return question.NewSlot(s.Start.In(s.Site.Zone), s.End.Sub(s.Start), "")
 }
 
 // focusOnShoot fills in the place and time of a question such as "why does the wedding score 60?".
@@ -95,14 +92,14 @@ func (a *Answer) focusOnShoot(shoot Shoot) {
 	}
 	switch intent := a.Question.Intent; {
 	case intent == question.ExplainScore:
-		a.Period = question.Period{shoot.slot()}
+		a.Period = question.Period{shoot.getSlot()}
 	case len(a.Period) == 0 && intent != question.CompareDays:
-		a.Period = question.NewPeriod(shoot.slot().Date, 1, question.WholeDay)
+		a.Period = question.NewPeriod(shoot.getSlot().Date, 1, question.WholeDay)
 	}
 }
 
 func reportShoot(shoot Shoot, q question.Question) ShootReport {
-	report := ShootReport{Shoot: shoot, Score: shoot.LastScore, Light: describeLightDay(shoot.Site, shoot.slot(), listLightSubjects(q))}
+	report := ShootReport{Shoot: shoot, Score: shoot.LastScore, Light: describeLightDay(shoot.Site, shoot.getSlot(), listLightSubjects(q))}
 	for _, warning := range shoot.Warnings {
 		report.Warnings = append(report.Warnings, scoring.Factor(warning))
 	}
@@ -126,7 +123,7 @@ func reportShoots(input Input) (Finding, []Window) {
 	}
 	report, site := list.Reports[0], input.Shoots[0].Site
 	needsAlternative := report.Score != nil && (*report.Score < scoring.WindowMinScore || len(report.Warnings) > 0)
-	if window, found := scoring.FindBestWindow(site.ScoreDay(report.Shoot.slot().Date), site.Profile.TimeBands); found && needsAlternative {
+	if window, found := scoring.FindBestWindow(site.ScoreDay(report.Shoot.getSlot().Date), site.Profile.TimeBands); found && needsAlternative {
 		return list, []Window{{window, site.Place}}
 	}
 	return list, nil

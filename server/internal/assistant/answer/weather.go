@@ -50,7 +50,7 @@ type Measurement struct {
 // Rainfall answers a question about rain.
 type Rainfall struct {
 	Chance          Measurement
-	Spells          []astronomy.Interval
+	RainIntervals   []astronomy.Interval
 	TotalMm         float64
 	HasThunderstorm bool
 }
@@ -60,8 +60,8 @@ type Wind struct {
 	Speed Measurement
 	// Gust is nil when the forecast has no gusts.
 	Gust *Measurement
-	// WarningSpells are the times with a wind warning under the profile's limit.
-	WarningSpells []astronomy.Interval
+	// WarningIntervals are the times with a wind warning under the profile's limit.
+	WarningIntervals []astronomy.Interval
 }
 
 // Cloud answers a question about cloud or fog.
@@ -120,8 +120,8 @@ func measureRainfall(hours []scoring.Hour) Finding {
 		return MissingData
 	}
 	rainfall := Rainfall{
-		Chance: *chance,
-		Spells: findSpells(hours, func(hour scoring.Hour) bool { return scoring.IsRainLikely(hour.Weather) }),
+		Chance:        *chance,
+		RainIntervals: mergeMatchingHours(hours, func(hour scoring.Hour) bool { return scoring.IsRainLikely(hour.Weather) }),
 	}
 	for _, hour := range hours {
 		rainfall.TotalMm += optional.GetOr(hour.Weather.Precip, 0)
@@ -136,7 +136,7 @@ func (a *Answer) measureWind(hours []scoring.Hour) Finding {
 		return MissingData
 	}
 	isTooWindy := func(hour scoring.Hour) bool { return scoring.IsTooWindy(hour.Weather, a.Site.Profile.MaxWind) }
-	return Wind{Speed: *speed, Gust: measure(GustSpeed, hours), WarningSpells: findSpells(hours, isTooWindy)}
+	return Wind{Speed: *speed, Gust: measure(GustSpeed, hours), WarningIntervals: mergeMatchingHours(hours, isTooWindy)}
 }
 
 func isFogLikely(hour scoring.Hour) bool {
@@ -158,7 +158,7 @@ func measureCloud(hours []scoring.Hour) Finding {
 	if cover == nil {
 		return MissingData
 	}
-	return Cloud{Cover: *cover, LikelyFog: findSpells(hours, isFogLikely), PossibleFog: findSpells(hours, isFogPossible)}
+	return Cloud{Cover: *cover, LikelyFog: mergeMatchingHours(hours, isFogLikely), PossibleFog: mergeMatchingHours(hours, isFogPossible)}
 }
 
 // measureConditions leaves out the quantities that the forecast lacks.

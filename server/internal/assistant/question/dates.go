@@ -45,7 +45,7 @@ var dateRules = []dateRule{
 		return findCalendarDate(parseCount(g[2]), parseMonth(g[1]), g[3], today)
 	}},
 	{compilePattern(optionalWeekday + `(?:the )?(\d\d?) (?:st|nd|rd|th)`), dayToken, resolveOrdinal},
-	{compilePattern(`(?:the )?day after tomorrow`), dayToken, offsetBy(2)},
+	{compilePattern(`(?:the )?day after tomorrow`), dayToken, newOffsetResolver(2)},
 	{compilePattern(`(?:a|1) week (?:from|on) (today|tomorrow|` + weekdayNames + `)`), dayToken, func(g []string, today localdate.Date) []localdate.Date {
 		return []localdate.Date{findNamedDay(g[1], today) + 7}
 	}},
@@ -66,7 +66,7 @@ var dateRules = []dateRule{
 	{compilePattern(`(?:this )?(?:coming )?(today|tomorrow|` + weekdayNames + `)(?: this week(?:end)?)?`), dayToken, func(g []string, today localdate.Date) []localdate.Date {
 		return []localdate.Date{findNamedDay(g[1], today)}
 	}},
-	{compilePattern(`yesterday`), dayToken, offsetBy(-1)},
+	{compilePattern(`yesterday`), dayToken, newOffsetResolver(-1)},
 	{compilePattern(`(?:(this|next|last|the) )?(weekend|weeks?)( after next| after$)?`), daysToken, resolveWeek},
 	{compilePattern(`(this|next|the) month`), daysToken, func(g []string, today localdate.Date) []localdate.Date {
 		if g[1] == "next" {
@@ -92,7 +92,7 @@ func parseMonth(name string) time.Month {
 	return time.Month(slices.Index(strings.Split(monthNames, "|"), name) + 1)
 }
 
-func offsetBy(dayCount localdate.Date) func([]string, localdate.Date) []localdate.Date {
+func newOffsetResolver(dayCount localdate.Date) func([]string, localdate.Date) []localdate.Date {
 	return func(_ []string, today localdate.Date) []localdate.Date { return []localdate.Date{today + dayCount} }
 }
 

@@ -99,7 +99,7 @@ type titleMatch struct {
 	isCertain bool
 }
 
-func (m titleMatch) rank() int {
+func (m titleMatch) getRank() int {
 	if m.isCertain {
 		return 100 + len(m.indexes)
 	}
@@ -134,10 +134,10 @@ func matchShoots(words []string, context Context) (ids, remainder []string) {
 	var best titleMatch
 	for _, shoot := range context.Shoots {
 		match := matchTitle(words, splitWords(shoot.Name), placeWords)
-		if match.rank() > best.rank() {
+		if match.getRank() > best.getRank() {
 			best, ids = match, nil
 		}
-		if match.rank() == best.rank() && match.rank() > 0 {
+		if match.getRank() == best.getRank() && match.getRank() > 0 {
 			ids = append(ids, shoot.ID)
 		}
 	}

@@ -60,14 +60,15 @@ func NewPeriod(first localdate.Date, dayCount int, hours Hours) Period {
 
 // NewCurrentPeriod returns the moment now.
 func NewCurrentPeriod(now time.Time) Period {
-	return Period{newRelativeSlot(now, 0, LabelNow)}
+	return Period{NewSlot(now, 0, LabelNow)}
 }
 
-func newRelativeSlot(start time.Time, length time.Duration, label string) Slot {
-	return Slot{localdate.New(start.Date()), Hours{timeOfDay(start), timeOfDay(start) + length, label}}
+// NewSlot returns the slot that begins at start, in the zone of start.
+func NewSlot(start time.Time, length time.Duration, label string) Slot {
+	return Slot{localdate.New(start.Date()), Hours{getTimeOfDay(start), getTimeOfDay(start) + length, label}}
 }
 
-func timeOfDay(instant time.Time) time.Duration {
+func getTimeOfDay(instant time.Time) time.Duration {
 	return time.Duration(instant.Hour())*time.Hour + time.Duration(instant.Minute())*time.Minute
 }
 

@@ -86,7 +86,7 @@ func TestParseFlagsTimesThatDoNotExist(t *testing.T) {
 	}
 }
 
-func TestTonightInTheSmallHoursIsTheNightUnderWay(t *testing.T) {
+func TestTonightBeforeFourAMIsTheNightUnderWay(t *testing.T) {
 	context := question.Context{Now: time.Date(2027, time.March, 11, 1, 0, 0, 0, time.UTC)}
 
 	assert.Equal(t, "Mar 10 18:00-06:00", formatPeriod(question.Parse("clouds tonight", context).Period))

@@ -7,12 +7,12 @@ import (
 	"sunslate.app/server/internal/localdate"
 )
 
-// smallHoursEnd is the time until which "tonight" means the night under way.
-const smallHoursEnd = 4 * time.Hour
+// previousNightEnd is the time until which "tonight" means the night under way.
+const previousNightEnd = 4 * time.Hour
 
 // FindTonight returns the date on whose evening the current or coming night begins.
 func FindTonight(now time.Time) localdate.Date {
-	if timeOfDay(now) < smallHoursEnd {
+	if getTimeOfDay(now) < previousNightEnd {
 		return localdate.New(now.Date()) - 1
 	}
 	return localdate.New(now.Date())
@@ -34,9 +34,9 @@ func (t timeMentions) resolve(now time.Time, previous Period) (period Period, is
 	case !areDatesValid || !areHoursValid:
 		return nil, false
 	case len(t.delays) > 0:
-		return Period{newRelativeSlot(now.Add(t.delays[0].parseLength()), 0, "")}, true
+		return Period{NewSlot(now.Add(t.delays[0].parseLength()), 0, "")}, true
 	case len(t.durations) > 0:
-		return Period{newRelativeSlot(now, t.durations[0].parseLength(), "")}, true
+		return Period{NewSlot(now, t.durations[0].parseLength(), "")}, true
 	case len(dateGroups) == 0 && len(ranges) == 0:
 		return t.resolveUndated(now, previous), true
 	case len(dateGroups) == 0 && len(previousDates) == 0:
@@ -75,13 +75,13 @@ func (t timeMentions) resolveUndated(now time.Time, previous Period) Period {
 func (t timeMentions) findNextOccurrence(ranges []Hours, now time.Time) Period {
 	today := localdate.New(now.Date())
 	last := ranges[len(ranges)-1]
-	if last.To > timeOfDay(now) || (last.IsMoment() && last.To >= timeOfDay(now).Truncate(time.Hour)) {
+	if last.To > getTimeOfDay(now) || (last.IsMoment() && last.To >= getTimeOfDay(now).Truncate(time.Hour)) {
 		return combineSlots([]localdate.Date{today}, ranges)
 	}
 	// In the afternoon, "at 9" is this evening.
 	if len(t.clocks) == 1 && len(t.parts) == 0 && last.IsMoment() {
 		digits, meridiem := t.clocks[0].groups[1], t.clocks[0].groups[2]
-		if evening := last.From + halfDay; meridiem == "" && isTwelveHour(digits) && evening < fullDay && evening > timeOfDay(now) {
+		if evening := last.From + halfDay; meridiem == "" && isTwelveHour(digits) && evening < fullDay && evening > getTimeOfDay(now) {
 			return Period{{today, Hours{From: evening, To: evening}}}
 		}
 	}

@@ -117,7 +117,7 @@ func (w *writer) writeRanking(ranking answer.Ranking) (first, second string) {
 			fmt.Sprintf("I have no other %s to compare it with", noun)
 	}
 	// Two days are both named anyway.
-	if w.Question.Intent == question.CompareDays && len(ranking.Outlooks) == 2 && len(w.Anchors()) == 0 {
+	if w.Question.Intent == question.CompareDays && len(ranking.Outlooks) == 2 && len(w.ListAnchors()) == 0 {
 		scope = "at " + w.Site.Place.Name
 	}
 	next := ranking.Outlooks[1]

@@ -7,8 +7,8 @@ import (
 	"sunslate.app/server/internal/astronomy"
 )
 
-// forShoot returns a writer that uses the zone of the shoot's place.
-func (w *writer) forShoot(shoot answer.Shoot) *writer {
+// withShootZone returns a writer that uses the zone of the shoot's place.
+func (w *writer) withShootZone(shoot answer.Shoot) *writer {
 	local := w.Answer
 	local.Site = shoot.Site
 	return newWriter(local, w.Style)
@@ -21,14 +21,14 @@ func (w *writer) formatShoot(report answer.ShootReport) string {
 	if report.Score != nil {
 		state = fmt.Sprintf("scores %d %s", *report.Score, formatWarnings(report.Warnings))
 	}
-	schedule := w.forShoot(shoot).formatDatedRange(astronomy.Interval{Start: shoot.Start, End: shoot.End})
+	schedule := w.withShootZone(shoot).formatDatedRange(astronomy.Interval{Start: shoot.Start, End: shoot.End})
 	return fmt.Sprintf("“%s” (%s, %s) %s", shoot.Title, shoot.Location.Name, schedule, state)
 }
 
 func (w *writer) writeShootDetail(report answer.ShootReport) string {
 	switch {
 	case len(report.Light.Times) > 0:
-		return capitalize(w.forShoot(report.Shoot).formatLightDay(report.Light))
+		return capitalize(w.withShootZone(report.Shoot).formatLightDay(report.Light))
 	case len(report.Measurements) > 0:
 		return "Expect " + w.formatSummary(report.Measurements)
 	default:

@@ -2,18 +2,17 @@ package wording
 
 import (
 	"fmt"
-	"math"
-	"strconv"
 	"time"
 
 	"sunslate.app/server/internal/assistant/answer"
 	"sunslate.app/server/internal/assistant/question"
 	"sunslate.app/server/internal/astronomy"
 	"sunslate.app/server/internal/localdate"
+	"sunslate.app/server/internal/units"
 )
 
 const (
-	maxListedSpellCount = 2
+	maxListedIntervalCount = 2
 	// possibleRainPercent is the chance from which rain is no longer called unlikely.
 	possibleRainPercent = 25
 )
@@ -27,37 +26,31 @@ var quantityNames = map[answer.Quantity]string{
 	answer.UVIndex:     "the UV index",
 }
 
-// convertValue returns a whole number in the user's units, rounded as the app rounds it.
-func (s Style) convertValue(quantity answer.Quantity, value float64) (number, unit string) {
-	isSpeed := quantity == answer.WindSpeed || quantity == answer.GustSpeed
-	switch {
-	case isSpeed && s.IsImperial:
-		value, unit = value*3600/1609.344, " mph"
-	case isSpeed:
-		value, unit = value*3600/1000, " km/h"
-	case quantity == answer.Temperature && s.IsImperial:
-		value, unit = value*9/5+32, "°F"
-	case quantity == answer.Temperature:
-		unit = "°C"
-	case quantity != answer.UVIndex:
-		unit = "%"
+func (s Style) convertValue(quantity answer.Quantity, value float64) units.Value {
+	switch quantity {
+	case answer.WindSpeed, answer.GustSpeed:
+		return units.ConvertSpeed(value, s.Units)
+	case answer.Temperature:
+		return units.ConvertTemperature(value, s.Units)
+	case answer.UVIndex:
+		return units.NewValue(value, "")
+	default:
+		return units.NewValue(value, "%")
 	}
-	return strconv.Itoa(int(math.Floor(value + 0.5))), unit
 }
 
 func (s Style) formatValue(quantity answer.Quantity, value float64) string {
-	number, unit := s.convertValue(quantity, value)
-	return number + unit
+	return s.convertValue(quantity, value).String()
 }
 
 // formatExtent returns "12 to 16°C", or "16°C" when both ends read the same.
 func (s Style) formatExtent(measurement answer.Measurement) string {
-	low, _ := s.convertValue(measurement.Quantity, measurement.Low.Value)
-	high, unit := s.convertValue(measurement.Quantity, measurement.High.Value)
+	low := s.convertValue(measurement.Quantity, measurement.Low.Value)
+	high := s.convertValue(measurement.Quantity, measurement.High.Value)
 	if low == high {
-		return high + unit
+		return high.String()
 	}
-	return low + " to " + high + unit
+	return fmt.Sprintf("%d to %s", low.Number, high)
 }
 
 // formatSummary returns "12 to 16°C, 40% cloud, wind up to 20 km/h and a rain chance of 10%".
@@ -95,12 +88,12 @@ func (w *writer) formatSpan(interval astronomy.Interval) string {
 	}
 }
 
-func (w *writer) formatSpells(spells []astronomy.Interval) string {
+func (w *writer) formatIntervals(intervals []astronomy.Interval) string {
 	var parts []string
-	for _, spell := range spells[:min(len(spells), maxListedSpellCount)] {
-		parts = append(parts, w.formatSpan(spell))
+	for _, interval := range intervals[:min(len(intervals), maxListedIntervalCount)] {
+		parts = append(parts, w.formatSpan(interval))
 	}
-	if len(spells) > maxListedSpellCount {
+	if len(intervals) > maxListedIntervalCount {
 		parts = append(parts, "again later")
 	}
 	return joinWords(parts)
@@ -124,23 +117,19 @@ func (w *writer) writeMeasurement(m answer.Measurement) string {
 
 func (w *writer) writeRainfall(rainfall answer.Rainfall) (first, second string) {
 	peak := rainfall.Chance.High
-	if len(rainfall.Spells) == 0 && peak.Value < possibleRainPercent {
+	if len(rainfall.RainIntervals) == 0 && peak.Value < possibleRainPercent {
 		return fmt.Sprintf("Rain is unlikely %s: the highest chance is %s", w.formatScope(), w.formatValue(answer.RainChance, peak.Value)), ""
 	}
 	second = "The chance peaks at " + w.formatReading(answer.RainChance, peak)
-	if len(rainfall.Spells) == 0 {
+	if len(rainfall.RainIntervals) == 0 {
 		return "Rain is possible " + w.formatScope(), second
 	}
 
-	amount := fmt.Sprintf("%.1f mm", rainfall.TotalMm)
-	if w.IsImperial {
-		amount = fmt.Sprintf("%.2f in", rainfall.TotalMm/25.4)
-	}
-	second += ", with " + amount + " in all"
+	second += ", with " + units.FormatPrecipitation(rainfall.TotalMm, w.Units) + " in all"
 	if rainfall.HasThunderstorm {
 		second += ", and thunderstorms are forecast"
 	}
-	return fmt.Sprintf("Rain is likely %s: %s", w.formatScope(), w.formatSpells(rainfall.Spells)), second
+	return fmt.Sprintf("Rain is likely %s: %s", w.formatScope(), w.formatIntervals(rainfall.RainIntervals)), second
 }
 
 func (w *writer) writeWind(wind answer.Wind) (first, second string) {
@@ -149,20 +138,20 @@ func (w *writer) writeWind(wind answer.Wind) (first, second string) {
 		first += ", with gusts up to " + w.formatValue(answer.GustSpeed, wind.Gust.High.Value)
 	}
 	limit := fmt.Sprintf("your %slimit of %s", w.formatShootType(), w.formatValue(answer.WindSpeed, w.Site.Profile.MaxWind))
-	if len(wind.WarningSpells) == 0 {
+	if len(wind.WarningIntervals) == 0 {
 		return first, "That raises no warning against " + limit
 	}
-	return first, fmt.Sprintf("It's too windy or gusty for %s: %s", limit, w.formatSpells(wind.WarningSpells))
+	return first, fmt.Sprintf("It's too windy or gusty for %s: %s", limit, w.formatIntervals(wind.WarningIntervals))
 }
 
 func (w *writer) writeFog(cloud answer.Cloud) string {
 	switch {
 	case len(cloud.LikelyFog) > 0:
-		return "By my estimate, fog is likely " + w.formatSpells(cloud.LikelyFog)
+		return "By my estimate, fog is likely " + w.formatIntervals(cloud.LikelyFog)
 	case !w.Question.Mentions(question.SubjectFog):
 		return ""
 	case len(cloud.PossibleFog) > 0:
-		return "By my estimate, fog is possible " + w.formatSpells(cloud.PossibleFog)
+		return "By my estimate, fog is possible " + w.formatIntervals(cloud.PossibleFog)
 	default:
 		return "By my estimate, fog is unlikely"
 	}

@@ -9,6 +9,7 @@ import (
 	"golang.org/x/text/cases"
 	"golang.org/x/text/language"
 
+	"sunslate.app/server/internal/api"
 	"sunslate.app/server/internal/assistant/answer"
 	"sunslate.app/server/internal/assistant/question"
 	"sunslate.app/server/internal/localdate"
@@ -19,8 +20,8 @@ const staleAfter = 6 * time.Hour
 
 // Style is how the user reads numbers and times.
 type Style struct {
-	IsImperial bool
-	Is24Hour   bool
+	Units    api.Units
+	Is24Hour bool
 }
 
 // writer words one answer.
@@ -131,7 +132,7 @@ func (w *writer) writeRefusal(refusal answer.Refusal) (first, second string) {
 
 // formatWhen names the period that the answer covers: "tomorrow around sunset".
 func (w *writer) formatWhen() string {
-	anchors := w.Anchors()
+	anchors := w.ListAnchors()
 	if len(anchors) == 0 || w.Period[0].IsMoment() {
 		return w.formatPeriod(w.Period)
 	}

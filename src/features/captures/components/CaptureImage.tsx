@@ -1,7 +1,7 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { ActivityIndicator, Image, StyleSheet } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
-import { Icon, Text } from '../../../components/ui';
+import { Icon } from '../../../components/ui';
 import type { CaptureItem } from '../hooks/useCaptureItems';
 
 interface CaptureImageProps {
@@ -17,14 +17,7 @@ export function CaptureImage({ imageUri, height, resizeMode }: CaptureImageProps
       {imageUri === undefined && (
         <ActivityIndicator aria-label="Loading the image" color={colors.textMuted} />
       )}
-      {imageUri === null && (
-        <>
-          <Icon icon={ImageOff} />
-          <Text variant="caption" color="textMuted">
-            Not loaded
-          </Text>
-        </>
-      )}
+      {imageUri === null && <Icon icon={ImageOff} size={24} />}
       {imageUri ? (
         <Image
           source={{ uri: imageUri }}
@@ -41,7 +34,6 @@ const Frame = styled.View<{ $height: number }>`
   height: ${({ $height }) => $height}px;
   align-items: center;
   justify-content: center;
-  gap: ${({ theme }) => theme.spacing.xs}px;
   overflow: hidden;
   border-radius: ${({ theme }) => theme.radii.control}px;
   background-color: ${({ theme }) => theme.colors.neutralTint};

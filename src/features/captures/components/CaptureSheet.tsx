@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { Sheet, Text } from '../../../components/ui';
+import { Banner, Sheet, Text } from '../../../components/ui';
 import type { CaptureItem } from '../hooks/useCaptureItems';
 import { CaptureImage } from './CaptureImage';
 
@@ -17,6 +17,9 @@ export function CaptureSheet({ item, uploaderName, ...sheetProps }: CaptureSheet
   const { height } = useWindowDimensions();
   return (
     <Sheet visible title={item.capture.locationName} {...sheetProps}>
+      {item.imageUri === null && (
+        <Banner message="The image didn’t load. Check your connection and open it again." />
+      )}
       <CaptureImage
         imageUri={item.imageUri}
         height={height * IMAGE_SHARE_OF_WINDOW}

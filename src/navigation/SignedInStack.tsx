@@ -21,6 +21,7 @@ import {
   DisclaimerScreen,
 } from '../features/settings';
 import { ShootDetailScreen, ShootEditorScreen } from '../features/shoots';
+import { TideScreen } from '../features/tide';
 import { useCurrentUser } from '../hooks/useCurrentUser';
 import { BackgroundTasks } from './BackgroundTasks';
 import { MainTabs } from './MainTabs';
@@ -61,6 +62,7 @@ export function SignedInStack() {
             />
             <RootStack.Screen name="Aurora" component={AuroraScreen} />
             <RootStack.Screen name="SeasonalPlanner" component={SeasonalPlannerScreen} />
+            <RootStack.Screen name="Tide" component={TideScreen} />
             <RootStack.Screen name="Preferences" component={PreferencesScreen} />
             <RootStack.Screen name="Appearance" component={AppearanceScreen} />
             <RootStack.Screen name="Account" component={AccountScreen} />

@@ -37,6 +37,7 @@ func TestProviderFailureIsAnError(t *testing.T) {
 		"NOAA missing height":     {bakerBeach, noaaPredictionsPath, respondWithBody(`{"predictions":[{"t":"2027-06-15 09:00","type":"L"}]}`)},
 		"DFO list outage":         {halifax, dfoStationsPath, outage},
 		"DFO series outage":       {halifax, halifaxDataPath, outage},
+		"DFO null series":         {halifax, halifaxDataPath, respondWithBody(`null`)},
 		"DFO missing height":      {halifax, halifaxDataPath, respondWithBody(`[{"eventDate":"2027-06-15T09:00:00Z"},{}]`)},
 		"Kartverket error":        {bergen, kartverketPath, respondWithBody(`<error>Service unavailable</error>`)},
 		"Kartverket no data":      {bergen, kartverketPath, respondWithBody(`<tide><nodata info="No data"/></tide>`)},
@@ -59,6 +60,14 @@ func TestAgencyOutageLeavesOtherRegionsWorking(t *testing.T) {
 	assert.Equal(t, "Halifax", server.getReport(halifax).Station.Name)
 	assert.Equal(t, "Bergen", server.getReport(bergen).Station.Name)
 	assert.True(t, server.getReport(brighton).Estimated)
+	assert.Empty(t, server.upstream.ListRequests(noaaStationsPath))
+}
+
+func TestStationNearABorderSurvivesTheOtherAgencysOutage(t *testing.T) {
+	server := newTideServer(t)
+	server.upstream.SetHandler(noaaStationsPath, outage)
+
+	assert.Equal(t, "Vancouver", server.getReport("/tides?lat=49.28&lon=-123.12").Station.Name)
 }
 
 func TestCachedPredictionsCoverThreeDaysDuringAnOutage(t *testing.T) {

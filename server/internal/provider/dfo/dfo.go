@@ -124,6 +124,9 @@ func (c *Client) fetchSeries(ctx context.Context, stationID string, period seale
 	if err := c.GetJSON(ctx, request, &events); err != nil {
 		return nil, err
 	}
+	if events == nil {
+		return nil, fmt.Errorf("series of station %s is null, expected an array", stationID)
+	}
 	samples := make([]sealevel.Sample, len(events))
 	for index, event := range events {
 		if event.Time.IsZero() || event.Height == nil {

@@ -26,12 +26,14 @@ var Attributions = []provider.Attribution{
 }
 
 var coverage = geo.Region{
-	{South: -5, North: 50, West: -127, East: -59},   // contiguous states to Ecuador and the Caribbean
-	{South: 50, North: 73, West: -180, East: -129},  // Alaska
-	{South: 50, North: 55, West: 171, East: 180},    // western Aleutians
-	{South: -28, North: 30, West: -180, East: -127}, // Hawaii and Polynesia
-	{South: -2, North: 29, West: 131, East: 180},    // Micronesia
-	{South: -21, North: -2, West: 176, East: 180},   // Tuvalu and Fiji
+	{South: 33, North: 49.5, West: -127, East: -116}, // West Coast
+	{South: 33, North: 45.7, West: -82, East: -66.3}, // East Coast
+	{South: -5, North: 33, West: -127, East: -59},    // southern states to Ecuador and the Caribbean
+	{South: 50, North: 73, West: -180, East: -129},   // Alaska
+	{South: 50, North: 55, West: 171, East: 180},     // western Aleutians
+	{South: -28, North: 30, West: -180, East: -127},  // Hawaii and Polynesia
+	{South: -2, North: 29, West: 131, East: 180},     // Micronesia
+	{South: -21, North: -2, West: 176, East: 180},    // Tuvalu and Fiji
 }
 
 // uppercasePrefix matches the capitals in a name such as "SAN FRANCISCO (Golden Gate)".

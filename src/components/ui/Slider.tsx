@@ -1,7 +1,9 @@
 import NativeSlider from '@react-native-community/slider';
+import { View, type AccessibilityActionEvent } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
 const THUMB_SIZE = 24;
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 export interface SliderProps {
   label: string;
@@ -16,26 +18,40 @@ export interface SliderProps {
 
 export function Slider({ label, value, valueText, min, max, step = 1, onChange }: SliderProps) {
   const { colors, sizes } = useTheme();
-  // The library treats a value of 0 as unset, so it is given the offset from `min`.
+
+  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent) {
+    const nextValue = value + (nativeEvent.actionName === 'increment' ? step : -step);
+    onChange(Math.min(max, Math.max(min, nextValue)));
+  }
+
+  // The native slider ignores aria-* props, and on iOS any label, so a View stands in for it.
   return (
-    <NativeSlider
-      // On a phone only View, Text, TextInput and Pressable translate the aria-* props.
-      accessibilityLabel={label}
-      accessibilityValue={{ text: valueText }}
+    <View
+      accessible
+      accessibilityRole="adjustable"
+      aria-label={label}
       aria-valuemin={min}
       aria-valuemax={max}
       aria-valuenow={value}
       aria-valuetext={valueText}
-      value={value - min}
-      maximumValue={max - min}
-      step={step}
-      tapToSeek
-      minimumTrackTintColor={colors.primary}
-      maximumTrackTintColor={colors.track}
-      thumbTintColor={colors.primary}
-      thumbSize={THUMB_SIZE}
-      style={{ height: sizes.touchTarget }}
-      onValueChange={offset => onChange(min + offset)}
-    />
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={handleAccessibilityAction}
+    >
+      <View aria-hidden>
+        <NativeSlider
+          // The library treats a value of 0 as unset, so it is given the offset from `min`.
+          value={value - min}
+          maximumValue={max - min}
+          step={step}
+          tapToSeek
+          minimumTrackTintColor={colors.primary}
+          maximumTrackTintColor={colors.track}
+          thumbTintColor={colors.primary}
+          thumbSize={THUMB_SIZE}
+          style={{ height: sizes.touchTarget }}
+          onValueChange={offset => onChange(min + offset)}
+        />
+      </View>
+    </View>
   );
 }

@@ -143,15 +143,22 @@ it('hides a dialog when another screen opens above its own', async () => {
   expect(screen.queryByText('New board', { includeHiddenElements: true })).toBeNull();
 });
 
-it('gives the native slider its label and value', () => {
+it.each([
+  ['increment', 50, 55],
+  ['decrement', 50, 45],
+  ['increment', 100, 100],
+])('a screen reader’s %s moves a slider from %i to %i', (actionName, value, expectedValue) => {
+  const onChange = jest.fn();
+  const range = { min: 0, max: 100, step: 5 };
   renderWithProviders(
-    <Slider label="Wind" value={3} valueText="3 of 10" min={0} max={10} onChange={jest.fn()} />,
+    <Slider label="Cloud" value={value} valueText="" {...range} onChange={onChange} />,
   );
 
-  expect(screen.getByLabelText('Wind').props).toMatchObject({
-    accessibilityLabel: 'Wind',
-    accessibilityValue: { text: '3 of 10' },
+  fireEvent(screen.getByRole('adjustable', { name: 'Cloud' }), 'accessibilityAction', {
+    nativeEvent: { actionName },
   });
+
+  expect(onChange).toHaveBeenCalledWith(expectedValue);
 });
 
 it.each([

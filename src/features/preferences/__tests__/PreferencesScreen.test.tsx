@@ -1,3 +1,4 @@
+import NativeSlider from '@react-native-community/slider';
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { buildUserPreferences } from '../../../../dev/fixtures/preferences';
 import { buildUser } from '../../../../dev/fixtures/user';
@@ -25,7 +26,7 @@ async function openSection(title: string) {
 
 function moveSlider(label: string, value: number) {
   const slider = screen.getByLabelText(label);
-  fireEvent(slider, 'valueChange', value - slider.props['aria-valuemin']);
+  fireEvent(slider.findByType(NativeSlider), 'valueChange', value - slider.props['aria-valuemin']);
 }
 
 test('a wind limit in mph is saved in m/s', async () => {

@@ -20,11 +20,13 @@ export function getScoreHistoryQuery(shootId: string) {
 export function storeServerShoot(shootId: string, shoot: Shoot | null): void {
   const { queryKey } = shootListQuery;
   const state = queryClient.getQueryState(queryKey);
-  queryClient.setQueryData(queryKey, (shoots = []) =>
-    shoot ? upsertById(shoots, shoot) : shoots.filter(({ id }) => id !== shootId),
+  queryClient.setQueryData(
+    queryKey,
+    shoots =>
+      shoots && (shoot ? upsertById(shoots, shoot) : shoots.filter(({ id }) => id !== shootId)),
   );
-  // A response in flight can predate the edit, and setQueryData marks an incomplete list as fresh.
-  if (!state?.data || state.isInvalidated || state.fetchStatus === 'fetching') {
+  // A response in flight can predate the edit, and setQueryData marks an outdated list as fresh.
+  if (state?.isInvalidated || state?.fetchStatus === 'fetching') {
     void queryClient.invalidateQueries({ queryKey });
   }
   void queryClient.invalidateQueries(getScoreHistoryQuery(shootId));

@@ -19,11 +19,12 @@ const PREFETCH_INTERVAL_MS = 15 * MINUTE_MS;
 export function useShootSync(): void {
   const { apiUrl } = useServices();
   const { id: userId } = useCurrentUser();
-  const { shoots } = useShoots();
+  const { shoots, isLoaded } = useShoots();
   const isOnline = useIsOnline();
   const prefetchTime = Math.floor(useNow() / PREFETCH_INTERVAL_MS) * PREFETCH_INTERVAL_MS;
 
-  useEffect(() => startQueueSync(userId), [userId]);
+  // An acknowledged edit moves from the queue to the cached list, so that list must exist first.
+  useEffect(() => (isLoaded ? startQueueSync(userId) : undefined), [userId, isLoaded]);
   useEffect(() => startLiveUpdates(apiUrl), [apiUrl, userId]);
   useEffect(startLiveInvalidation, []);
   useEffect(() => {

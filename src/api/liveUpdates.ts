@@ -37,7 +37,7 @@ export function startLiveUpdates(apiUrl: string): () => void {
   let retryCount = 0;
   let isStopped = false;
 
-  function connect() {
+  function openSocket() {
     const newSocket = new WebSocket(`${apiUrl.replace(/^http/, 'ws')}/live`);
     newSocket.onopen = () => {
       const credentials: LiveCredentials = { accessToken: getAccessToken() ?? '' };
@@ -54,7 +54,7 @@ export function startLiveUpdates(apiUrl: string): () => void {
     socket = newSocket;
   }
 
-  function disconnect() {
+  function closeSocket() {
     if (socket) {
       socket.onclose = null;
       socket.onmessage = null;
@@ -77,9 +77,9 @@ export function startLiveUpdates(apiUrl: string): () => void {
   function updateConnection() {
     clearTimeout(reconnectTimer);
     if (isStopped || !onlineManager.isOnline() || !focusManager.isFocused()) {
-      disconnect();
+      closeSocket();
     } else if (!socket) {
-      connect();
+      openSocket();
     }
   }
 

@@ -5,7 +5,7 @@ import { useThemeStore } from '../store/useThemeStore';
 import { revokeSession, type Session } from './generated';
 import { clearQueryCache } from './queryPersistence';
 
-export interface SessionEnd {
+interface SessionEnd {
   userId: string;
   /** After 'expired' the same user is expected back, so their unsynced edits must be kept. */
   reason: 'signedOut' | 'expired';

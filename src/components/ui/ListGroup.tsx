@@ -17,7 +17,7 @@ export function ListGroup({ children }: PropsWithChildren) {
   );
 }
 
-export const Divider = styled.View`
+const Divider = styled.View`
   height: 1px;
   background-color: ${({ theme }) => theme.colors.border};
 `;

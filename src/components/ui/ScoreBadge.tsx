@@ -1,4 +1,5 @@
 import styled from 'styled-components/native';
+import { WINDOW_MIN_SCORE } from '../../domain/scoring';
 import type { ColorName, Tone } from '../../theme';
 import { Text } from './Text';
 
@@ -26,7 +27,7 @@ export function getScoreTone(score: number | null): Tone {
   if (score === null || score < 50) {
     return 'neutral';
   }
-  return score < 70 ? 'warning' : 'success';
+  return score < WINDOW_MIN_SCORE ? 'warning' : 'success';
 }
 
 export function ScoreBadge({ score, solid, muted, size = 'regular' }: ScoreBadgeProps) {

@@ -13,7 +13,7 @@ export { GradientFill } from './GradientFill';
 export { Icon } from './Icon';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
-export { Divider, ListGroup } from './ListGroup';
+export { ListGroup } from './ListGroup';
 export { ListRow } from './ListRow';
 export { OptionSheet } from './OptionSheet';
 export { PressableField } from './PressableField';

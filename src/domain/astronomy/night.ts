@@ -8,7 +8,7 @@ import { findHorizonEvents, findLongestStretch } from './riseSet';
 import { findSunEvents, getSunPosition } from './sun';
 import type { SkyPosition } from './types';
 
-export type Night = {
+type Night = {
   /** The sun is below −18°. Null when twilight lasts all night. */
   darkness: TimeRange | null;
   /** The longest part of `darkness` with the moon down. */

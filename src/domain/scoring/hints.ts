@@ -2,7 +2,7 @@ import type { TimelineHour, WeatherHour } from './types';
 import { isRainLikely } from './warnings';
 
 /** A rule-of-thumb estimate that does not affect the score. Screens label it as an estimate. */
-export type Hint = {
+type Hint = {
   kind: 'fog' | 'dew' | 'colour';
   /** "Sunset colour" */
   title: string;

@@ -6,7 +6,7 @@ export * from './rainNotice';
 export * from './range';
 export { buildTimeline, type Timeline } from './timeline';
 export * from './types';
-export { collectWarnings, isRainLikely, isThunderstorm } from './warnings';
+export { isRainLikely, isThunderstorm } from './warnings';
 export {
   WINDOW_MIN_SCORE,
   findBestPart,

@@ -3,7 +3,7 @@ import type { TimelineHour } from './types';
 import { isRainLikely, isThunderstorm } from './warnings';
 
 /** An unbroken run of hours in which rain is likely. */
-export type RainNotice = TimeRange & { isUnderWay: boolean; hasThunderstorm: boolean };
+type RainNotice = TimeRange & { isUnderWay: boolean; hasThunderstorm: boolean };
 
 const LOOKAHEAD_MS = 2 * HOUR_MS;
 

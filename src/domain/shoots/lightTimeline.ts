@@ -13,7 +13,7 @@ import {
 import { formatBearing, type Coordinates, type GeoLocation } from '../geo';
 import { formatEventTime, type ClockFormat, type TimeRange } from '../time';
 
-export type LightTimelineEntry = {
+type LightTimelineEntry = {
   time: number;
   kind: LightPhase | 'horizon' | 'end';
   label: string;

@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS, getLocalDate, toMillis, type Instant, type TimeRange } from '../time';
 
-export type ShootStatus = 'upcoming' | 'today' | 'done' | 'cancelled';
+type ShootStatus = 'upcoming' | 'today' | 'done' | 'cancelled';
 
 type ScheduledShoot = {
   /** Only 'cancelled' is read. Every other status follows from the clock. */

@@ -9,7 +9,7 @@ const syncStateSchema = z.object({
 });
 
 /** One account's Calendar Sync on this phone. */
-export type CalendarSyncState = z.infer<typeof syncStateSchema>;
+type CalendarSyncState = z.infer<typeof syncStateSchema>;
 
 const INITIAL_STATE: CalendarSyncState = { calendarIds: [] };
 

@@ -1,18 +1,16 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildExchange, buildReply } from '../../../../dev/fixtures/assistant';
 import { FORECAST_PLACE } from '../../../../dev/fixtures/forecast';
 import { mockServer, type MockResponse } from '../../../../dev/testing/mockServer';
-import { renderWithProviders } from '../../../../dev/testing/renderWithProviders';
+import { renderStack, TestStack } from '../../../../dev/testing/renderStack';
 import { endSession } from '../../../api/session';
 import { Text } from '../../../components/ui';
 import { deviceStorage } from '../../../store/storage';
 import { useSelectedPlaceStore } from '../../../store/useSelectedPlaceStore';
-import type { RootStackParamList, ScreenProps } from '../../../types/routes';
+import type { ScreenProps } from '../../../types/routes';
 import { AssistantScreen } from '..';
 import { appendExchange, clearChat, useChatStore } from '../useChatStore';
 
-const Stack = createNativeStackNavigator<RootStackParamList>();
 const reply = buildReply();
 
 function PaywallStub({ route }: ScreenProps<'Paywall'>) {
@@ -28,11 +26,11 @@ async function renderAssistant(...responses: MockResponse[]): Promise<unknown[]>
     }
     return { body: route === 'GET /assistant/usage' ? { ...reply.usage, messageCount: 0 } : [] };
   });
-  renderWithProviders(
-    <Stack.Navigator>
-      <Stack.Screen name="Assistant" component={AssistantScreen} />
-      <Stack.Screen name="Paywall" component={PaywallStub} />
-    </Stack.Navigator>,
+  renderStack(
+    <>
+      <TestStack.Screen name="Assistant" component={AssistantScreen} />
+      <TestStack.Screen name="Paywall" component={PaywallStub} />
+    </>,
   );
   await screen.findByText('5 of 5 left today');
   return messages;

@@ -1,15 +1,12 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildForecast, FORECAST_NOW } from '../../../../dev/fixtures/forecast';
 import { bakerBeach, mountTamalpais } from '../../../../dev/fixtures/locations';
 import { buildUserPreferences } from '../../../../dev/fixtures/preferences';
 import { mockServer, type MockResponse } from '../../../../dev/testing/mockServer';
-import { renderWithProviders } from '../../../../dev/testing/renderWithProviders';
+import { renderStack, TestStack } from '../../../../dev/testing/renderStack';
 import type { GetForecastParams } from '../../../api/generated';
-import type { RootStackParamList } from '../../../types/routes';
 import { SavedLocationsScreen } from '..';
 
-const Stack = createNativeStackNavigator<RootStackParamList>();
 const NO_RESPONSE = new Promise<MockResponse>(() => {});
 const forecast = buildForecast();
 
@@ -38,14 +35,12 @@ async function renderScreen({ view, editResponse = NO_RESPONSE }: SetupOptions =
         return editResponse;
     }
   });
-  renderWithProviders(
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen
-        name="SavedLocations"
-        component={SavedLocationsScreen}
-        initialParams={{ view }}
-      />
-    </Stack.Navigator>,
+  renderStack(
+    <TestStack.Screen
+      name="SavedLocations"
+      component={SavedLocationsScreen}
+      initialParams={{ view }}
+    />,
   );
   await screen.findByText('Sample data');
   return requests;
@@ -56,7 +51,9 @@ function performAction(locationName: string, actionName: string) {
 }
 
 function getListedNames(): string[] {
-  return screen.getAllByText(/^(Baker Beach|Mount Tamalpais)$/).map(text => text.props.children);
+  return screen
+    .getAllByText(/^(Baker Beach|Mount Tamalpais)$/)
+    .flatMap(text => text.props.children);
 }
 
 test('lists a location with today’s best window', async () => {

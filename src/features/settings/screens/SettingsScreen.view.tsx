@@ -32,7 +32,7 @@ const UNIT_OPTIONS = {
 } as const;
 
 /** The screens that a row opens. */
-export type SettingsRouteName =
+type SettingsRouteName =
   | 'Account'
   | 'Appearance'
   | 'Boards'

@@ -1,4 +1,3 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   buildForecast,
@@ -8,20 +7,16 @@ import {
 } from '../../../../dev/fixtures/forecast';
 import { buildUserPreferences } from '../../../../dev/fixtures/preferences';
 import { buildUser } from '../../../../dev/fixtures/user';
-import {
-  renderHookWithProviders,
-  renderWithProviders,
-} from '../../../../dev/testing/renderWithProviders';
+import { renderStack, TestStack } from '../../../../dev/testing/renderStack';
+import { renderHookWithProviders } from '../../../../dev/testing/renderWithProviders';
 import { queryClient } from '../../../api/queryClient';
 import { getForecastQuery } from '../../../hooks/useForecast';
 import { preferencesQuery } from '../../../hooks/usePreferences';
-import type { RootStackParamList } from '../../../types/routes';
 import { useShootForm } from '../hooks/useShootForm';
 import { ShootEditorScreen } from '../screens/ShootEditorScreen';
 import { getPrefilledValues, toScheduleFields } from '../shootForm';
 import { selectQueue, useEditQueueStore } from '../sync/useEditQueueStore';
 
-const Stack = createNativeStackNavigator<RootStackParamList>();
 const prefill = {
   place: FORECAST_PLACE,
   start: '2027-10-16T13:00-07:00',
@@ -35,11 +30,15 @@ const pressButton = (name: string) => fireEvent.press(screen.getByRole('button',
 async function renderEditor() {
   queryClient.setQueryData(getForecastQuery(FORECAST_PLACE).queryKey, buildForecast());
   queryClient.setQueryData(preferencesQuery.queryKey, buildUserPreferences());
-  renderWithProviders(
-    <Stack.Navigator>
-      <Stack.Screen name="ShootEditor" component={ShootEditorScreen} initialParams={{ prefill }} />
-      <Stack.Screen name="ShootDetail">{() => null}</Stack.Screen>
-    </Stack.Navigator>,
+  renderStack(
+    <>
+      <TestStack.Screen
+        name="ShootEditor"
+        component={ShootEditorScreen}
+        initialParams={{ prefill }}
+      />
+      <TestStack.Screen name="ShootDetail">{() => null}</TestStack.Screen>
+    </>,
   );
   await flushUpdates();
 }

@@ -43,7 +43,7 @@ const COLUMN_COPY = {
   },
 };
 
-export interface MyShootsViewProps extends LoadState, ShootFiltersProps {
+interface MyShootsViewProps extends LoadState, ShootFiltersProps {
   columns: Record<ColumnName, LocalShoot[]>;
   columnName: ColumnName;
   isLoaded: boolean;

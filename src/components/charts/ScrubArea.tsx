@@ -29,7 +29,8 @@ export function ScrubArea({
     Gesture.Pan()
       .runOnJS(true)
       .activeOffsetX([-SCRUB_THRESHOLD, SCRUB_THRESHOLD])
-      .onUpdate(scrubTo),
+      .onUpdate(scrubTo)
+      .onEnd(scrubTo),
     Gesture.Tap().runOnJS(true).onEnd(scrubTo),
   );
 

@@ -7,7 +7,7 @@ import { nativeCamera } from './camera';
 import { createNativeConnectivity } from './connectivity';
 import { nativeCountdown } from './countdown';
 import { nativeDeviceCalendar } from './deviceCalendar';
-import { nativeIncomingLinks } from './incomingLinks';
+import { createNativeIncomingLinks } from './incomingLinks';
 import { nativeMotion } from './motion';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { nativeDirections } from './directions';
@@ -22,7 +22,8 @@ import { nativeSystemSettings } from './systemSettings';
 import { nativeTokenVault } from './tokenVault';
 import { nativeViewCapture } from './viewCapture';
 
-export function createNativeServices(apiUrl: string): Services {
+export function createNativeServices(configuredApiUrl: string): Services {
+  const apiUrl = configuredApiUrl.trim().replace(/\/+$/, '');
   return {
     apiUrl,
     backgroundFetch: nativeBackgroundFetch,
@@ -36,7 +37,7 @@ export function createNativeServices(apiUrl: string): Services {
     geolocation: nativeGeolocation,
     googleSignIn: nativeGoogleSignIn,
     haptics: nativeHaptics,
-    incomingLinks: nativeIncomingLinks,
+    incomingLinks: createNativeIncomingLinks(),
     LinearGradient,
     motion: nativeMotion,
     photoLibrary: nativePhotoLibrary,

@@ -1,9 +1,9 @@
+import { toRadians } from '../../src/domain/geo';
 import {
   getDotProduct,
   getScreenAngle,
   projectDirection,
   toDirection,
-  toRadians,
   toSkyPosition,
   type Viewpoint,
 } from '../../src/domain/projection';

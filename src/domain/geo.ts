@@ -4,16 +4,23 @@ export type Coordinates = { lat: number; lon: number };
 export type GeoLocation = Coordinates & { timezone: string };
 
 const EARTH_RADIUS_METRES = 6_371_000;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
+
+export function toRadians(degrees: number): number {
+  return (degrees * Math.PI) / 180;
+}
+
+export function toDegrees(radians: number): number {
+  return (radians * 180) / Math.PI;
+}
 
 /** Returns the great-circle distance by the haversine formula. */
 export function getDistanceMetres(from: Coordinates, to: Coordinates): number {
   const haversine =
-    Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2) ** 2 +
-    Math.cos(from.lat * RADIANS_PER_DEGREE) *
-      Math.cos(to.lat * RADIANS_PER_DEGREE) *
-      Math.sin(((to.lon - from.lon) * RADIANS_PER_DEGREE) / 2) ** 2;
+    Math.sin(toRadians(to.lat - from.lat) / 2) ** 2 +
+    Math.cos(toRadians(from.lat)) *
+      Math.cos(toRadians(to.lat)) *
+      Math.sin(toRadians(to.lon - from.lon) / 2) ** 2;
   return 2 * EARTH_RADIUS_METRES * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
 

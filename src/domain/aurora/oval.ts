@@ -1,9 +1,8 @@
-import type { Coordinates } from '../geo';
+import { toDegrees, toRadians, type Coordinates } from '../geo';
 import { MAX_KP } from './kp';
 
 /** The north pole of the IGRF-14 dipole for 2027. */
 const GEOMAGNETIC_POLE = { lat: 80.87, lon: -72.84 };
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Geomagnetic latitudes of the auroral oval's equatorward edge. */
 const EDGE_AT_KP_0 = 66.5;
@@ -21,13 +20,13 @@ export type OvalView = keyof typeof VIEW_REACH_DEGREES | 'polarCap' | 'outOfRang
 
 /** Returns degrees from the geomagnetic equator, negative in the south. */
 export function getGeomagneticLatitude({ lat, lon }: Coordinates): number {
-  const latitude = lat * RADIANS_PER_DEGREE;
-  const poleLatitude = GEOMAGNETIC_POLE.lat * RADIANS_PER_DEGREE;
-  const longitudeDifference = (lon - GEOMAGNETIC_POLE.lon) * RADIANS_PER_DEGREE;
+  const latitude = toRadians(lat);
+  const poleLatitude = toRadians(GEOMAGNETIC_POLE.lat);
+  const longitudeDifference = toRadians(lon - GEOMAGNETIC_POLE.lon);
   const sine =
     Math.sin(latitude) * Math.sin(poleLatitude) +
     Math.cos(latitude) * Math.cos(poleLatitude) * Math.cos(longitudeDifference);
-  return Math.asin(Math.max(-1, Math.min(1, sine))) / RADIANS_PER_DEGREE;
+  return toDegrees(Math.asin(Math.max(-1, Math.min(1, sine))));
 }
 
 function getThresholdKp(coordinates: Coordinates, view: keyof typeof VIEW_REACH_DEGREES): number {

@@ -1,4 +1,5 @@
-import { toRadians, toSkyPosition, type Vector } from './vector';
+import { toRadians } from '../geo';
+import { toSkyPosition, type Vector } from './vector';
 
 /**
  * A unit quaternion that rotates the phone's frame (x right, y up, z out of the screen) into the

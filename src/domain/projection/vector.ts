@@ -1,16 +1,12 @@
 import type { SkyPosition } from '../astronomy';
-import { normalizeDegrees } from '../geo';
+import { normalizeDegrees, toDegrees, toRadians } from '../geo';
 
 /** In the world frame, x points east, y north and z up. */
 export type Vector = { x: number; y: number; z: number };
 
-export function toRadians(degrees: number): number {
-  return (degrees * Math.PI) / 180;
-}
-
 /** Returns the angle of (x, y) in degrees clockwise from the y axis, in [0, 360). */
 export function getClockwiseAngle(x: number, y: number): number {
-  return normalizeDegrees((Math.atan2(x, y) * 180) / Math.PI);
+  return normalizeDegrees(toDegrees(Math.atan2(x, y)));
 }
 
 export function getDotProduct(a: Vector, b: Vector): number {

@@ -1,6 +1,6 @@
-import { normalizeDegrees } from '../geo';
+import { normalizeDegrees, toRadians } from '../geo';
 import { getCameraAxes, type Attitude, type CameraAxes } from './attitude';
-import { getClockwiseAngle, getDotProduct, toRadians, type Vector } from './vector';
+import { getClockwiseAngle, getDotProduct, type Vector } from './vector';
 
 /** In points from the viewport's top left corner. */
 export type Point = { x: number; y: number };

@@ -1,5 +1,6 @@
 import { getMoonEvents, getSunDay } from '../astronomy';
 import type { GeoLocation } from '../geo';
+import { addDays, getLocalDate, MINUTE_MS } from '../time';
 
 export type SkyBody = 'sun' | 'moon';
 
@@ -33,4 +34,16 @@ export function getRiseSetEvents(
     const time = sunDay[type];
     return time === null ? [] : { type, time };
   });
+}
+
+/** Returns the rise or set within a minute of `time`. It can be listed under an adjacent date. */
+export function findRiseSetAt(
+  body: SkyBody,
+  location: GeoLocation,
+  time: number,
+): RiseSetEvent | undefined {
+  const localDate = getLocalDate(time, location.timezone);
+  return [-1, 0, 1]
+    .flatMap(dayOffset => getRiseSetEvents(body, location, addDays(localDate, dayOffset)))
+    .find(event => Math.abs(event.time - time) <= MINUTE_MS);
 }

@@ -40,13 +40,13 @@ function isInViewport({ x, y }: Point, { width, height }: Viewpoint): boolean {
 }
 
 /**
- * Places a path and a marker on the screen. It runs for every sensor reading, so it does no
+ * Projects a path and a marker onto the screen. It runs for every frame, so it does no
  * astronomy. Angles are in degrees clockwise from the top of the screen.
  */
 export function projectFrame(path: SkyPath, marker: SkyMarker, viewpoint: Viewpoint) {
   const project = (direction: Vector) => projectDirection(viewpoint, direction);
 
-  function placeItems<Item extends { direction: Vector }>(items: Item[]) {
+  function projectItems<Item extends { direction: Vector }>(items: Item[]) {
     return items.flatMap(item => {
       const point = project(item.direction);
       return point && isInViewport(point, viewpoint)
@@ -62,9 +62,9 @@ export function projectFrame(path: SkyPath, marker: SkyMarker, viewpoint: Viewpo
       style,
       pathData: traceLine(directions, project),
     })),
-    compassPoints: placeItems(COMPASS_POINTS),
-    hours: placeItems(path.hours),
-    events: placeItems(path.events),
+    compassPoints: projectItems(COMPASS_POINTS),
+    hours: projectItems(path.hours),
+    events: projectItems(path.events),
     /** Null when the marker is off the screen. */
     markerPoint: markerPoint && isInViewport(markerPoint, viewpoint) ? markerPoint : null,
     /** The shortest way to turn the phone to the marker. */

@@ -3,15 +3,6 @@ import { DAY_MS, getLocalDate, getZonedInstant, type TimeRange, toIsoDate } from
 /** `month` runs from 1 to 12. */
 export type CalendarMonth = { year: number; month: number };
 
-const MONTH_NAMES =
-  'January February March April May June July August September October November December'.split(
-    ' ',
-  );
-
-export function getMonthName(month: number): string {
-  return MONTH_NAMES[month - 1] ?? '';
-}
-
 export function getCurrentMonth(now: number, timezone: string): CalendarMonth {
   const date = new Date(getLocalDate(now, timezone));
   return { year: date.getUTCFullYear(), month: date.getUTCMonth() + 1 };

@@ -6,7 +6,20 @@ import { resolveZoneName } from './zoneName';
 export type ClockFormat = { timezone: string; is24Hour: boolean };
 
 const WEEKDAYS = 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday'.split(' ');
-const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
+const MONTHS = [
+  'January',
+  'February',
+  'March',
+  'April',
+  'May',
+  'June',
+  'July',
+  'August',
+  'September',
+  'October',
+  'November',
+  'December',
+];
 const RELATIVE_DAY_LABELS: Record<number, string> = {
   [-1]: 'Yesterday',
   0: 'Today',
@@ -78,6 +91,11 @@ export function formatEventTime(instant: Instant, localDate: string, clock: Cloc
   return `${time} (${dayCount > 0 ? '+' : '−'}${distance} ${distance === 1 ? 'day' : 'days'})`;
 }
 
+/** `month` runs from 1 to 12. */
+export function getMonthName(month: number): string {
+  return MONTHS[month - 1] ?? '';
+}
+
 export type DateStyle = 'weekday' | 'weekdayDay' | 'monthDay' | 'medium' | 'long' | 'withYear';
 
 /** In DateStyle order: "Sun", "Sun 17", "Oct 17", "Sun, Oct 17", "Sunday, Oct 17", "Oct 17, 2027". */
@@ -85,7 +103,7 @@ export function formatDate(localDate: string, style: DateStyle = 'medium'): stri
   const date = new Date(localDate);
   const longWeekday = WEEKDAYS[date.getUTCDay()] ?? '';
   const weekday = longWeekday.slice(0, 3);
-  const monthDay = `${MONTHS[date.getUTCMonth()]} ${date.getUTCDate()}`;
+  const monthDay = `${getMonthName(date.getUTCMonth() + 1).slice(0, 3)} ${date.getUTCDate()}`;
   return {
     weekday,
     weekdayDay: `${weekday} ${date.getUTCDate()}`,

@@ -21,7 +21,19 @@ export interface CalendarTarget {
 /** A shoot that ended, and was last edited, longer ago than this keeps its event unchecked. */
 const LOOKBACK_MS = 30 * DAY_MS;
 
+/** An older shoot is skipped even after an edit, because iOS searches four years at most. */
+const MAX_AGE_MS = 365 * DAY_MS;
+
 const eventIdEntriesSchema = z.array(z.tuple([z.string(), z.string()]));
+
+/** Unreadable ids are dropped: the marker in each event's notes identifies it again. */
+function parseEventIds(storedText: string | null): Map<string, string> {
+  try {
+    return new Map(eventIdEntriesSchema.parse(JSON.parse(storedText ?? '[]')));
+  } catch {
+    return new Map();
+  }
+}
 
 /** Runs `update` on this device's event ids, by shoot id, and stores them even when it fails. */
 async function updateEventIds(
@@ -29,8 +41,7 @@ async function updateEventIds(
   update: (eventIds: Map<string, string>) => Promise<void>,
 ) {
   const storageKey = `calendarEventIds:${userId}:${calendarId}`;
-  const storedEntries: unknown = JSON.parse((await deviceStorage.getItem(storageKey)) ?? '[]');
-  const eventIds = new Map(eventIdEntriesSchema.safeParse(storedEntries).data);
+  const eventIds = parseEventIds(await deviceStorage.getItem(storageKey));
   try {
     await update(eventIds);
   } finally {
@@ -47,9 +58,9 @@ async function findShootEvent(target: CalendarTarget, shootId: string, eventId?:
 
 /** Each list is oldest first, so phones sharing a calendar agree on which duplicate to keep. */
 async function listEventsByShootId(target: CalendarTarget, shoots: Shoot[], now: number) {
+  const start = Math.min(now, ...shoots.map(shoot => toMillis(shoot.start))) - LOOKBACK_MS;
   const end = Math.max(now, ...shoots.map(shoot => toMillis(shoot.end))) + LOOKBACK_MS;
-  const range = { start: now - LOOKBACK_MS, end };
-  const events = await target.deviceCalendar.listEvents(target.calendarId, range);
+  const events = await target.deviceCalendar.listEvents(target.calendarId, { start, end });
   const shootEvents = events
     .flatMap(event => parseShootEvent(event) ?? [])
     .sort((a, b) => a.createdAt - b.createdAt);
@@ -95,7 +106,9 @@ export function reconcileCalendar(
     shoots.filter(shoot => isShootExported(shoot, filter)).map(({ id }) => id),
   );
   const recentShoots = shoots.filter(
-    ({ end, updatedAt }) => Math.max(toMillis(end), toMillis(updatedAt)) > now - LOOKBACK_MS,
+    ({ end, updatedAt }) =>
+      Math.max(toMillis(end), toMillis(updatedAt)) > now - LOOKBACK_MS &&
+      toMillis(end) > now - MAX_AGE_MS,
   );
 
   return updateEventIds(target, async eventIds => {

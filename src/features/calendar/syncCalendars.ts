@@ -27,7 +27,7 @@ async function reportProblem({ push }: CalendarServices, userId: string, problem
   }
 }
 
-/** A subscription can renew while the app is closed, so the server has the last word on expiry. */
+/** A subscription can renew while the app is closed, so an expiry is confirmed with the server. */
 async function checkPro(): Promise<boolean> {
   if (hasActivePro(useSessionStore.getState().session?.user)) {
     return true;
@@ -63,10 +63,12 @@ async function exportShoots(
   }
   try {
     await dropMissingCalendars(services, userId);
-    for (const calendarId of getSyncState(userId).calendarIds) {
-      await reconcileCalendar({ deviceCalendar, calendarId, userId }, shoots, filter);
-    }
-    return undefined;
+    const results = await Promise.allSettled(
+      getSyncState(userId).calendarIds.map(calendarId =>
+        reconcileCalendar({ deviceCalendar, calendarId, userId }, shoots, filter),
+      ),
+    );
+    return results.some(({ status }) => status === 'rejected') ? 'writeFailed' : undefined;
   } catch {
     return 'writeFailed';
   }

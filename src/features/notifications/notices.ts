@@ -11,6 +11,12 @@ function getCursorKey(userId: string): string {
   return `noticeCursor:${userId}`;
 }
 
+/** Resolves to undefined when the stored cursor is missing or unreadable. */
+async function readCursor(userId: string): Promise<number | undefined> {
+  const storedText = (await deviceStorage.getItem(getCursorKey(userId))) ?? '';
+  return /^\d+$/.test(storedText) ? Number(storedText) : undefined;
+}
+
 function getSignedInUserId(): string | undefined {
   return useSessionStore.getState().session?.user.id;
 }
@@ -20,10 +26,7 @@ async function showNewNotices(push: Push) {
   if (!userId) {
     return;
   }
-  const storedCursor = await deviceStorage.getItem(getCursorKey(userId));
-  const { notices, cursor } = await listScoreNotices(
-    storedCursor === null ? {} : { after: Number(storedCursor) },
-  );
+  const { notices, cursor } = await listScoreNotices({ after: await readCursor(userId) });
   if ((await push.getPermission()) === 'granted' && getSignedInUserId() === userId) {
     // After a long absence a shoot can have several notices, of which only the last is still true.
     const latestByShootId = new Map(notices.map(notice => [notice.shootId, notice]));

@@ -17,14 +17,14 @@ const MAX_PENDING_COUNT = 48;
 
 const enqueueTask = createTaskQueue();
 
-export function isShootAhead(shoot: Shoot, now: number): boolean {
+export function isShootUpcoming(shoot: Shoot, now: number): boolean {
   return toMillis(shoot.start) > now && isShootActive(shoot, now);
 }
 
 /** Lists the reminders of shoots that have not started, earliest first, past ones included. */
 function listReminders(shoots: Shoot[], now: number) {
   return shoots
-    .filter(shoot => shoot.notifyPreShoot && isShootAhead(shoot, now))
+    .filter(shoot => shoot.notifyPreShoot && isShootUpcoming(shoot, now))
     .flatMap(shoot =>
       LEAD_HOURS.map(leadHours => {
         const fireAt = toMillis(shoot.start) - leadHours * HOUR_MS;

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
-import { turnAttitude, type Attitude } from '../../domain/projection';
+import { smoothAttitude, turnAttitude, type Attitude } from '../../domain/projection';
+import type { Motion } from '../../services/motion';
 
 interface AttitudeState {
   /** Smoothed, and relative to magnetic north. Null until the first reading. */
@@ -9,7 +10,7 @@ interface AttitudeState {
   correction: number;
 }
 
-/** Changes with every sensor reading, so only the components that draw it subscribe. */
+/** Changes with every frame, so only the components that draw it subscribe. */
 export type AttitudeStore = StoreApi<AttitudeState>;
 
 export function createAttitudeStore(reading: Attitude | null = null): AttitudeStore {
@@ -23,4 +24,26 @@ export function getTrueAttitude({ reading, declination, correction }: AttitudeSt
 
 export function addCorrection(store: AttitudeStore, degrees: number): void {
   store.setState(({ correction }) => ({ correction: correction + degrees }));
+}
+
+/**
+ * Smooths every reading, but updates `store` at most once a frame, so that a phone that draws more
+ * slowly than its sensors report builds no backlog. Returns the stop function.
+ */
+export function streamReadings(motion: Motion, store: AttitudeStore, onUnavailable: () => void) {
+  let reading: Attitude | null = null;
+  let isUpdateScheduled = false;
+
+  function updateStore() {
+    isUpdateScheduled = false;
+    store.setState({ reading });
+  }
+
+  return motion.watchAttitude(attitude => {
+    reading = smoothAttitude(reading ?? attitude, attitude);
+    if (!isUpdateScheduled) {
+      isUpdateScheduled = true;
+      requestAnimationFrame(updateStore);
+    }
+  }, onUnavailable);
 }

@@ -4,10 +4,9 @@ import {
   type CalendarMonth,
   countDays,
   getMeanDaylight,
-  getMonthName,
   getUpcomingMonth,
 } from '../../domain/seasons';
-import { HOUR_MS } from '../../domain/time';
+import { getMonthName, HOUR_MS } from '../../domain/time';
 import { formatPercent, formatTemperature, type Units } from '../../domain/units';
 
 /** More months than this at the top mean that none stands out. */

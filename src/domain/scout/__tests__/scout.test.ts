@@ -2,6 +2,7 @@ import {
   buildSkyMarker,
   buildSkyPath,
   describeEventTimes,
+  findRiseSetAt,
   findUpcomingEvents,
   projectFrame,
   type SkyPath,
@@ -127,4 +128,8 @@ describe('findUpcomingEvents', () => {
     expect(types).toContain('golden');
     expect(types).not.toContain('sunset');
   });
+});
+
+test('findRiseSetAt finds a sunset that falls after midnight', () => {
+  expect(findRiseSetAt('sun', REYKJAVIK, Date.parse('2027-06-22T00:04Z'))?.type).toBe('sunset');
 });

@@ -1,5 +1,6 @@
 import { getKpForecast, type Place } from '../../../api/generated';
 import { SkyStatusBar } from '../../../components/SkyStatusBar';
+import { buildTitle } from '../../../domain/shoots';
 import { MINUTE_MS, type TimeRange } from '../../../domain/time';
 import { useForecast } from '../../../hooks/useForecast';
 import { useNow } from '../../../hooks/useNow';
@@ -29,7 +30,7 @@ export function AuroraScreen({ navigation }: ScreenProps<'Aurora'>) {
         place: shootPlace,
         start: new Date(window.start).toISOString(),
         end: new Date(window.end).toISOString(),
-        title: 'Aurora',
+        title: buildTitle('Aurora', shootPlace.name),
         shootType: 'astro',
       },
     });

@@ -139,6 +139,17 @@ describe('duplicates', () => {
     expect(await listEvents()).toHaveLength(1);
   });
 
+  test('a reinstalled app adopts the event of an old shoot that was just edited', async () => {
+    const editTime = NOW + 90 * DAY_MS;
+    await syncShoots([wetShoot]);
+    await deviceStorage.clear();
+    jest.spyOn(Date, 'now').mockReturnValue(editTime);
+
+    await syncShoots([{ ...wetShoot, updatedAt: new Date(editTime).toISOString() }]);
+
+    expect(await listEvents()).toHaveLength(1);
+  });
+
   test('the older event survives when two phones each created one', async () => {
     await syncShoots([wetShoot]);
     const olderId = await deviceCalendar.saveEvent('home', buildEventDraft(wetShoot, NOW - 1));
@@ -167,6 +178,23 @@ describe('problems', () => {
 
     expect(getSyncState(proUser.id)).toEqual({ calendarIds: [], problem: 'accessRevoked' });
     expect(schedule.mock.calls).toMatchObject([[{ title: 'Calendar Sync is off' }]]);
+  });
+
+  test('corrupt stored event ids do not stop the export', async () => {
+    await deviceStorage.setItem(`calendarEventIds:${proUser.id}:home`, '[["trunc');
+
+    await syncShoots([wetShoot]);
+
+    expect(await listEvents()).toHaveLength(1);
+  });
+
+  test('a calendar that refuses a write does not stop the next one', async () => {
+    updateSyncState(proUser.id, { calendarIds: ['bookings', 'home'] });
+    jest.spyOn(deviceCalendar, 'saveEvent').mockRejectedValueOnce(new Error('Write refused.'));
+
+    await syncShoots([wetShoot]);
+
+    expect(await listEvents()).toHaveLength(1);
   });
 
   test('a removed calendar is dropped and the others keep syncing', async () => {

@@ -17,7 +17,7 @@ export function CaptureGrid({ items, disabled, onSelect }: CaptureGridProps) {
       {items.map(item => (
         <Cell
           key={item.capture.id}
-          aria-label={`Capture of ${item.capture.locationName}, ${item.moment}`}
+          aria-label={`Capture of ${item.capture.locationName}, ${item.timeLabel}`}
           disabled={disabled}
           onPress={() => onSelect(item)}
         >
@@ -26,7 +26,7 @@ export function CaptureGrid({ items, disabled, onSelect }: CaptureGridProps) {
             {item.capture.locationName}
           </Name>
           <Text variant="caption" color="textMuted">
-            {item.moment}
+            {item.timeLabel}
           </Text>
         </Cell>
       ))}

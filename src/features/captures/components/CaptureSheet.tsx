@@ -26,7 +26,7 @@ export function CaptureSheet({ item, uploaderName, ...sheetProps }: CaptureSheet
         resizeMode="contain"
       />
       <Text variant="small" color="textMuted" align="center">
-        {uploaderName ? `${item.moment} · Added by ${uploaderName}` : item.moment}
+        {uploaderName ? `${item.timeLabel} · Added by ${uploaderName}` : item.timeLabel}
       </Text>
     </Sheet>
   );

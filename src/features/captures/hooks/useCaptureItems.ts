@@ -10,12 +10,12 @@ import { selectCaptures, useCaptureStore } from '../useCaptureStore';
 export interface CaptureItem {
   capture: ScoutCapture;
   /** "Oct 17 · Sunset" or "Oct 17 · 4:10 PM". */
-  moment: string;
+  timeLabel: string;
   /** Undefined while the image loads, and null when that failed. */
   imageUri?: string | null;
 }
 
-function describeMoment({ eventType, eventTime, timezone }: ScoutCapture, is24Hour: boolean) {
+function formatTimeLabel({ eventType, eventTime, timezone }: ScoutCapture, is24Hour: boolean) {
   const time =
     eventType === 'custom'
       ? formatTime(eventTime, { timezone, is24Hour })
@@ -28,7 +28,7 @@ export function useCaptureItems(captures: ScoutCapture[], shootId?: string): Cap
   const images = useQueries({ queries: captures.map(({ id }) => getImageQuery(id, shootId)) });
   return captures.map((capture, index) => ({
     capture,
-    moment: describeMoment(capture, is24Hour),
+    timeLabel: formatTimeLabel(capture, is24Hour),
     imageUri: images[index]?.isError ? null : images[index]?.data,
   }));
 }

@@ -49,6 +49,16 @@ test('shows no notice from before the first sign-in on this phone', async () => 
   expect(listShownTitles()).toEqual([]);
 });
 
+test('recovers from a corrupt stored cursor', async () => {
+  await deviceStorage.setItem(`noticeCursor:${buildSession().user.id}`, '{');
+  const requests = mockServer(() => ({ body: { notices: [], cursor: 7 } }));
+
+  await deliverNotices(fakePush);
+  await deliverNotices(fakePush);
+
+  expect(requests.map(({ params }) => params)).toEqual([{}, { after: 7 }]);
+});
+
 test('shows only the latest notice of each shoot', async () => {
   serveNotices([buildNotice('Down', 'a'), buildNotice('Wind', 'b'), buildNotice('Up', 'a')]);
 

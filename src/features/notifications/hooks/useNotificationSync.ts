@@ -11,7 +11,7 @@ import { useServices } from '../../../services';
 import type { Push } from '../../../services/push';
 import { useShoots } from '../../shoots';
 import { deliverNotices } from '../notices';
-import { isShootAhead, syncReminders } from '../reminders';
+import { isShootUpcoming, syncReminders } from '../reminders';
 
 /** Delivers notices at once, on each resume and when the server reports one. */
 function startNoticeDelivery(push: Push): () => void {
@@ -50,7 +50,7 @@ export function useNotificationSync(): void {
   const shouldPrompt =
     permission === 'undetermined' &&
     settings !== undefined &&
-    shoots.some(shoot => hasNotificationsOn(shoot, settings) && isShootAhead(shoot, now));
+    shoots.some(shoot => hasNotificationsOn(shoot, settings) && isShootUpcoming(shoot, now));
   useEffect(() => {
     if (shouldPrompt) {
       requestPermission();

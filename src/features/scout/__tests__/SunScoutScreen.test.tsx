@@ -1,20 +1,27 @@
 import NativeSlider from '@react-native-community/slider';
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { useImperativeHandle } from 'react';
 import { useControlStore } from '../../../../dev/controls';
 import { fakeCamera } from '../../../../dev/fakes/camera';
 import { fakeViewCapture } from '../../../../dev/fakes/viewCapture';
 import { buildAttitude } from '../../../../dev/fixtures/attitude';
 import { FORECAST_NOW } from '../../../../dev/fixtures/forecast';
+import { buildLocation } from '../../../../dev/fixtures/locations';
 import { buildUser } from '../../../../dev/fixtures/user';
 import { renderStack, TestStack } from '../../../../dev/testing/renderStack';
+import { queryClient } from '../../../api/queryClient';
 import { ToastHost } from '../../../components/ui';
+import { savedLocationsQuery } from '../../../hooks/useSavedLocations';
 import type { Services } from '../../../services';
+import type { CameraPreviewProps } from '../../../services/camera';
 import { selectCaptures, useCaptureStore } from '../../captures/useCaptureStore';
 import { SunScoutScreen } from '..';
 
 // The slider is a leaf of the controls, so its calls count their renders.
 jest.mock('@react-native-community/slider', () => jest.fn(() => null));
+
+const FRAME_MS = 17;
 
 const viewCapture = {
   ...fakeViewCapture,
@@ -43,8 +50,10 @@ async function openSunScout(
     </TestStack.Screen>,
     { services: { viewCapture, ...services } },
   );
-  await act(() => jest.advanceTimersByTimeAsync(100));
-  await act(() => jest.advanceTimersByTimeAsync(100));
+  // The camera permission, the position and the first frame each wait for a render.
+  for (let stepIndex = 0; stepIndex < 3; stepIndex++) {
+    await act(() => jest.advanceTimersByTimeAsync(100));
+  }
 }
 
 async function capturePhoto() {
@@ -66,10 +75,15 @@ test('a sensor reading re-renders the overlay, and neither the camera nor the co
   const countRenders = () =>
     [Preview, jest.mocked(NativeSlider)].map(({ mock }) => mock.calls.length);
   const initialCounts = countRenders();
+  const turnPhone = (azimuth: number) =>
+    act(() => {
+      reportReading(buildAttitude({ azimuth, altitude: 5 }));
+      jest.advanceTimersByTime(FRAME_MS);
+    });
 
-  act(() => reportReading(buildAttitude({ azimuth: 90, altitude: 5 })));
+  turnPhone(90);
   expect(screen.getByText(/^Sunrise 7:1\d/)).toBeOnTheScreen();
-  act(() => reportReading(buildAttitude({ azimuth: 250, altitude: 5 })));
+  turnPhone(250);
   expect(screen.getByText(/^Sunset 6:3\d/)).toBeOnTheScreen();
 
   expect(initialCounts).not.toContain(0);
@@ -80,6 +94,31 @@ test('the heading includes the 13° declination of San Francisco', async () => {
   await openSunScout({ 'Phone heading (magnetic)': '255°' });
 
   expect(screen.getByText('268° W')).toBeOnTheScreen();
+});
+
+describe('scouting Reykjavik from San Francisco', () => {
+  const reykjavik = { name: 'Reykjavik', lat: 64.15, lon: -21.94, timezone: 'Atlantic/Reykjavik' };
+
+  beforeEach(async () => {
+    await openSunScout({ 'Phone heading (magnetic)': '255°' });
+    act(
+      () =>
+        void queryClient.setQueryData(savedLocationsQuery.queryKey, [buildLocation(0, reykjavik)]),
+    );
+    await pressButton(/^Place,/);
+    await userEvent.press(await screen.findByText('Reykjavik'));
+    await screen.findByRole('button', { name: 'Place, Reykjavik' });
+  });
+
+  test('keeps the declination of the phone’s position', () => {
+    expect(screen.getByText('268° W')).toBeOnTheScreen();
+  });
+
+  test('aligns with the sun that the phone sees', async () => {
+    await pressButton('Align the path');
+
+    expect(screen.getByText('Drag the marker onto the real sun')).toBeOnTheScreen();
+  });
 });
 
 test('an arrow points to a sun that is out of view', async () => {
@@ -164,4 +203,16 @@ test.each([
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   expect(listCaptures()).toEqual([]);
+});
+
+test('a failed photo names the camera as the cause', async () => {
+  function Preview({ ref }: CameraPreviewProps) {
+    useImperativeHandle(ref, () => ({ takePhoto: () => Promise.reject(new Error('Not ready.')) }));
+    return null;
+  }
+  await openSunScout({}, { camera: { ...fakeCamera, Preview } });
+
+  await pressButton('Capture');
+
+  expect(await screen.findByText(/The camera didn’t take the picture/)).toBeOnTheScreen();
 });

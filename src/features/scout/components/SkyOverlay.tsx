@@ -13,7 +13,7 @@ import {
   type Size,
   type Viewpoint,
 } from '../../../domain/projection';
-import { BODY_LABELS, projectFrame, RISE_SET_LABELS } from '../../../domain/scout';
+import { BODY_LABELS, projectFrame, RISE_SET_LABELS, type SkyPath } from '../../../domain/scout';
 import { formatCompactTime } from '../../../domain/time';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { getTrueAttitude, type AttitudeStore } from '../attitudeStore';
@@ -32,8 +32,23 @@ const Tag = memo(({ text, isGolden }: { text: string; isGolden?: boolean }) => (
   </TagPill>
 ));
 
+// Memoized, because useFormatters calls native code and the overlay renders every frame.
+const HourTag = memo(({ time, timezone }: { time: number; timezone: string }) => {
+  const { formatHour } = useFormatters(timezone);
+  return <Tag text={formatHour(time)} />;
+});
+
+const EventTag = memo(
+  ({ event, timezone }: { event: SkyPath['events'][number]; timezone: string }) => {
+    const { clock } = useFormatters(timezone);
+    const azimuth = Math.round(toSkyPosition(event.direction).azimuth);
+    const text = `${RISE_SET_LABELS[event.type]} ${formatCompactTime(event.time, clock)} · ${azimuth}°`;
+    return <Tag isGolden text={text} />;
+  },
+);
+
 /** Puts the label across the path from the hour labels, within the screen's width. */
-function placeEventLabel(point: Point, poleAngle: number, width: number): Point {
+function getEventLabelPoint(point: Point, poleAngle: number, width: number): Point {
   const { x } = offsetPoint(point, poleAngle + 180, EVENT_LABEL_HALF_WIDTH + 12);
   const maxX = width - EVENT_LABEL_HALF_WIDTH;
   return { x: Math.min(maxX, Math.max(EVENT_LABEL_HALF_WIDTH, x)), y: point.y + LABEL_OFFSET_Y };
@@ -70,7 +85,7 @@ interface SkyOverlayProps {
 /** Draws `scene` as `viewpoint` sees it, over the live camera or a photo. */
 export function SkyOverlay({ scene, viewpoint, showsTurnArrow }: SkyOverlayProps) {
   const { colors } = useTheme();
-  const { clock, formatHour } = useFormatters(scene.place.timezone);
+  const { timezone } = scene.place;
   const frame = projectFrame(scene.path, scene.marker, viewpoint);
 
   return (
@@ -114,15 +129,12 @@ export function SkyOverlay({ scene, viewpoint, showsTurnArrow }: SkyOverlayProps
       )}
       {frame.hours.map(({ item, point, poleAngle }) => (
         <Anchor key={item.time} point={offsetPoint(point, poleAngle, 46, 28)}>
-          <Tag text={formatHour(item.time)} />
+          <HourTag time={item.time} timezone={timezone} />
         </Anchor>
       ))}
       {frame.events.map(({ item, point, poleAngle }) => (
-        <Anchor key={item.time} point={placeEventLabel(point, poleAngle, viewpoint.width)}>
-          <Tag
-            isGolden
-            text={`${RISE_SET_LABELS[item.type]} ${formatCompactTime(item.time, clock)} · ${Math.round(toSkyPosition(item.direction).azimuth)}°`}
-          />
+        <Anchor key={item.time} point={getEventLabelPoint(point, poleAngle, viewpoint.width)}>
+          <EventTag event={item} timezone={timezone} />
         </Anchor>
       ))}
     </View>

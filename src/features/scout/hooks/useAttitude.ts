@@ -1,10 +1,13 @@
 import { useEffect, useState } from 'react';
 import type { Coordinates } from '../../../domain/geo';
-import { getDeclination, smoothAttitude } from '../../../domain/projection';
+import { getDeclination } from '../../../domain/projection';
 import { useServices } from '../../../services';
-import { createAttitudeStore } from '../attitudeStore';
+import { createAttitudeStore, streamReadings } from '../attitudeStore';
 
-/** Runs the motion sensors while `isActive`. Their readings do not re-render the caller. */
+/**
+ * Runs the motion sensors of a phone at `lat` and `lon` while `isActive`. Their readings do not
+ * re-render the caller.
+ */
 export function useAttitude({ lat, lon }: Coordinates, isActive: boolean) {
   const { motion } = useServices();
   const [attitudeStore] = useState(() => createAttitudeStore());
@@ -18,13 +21,7 @@ export function useAttitude({ lat, lon }: Coordinates, isActive: boolean) {
     if (!isActive) {
       return undefined;
     }
-    return motion.watchAttitude(
-      attitude =>
-        attitudeStore.setState(({ reading }) => ({
-          reading: smoothAttitude(reading ?? attitude, attitude),
-        })),
-      () => setHasSensors(false),
-    );
+    return streamReadings(motion, attitudeStore, () => setHasSensors(false));
   }, [attitudeStore, motion, isActive]);
 
   return { attitudeStore, hasSensors };

@@ -2,9 +2,9 @@ import { useRef, useState } from 'react';
 import type { View } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 import type { ScoutCapture } from '../../../api/generated';
-import { showToast } from '../../../components/ui';
+import { showToast, type Action } from '../../../components/ui';
 import { createViewpoint, type Size } from '../../../domain/projection';
-import { MINUTE_MS } from '../../../domain/time';
+import { findRiseSetAt } from '../../../domain/scout';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useSubmission } from '../../../hooks/useSubmission';
 import { useServices } from '../../../services';
@@ -24,8 +24,8 @@ interface CaptureRequest {
   lens?: Lens;
 }
 
-function describeCapture({ place, path, marker }: Scene): ScoutCapture {
-  const event = path.events.find(({ time }) => Math.abs(time - marker.time) <= MINUTE_MS);
+function buildCapture({ place, marker }: Scene): ScoutCapture {
+  const event = findRiseSetAt(marker.body, place, marker.time);
   return {
     id: createUuid(),
     locationName: place.name,
@@ -55,19 +55,26 @@ export function useCapture(attitudeStore: AttitudeStore, onViewCaptures: () => v
     return { uri, viewpoint: attitude && createViewpoint(attitude, lens.focalLength, size) };
   }
 
+  function reportFailure(advice: string, action?: Action) {
+    haptics.playFeedback('error');
+    showToast({ tone: 'danger', message: `Not saved. ${advice}`, action });
+  }
+
   async function saveCapture(request: CaptureRequest) {
     if (!(await photoLibrary.requestPermission())) {
-      haptics.playFeedback('error');
-      showToast({
-        tone: 'danger',
-        message: 'Not saved. Allow Sunslate to add to your photo library.',
-        action: { label: 'Settings', onPress: () => systemSettings.openAppSettings() },
+      reportFailure('Allow Sunslate to add to your photo library.', {
+        label: 'Settings',
+        onPress: () => systemSettings.openAppSettings(),
       });
       return;
     }
     haptics.playFeedback('impact');
     const { scene, size } = request;
-    const photo = await takePhoto(request);
+    const photo = await takePhoto(request).catch(() => null);
+    if (photo === null) {
+      reportFailure('The camera didn’t take the picture. Try again.');
+      return;
+    }
     const view = await new Promise<View>((onReady, onError) =>
       setCanvas({ scene, photo, onReady, onError }),
     );
@@ -77,7 +84,7 @@ export function useCapture(attitudeStore: AttitudeStore, onViewCaptures: () => v
     };
     const copyUri = await viewCapture.captureToDataUri(view, copySize);
     await photoLibrary.savePhoto(await viewCapture.captureToFile(view));
-    await recordCapture(userId, describeCapture(scene), copyUri);
+    await recordCapture(userId, buildCapture(scene), copyUri);
     haptics.playFeedback('success');
     showToast({
       tone: 'success',
@@ -90,8 +97,7 @@ export function useCapture(attitudeStore: AttitudeStore, onViewCaptures: () => v
     try {
       await saveCapture(request);
     } catch {
-      haptics.playFeedback('error');
-      showToast({ tone: 'danger', message: 'Not saved. Check your free storage and try again.' });
+      reportFailure('Check your free storage and try again.');
     } finally {
       setCanvas(undefined);
     }

@@ -4,8 +4,8 @@ import { useSelectedPlace } from '../../../hooks/useSelectedPlace';
 import { useCurrentPlace } from '../../locations';
 
 /**
- * Returns the place that the user chose, or else the phone's position, or else the forecast's
- * place. The position is read again each time `canLocate` turns true.
+ * `place` is the one that the user chose, or else the phone's position, or else the forecast's
+ * place. The position, `currentPlace`, is read again each time `canLocate` turns true.
  */
 export function useScoutPlace(canLocate: boolean) {
   const { place: forecastPlace, isLoading } = useSelectedPlace();
@@ -14,7 +14,7 @@ export function useScoutPlace(canLocate: boolean) {
   const [currentPlace, setCurrentPlace] = useState<Place>();
 
   const updatePosition = useEffectEvent(async () => {
-    if (!chosenPlace && !isLocating && !failure) {
+    if (!isLocating && !failure) {
       const locatedPlace = await locate();
       setCurrentPlace(previousPlace => locatedPlace ?? previousPlace);
     }
@@ -28,6 +28,7 @@ export function useScoutPlace(canLocate: boolean) {
 
   return {
     place: chosenPlace ?? currentPlace ?? forecastPlace,
+    currentPlace,
     isPending: isLoading || !failure,
     choosePlace,
   };

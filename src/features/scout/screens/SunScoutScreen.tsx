@@ -28,12 +28,14 @@ function useScene(body: SkyBody, place: Place, time: number): Scene {
 
 interface ScoutProps {
   place: Place;
+  /** Where the phone is, which can be far from `place`. */
+  currentPlace: Place;
   cameraAccess: ReturnType<typeof useCameraAccess>;
   isActive: boolean;
   onPickPlace: () => void;
 }
 
-function Scout({ place, cameraAccess, isActive, onPickPlace }: ScoutProps) {
+function Scout({ place, currentPlace, cameraAccess, isActive, onPickPlace }: ScoutProps) {
   const { camera, systemSettings } = useServices();
   const now = useNow();
   const [body, setBody] = useState<SkyBody>('sun');
@@ -43,9 +45,10 @@ function Scout({ place, cameraAccess, isActive, onPickPlace }: ScoutProps) {
   const [isAligning, setIsAligning] = useState(false);
   const [sheetName, setSheetName] = useState<SheetName>();
 
-  // Only the marker for the current time has a real sun or moon to match.
-  const scene = useScene(body, place, isAligning ? now : (chosenTime ?? now));
-  const { attitudeStore, hasSensors } = useAttitude(place, isActive);
+  // Only the marker for the current position and time has a real sun or moon to match.
+  const scenePlace = isAligning ? currentPlace : place;
+  const scene = useScene(body, scenePlace, isAligning ? now : (chosenTime ?? now));
+  const { attitudeStore, hasSensors } = useAttitude(currentPlace, isActive);
   const { target: countdownTarget } = useCountdown();
   const { previewRef, canvas, isCapturing, startCapture } = useCapture(attitudeStore, () =>
     setSheetName('captures'),
@@ -60,7 +63,7 @@ function Scout({ place, cameraAccess, isActive, onPickPlace }: ScoutProps) {
     : lenses.find(option => option.magnification === magnification);
 
   function startAligning() {
-    if (buildSkyMarker(body, place, now).direction.z > 0) {
+    if (buildSkyMarker(body, currentPlace, now).direction.z > 0) {
       setIsAligning(true);
     } else {
       showToast({ message: `The ${body} is below the horizon now. Align the path when it is up.` });
@@ -129,7 +132,7 @@ export function SunScoutScreen() {
   const isActive = useIsInForeground() && isFocused;
   const cameraAccess = useCameraAccess(isFocused);
   // Android shows one permission prompt at a time, so the position waits for the camera's.
-  const { place, isPending, choosePlace } = useScoutPlace(
+  const { place, currentPlace, isPending, choosePlace } = useScoutPlace(
     isActive && cameraAccess.status !== 'pending',
   );
   const [isPickingPlace, setIsPickingPlace] = useState(false);
@@ -140,6 +143,7 @@ export function SunScoutScreen() {
       {place ? (
         <Scout
           place={place}
+          currentPlace={currentPlace ?? place}
           cameraAccess={cameraAccess}
           isActive={isActive}
           onPickPlace={pickPlace}

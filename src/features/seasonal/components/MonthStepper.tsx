@@ -2,7 +2,8 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import styled from 'styled-components/native';
 import { IconButton, Row, Text } from '../../../components/ui';
-import { type CalendarMonth, getMonthName } from '../../../domain/seasons';
+import type { CalendarMonth } from '../../../domain/seasons';
+import { getMonthName } from '../../../domain/time';
 
 interface MonthStepperProps {
   value: CalendarMonth;

@@ -1,6 +1,6 @@
 import styled from 'styled-components/native';
 import { Row, Text, Touchable } from '../../../components/ui';
-import { getMonthName } from '../../../domain/seasons';
+import { getMonthName } from '../../../domain/time';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { withOpacity } from '../../../theme';
 import type { Metric, MonthSummary } from '../monthMetrics';

@@ -5,6 +5,7 @@ import { buildUser } from '../../../../dev/fixtures/user';
 import { type MockResponse, mockServer } from '../../../../dev/testing/mockServer';
 import { renderStack, TestStack } from '../../../../dev/testing/renderStack';
 import { getClimate, type Location, type Plan } from '../../../api/generated';
+import { queryClient } from '../../../api/queryClient';
 import { Button, Text } from '../../../components/ui';
 import { DAY_MS } from '../../../domain/time';
 import { useSelectedPlaceStore } from '../../../store/useSelectedPlaceStore';
@@ -96,6 +97,20 @@ it.each<[ProToolName, string]>([
   expect(screen.getByText(expected)).toBeOnTheScreen();
 });
 
+it('hides the expired radar frames of an earlier visit until new ones load', async () => {
+  useSelectedPlaceStore.setState({ place: bakerBeach });
+  queryClient.setQueryData(
+    ['tools', 'Radar', bakerBeach.lat, bakerBeach.lon],
+    {},
+    { updatedAt: 1 },
+  );
+
+  renderTool({ name: 'Radar' });
+
+  expect(screen.queryByText('Data for Baker Beach')).toBeNull();
+  expect(await screen.findByText('Data for Baker Beach')).toBeOnTheScreen();
+});
+
 it('asks for a place when there is none', async () => {
   renderTool({ locations: [] });
 
@@ -116,7 +131,7 @@ it('keeps the data when a refresh fails', async () => {
 
   fireEvent.press(await screen.findByText('Refresh'));
 
-  expect(await screen.findByText('Could not refresh')).toBeOnTheScreen();
+  expect(await screen.findByText('Couldn’t refresh')).toBeOnTheScreen();
   expect(screen.getByText('Data for Baker Beach')).toBeOnTheScreen();
 });
 

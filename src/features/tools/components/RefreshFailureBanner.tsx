@@ -16,7 +16,7 @@ export function RefreshFailureBanner({ tool }: { tool: Tool }) {
     <Banner
       tone="warning"
       icon={History}
-      title="Could not refresh"
+      title="Couldn’t refresh"
       message={MESSAGE}
       action={{ label: 'Retry', disabled: tool.isRefreshing, onPress: tool.onRefresh }}
     />

@@ -44,7 +44,9 @@ export function useTool<Data>(
   function getState(): ToolState<Data> {
     const error = query.error ?? selection.error;
     const isLocked = !isPro || isPaywallError(error);
-    const loaded = place && query.data !== undefined && !isLocked && { place, data: query.data };
+    const isExpired = requiresConnection && query.isStale && !query.isFetchedAfterMount;
+    const data = isLocked || isExpired ? undefined : query.data;
+    const loaded = place && data !== undefined && { place, data };
 
     if (!isOnline) {
       return loaded && !requiresConnection

@@ -1,9 +1,12 @@
+import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import { Row, Text, Touchable } from '../../../components/ui';
 import type { CaptureItem } from '../hooks/useCaptureItems';
 import { CaptureImage } from './CaptureImage';
 
 const THUMBNAIL_HEIGHT = 144;
+/** The screen width, at the default text size, that fits three captions without wrapping. */
+const MIN_THREE_COLUMN_WIDTH = 375;
 
 interface CaptureGridProps {
   items: CaptureItem[];
@@ -12,6 +15,8 @@ interface CaptureGridProps {
 }
 
 export function CaptureGrid({ items, disabled, onSelect }: CaptureGridProps) {
+  const { width, fontScale } = useWindowDimensions();
+  const columnCount = width / fontScale >= MIN_THREE_COLUMN_WIDTH ? 3 : 2;
   return (
     <Grid wrap align="flex-start">
       {items.map(item => (
@@ -19,6 +24,7 @@ export function CaptureGrid({ items, disabled, onSelect }: CaptureGridProps) {
           key={item.capture.id}
           aria-label={`Capture of ${item.capture.locationName}, ${item.timeLabel}`}
           disabled={disabled}
+          $columnCount={columnCount}
           onPress={() => onSelect(item)}
         >
           <CaptureImage imageUri={item.imageUri} height={THUMBNAIL_HEIGHT} resizeMode="cover" />
@@ -38,8 +44,8 @@ const Grid = styled(Row)`
   margin: -${({ theme }) => theme.spacing.xs}px;
 `;
 
-const Cell = styled(Touchable)`
-  width: 33.33%;
+const Cell = styled(Touchable)<{ $columnCount: number }>`
+  width: ${({ $columnCount }) => (100 / $columnCount).toFixed(2)}%;
   padding: ${({ theme }) => theme.spacing.xs}px;
 `;
 

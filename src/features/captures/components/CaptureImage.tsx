@@ -13,9 +13,9 @@ interface CaptureImageProps {
 export function CaptureImage({ imageUri, height, resizeMode }: CaptureImageProps) {
   const { colors } = useTheme();
   return (
-    <Frame $height={height}>
+    <Frame $height={height} $hasImage={Boolean(imageUri)}>
       {imageUri === undefined && (
-        <ActivityIndicator aria-label="Loading the image" color={colors.textMuted} />
+        <ActivityIndicator accessibilityLabel="Loading the image" color={colors.textMuted} />
       )}
       {imageUri === null && <Icon icon={ImageOff} size={24} />}
       {imageUri ? (
@@ -30,11 +30,11 @@ export function CaptureImage({ imageUri, height, resizeMode }: CaptureImageProps
   );
 }
 
-const Frame = styled.View<{ $height: number }>`
+const Frame = styled.View<{ $height: number; $hasImage: boolean }>`
   height: ${({ $height }) => $height}px;
   align-items: center;
   justify-content: center;
   overflow: hidden;
   border-radius: ${({ theme }) => theme.radii.control}px;
-  background-color: ${({ theme }) => theme.colors.neutralTint};
+  background-color: ${({ theme, $hasImage }) => ($hasImage ? theme.skies.night[0] : theme.colors.neutralTint)};
 `;

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
+import styled from 'styled-components/native';
 import { Banner, Sheet, Text } from '../../../components/ui';
 import type { CaptureItem } from '../hooks/useCaptureItems';
 import { CaptureImage } from './CaptureImage';
 
-const IMAGE_SHARE_OF_WINDOW = 0.64;
+const IMAGE_SHARE_OF_WINDOW = 0.62;
 
 interface CaptureSheetProps {
   item: CaptureItem;
@@ -17,6 +18,9 @@ export function CaptureSheet({ item, uploaderName, ...sheetProps }: CaptureSheet
   const { height } = useWindowDimensions();
   return (
     <Sheet visible title={item.capture.locationName} {...sheetProps}>
+      <Subtitle variant="small" color="textMuted">
+        {uploaderName ? `${item.timeLabel} · Added by ${uploaderName}` : item.timeLabel}
+      </Subtitle>
       {item.imageUri === null && (
         <Banner message="The image didn’t load. Check your connection and open it again." />
       )}
@@ -25,9 +29,10 @@ export function CaptureSheet({ item, uploaderName, ...sheetProps }: CaptureSheet
         height={height * IMAGE_SHARE_OF_WINDOW}
         resizeMode="contain"
       />
-      <Text variant="small" color="textMuted" align="center">
-        {uploaderName ? `${item.timeLabel} · Added by ${uploaderName}` : item.timeLabel}
-      </Text>
     </Sheet>
   );
 }
+
+const Subtitle = styled(Text)`
+  margin-top: ${({ theme }) => -theme.spacing.md}px;
+`;

@@ -1,5 +1,10 @@
+import Aperture from 'lucide-react-native/icons/aperture';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import {
   Card,
+  Icon,
+  type IconComponent,
   Row,
   SectionTitle,
   Skeleton,
@@ -20,11 +25,14 @@ interface ShootCapturesViewProps extends LoadState {
   onSelect: (item: CaptureItem) => void;
 }
 
-function Note({ text }: { text: string }) {
+function Note({ icon, text }: { icon: IconComponent; text: string }) {
   return (
-    <Text variant="small" color="textMuted">
-      {text}
-    </Text>
+    <Row gap="md">
+      <Icon icon={icon} />
+      <Text variant="small" color="textMuted">
+        {text}
+      </Text>
+    </Row>
   );
 }
 
@@ -40,17 +48,19 @@ function Content({
     return <CaptureGrid items={items} onSelect={onSelect} />;
   }
   if (!isOnline) {
-    return <Note text="Captures need a connection." />;
+    return <Note icon={WifiOff} text="Captures need a connection." />;
   }
   if (!isSynced) {
-    return <Note text="You can add captures once this shoot has synced." />;
+    return <Note icon={CloudUpload} text="You can add captures once this shoot has synced." />;
   }
   if (items) {
-    return <Note text="Add a SunScout capture to show where the light will be." />;
+    return <Note icon={Aperture} text="Add a SunScout capture to show where the light will be." />;
   }
   return errorMessage ? (
     <Row gap="md" justify="space-between">
-      <Note text={errorMessage} />
+      <Text variant="small" color="textMuted">
+        {errorMessage}
+      </Text>
       <TextButton label="Retry" aria-label="Retry loading captures" onPress={onRetry} />
     </Row>
   ) : (

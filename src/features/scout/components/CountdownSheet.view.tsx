@@ -1,6 +1,14 @@
 import Bell from 'lucide-react-native/icons/bell';
 import Timer from 'lucide-react-native/icons/timer';
-import { Badge, Banner, ListGroup, ListRow, Sheet, Text } from '../../../components/ui';
+import {
+  Badge,
+  Banner,
+  ListGroup,
+  ListRow,
+  Sheet,
+  Text,
+  useIsStacked,
+} from '../../../components/ui';
 import {
   canCountDownTo,
   MAX_COUNTDOWN_MS,
@@ -43,6 +51,25 @@ export function CountdownSheetView({
   const { formatTime, formatZoneLabel } = useFormatters(timezone);
   const today = getLocalDate(now, timezone);
   const zoneLabel = formatZoneLabel(now);
+  const isStacked = useIsStacked();
+
+  function renderEvent(event: UpcomingEvent) {
+    const dayLabel = formatDayLabel(getLocalDate(event.time, timezone), today, 'weekday');
+    const isNear = canCountDownTo(event.time, now);
+    const status = isNear ? formatDuration(event.time - now) : 'Reminder';
+    return (
+      <ListRow
+        key={event.type}
+        icon={EVENT_ICONS[event.type]}
+        title={event.label}
+        subtitle={`${dayLabel} ${formatTime(event.time)}`}
+        value={isStacked ? status : undefined}
+        trailing={!isStacked && <Badge tone={isNear ? 'primary' : 'neutral'} label={status} />}
+        accessory="none"
+        onPress={() => handlers.onSelect(event)}
+      />
+    );
+  }
 
   return (
     <Sheet visible title="Count down to" onClose={handlers.onClose}>
@@ -69,25 +96,7 @@ export function CountdownSheetView({
       {events.length === 0 ? (
         <Banner message="The sun and moon neither rise nor set here in the next two days." />
       ) : (
-        <ListGroup>
-          {events.map(event => (
-            <ListRow
-              key={event.type}
-              icon={EVENT_ICONS[event.type]}
-              title={event.label}
-              subtitle={`${formatDayLabel(getLocalDate(event.time, timezone), today, 'weekday')} ${formatTime(event.time)}`}
-              trailing={
-                canCountDownTo(event.time, now) ? (
-                  <Badge tone="primary" icon={Timer} label={formatDuration(event.time - now)} />
-                ) : (
-                  <Badge icon={Bell} label="Reminder" />
-                )
-              }
-              accessory="none"
-              onPress={() => handlers.onSelect(event)}
-            />
-          ))}
-        </ListGroup>
+        <ListGroup>{events.map(renderEvent)}</ListGroup>
       )}
       <Text variant="caption" color="textMuted">
         A countdown stays on your Lock Screen for up to {formatDuration(MAX_COUNTDOWN_MS)}. For a

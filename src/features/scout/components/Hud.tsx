@@ -1,3 +1,5 @@
+import type { ComponentProps } from 'react';
+import { useWindowDimensions } from 'react-native';
 import styled, { css } from 'styled-components/native';
 import { Icon, Row, Text, Touchable, type IconComponent } from '../../../components/ui';
 import type { TouchableProps } from '../../../components/ui/Touchable';
@@ -5,12 +7,19 @@ import { withOpacity } from '../../../theme';
 
 /** The controls share the screen with the camera's image, so their text grows less than elsewhere. */
 const MAX_FONT_SCALE = 1.3;
+/** The controls fill a screen of this width at the default text size. */
+const MIN_SCREEN_WIDTH = 320;
 
-export const HudText = styled(Text).attrs(({ variant = 'label', color = 'onSky' }) => ({
-  variant,
-  color,
-  maxFontSizeMultiplier: MAX_FONT_SCALE,
-}))``;
+/** Returns the largest font scale at which the controls fit the screen. */
+export function useMaxHudFontScale(): number {
+  const { width } = useWindowDimensions();
+  return Math.max(1, Math.min(MAX_FONT_SCALE, width / MIN_SCREEN_WIDTH));
+}
+
+export function HudText(props: ComponentProps<typeof Text>) {
+  const maxFontScale = useMaxHudFontScale();
+  return <Text variant="label" color="onSky" maxFontSizeMultiplier={maxFontScale} {...props} />;
+}
 
 const panelStyle = css`
   border: 1px solid ${({ theme }) => withOpacity(theme.colors.onSky, 0.12)};

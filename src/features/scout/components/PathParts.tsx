@@ -40,14 +40,21 @@ export function PathSegment({ style, pathData }: { style: SegmentStyle; pathData
       />
     );
   }
+  // The width sets golden and blue hour apart in a theme with one hue.
+  const strokeWidth = style === 'plain' ? 3 : 5.5;
   return (
     <>
       {/* The outline keeps the line visible against white cloud. */}
-      <Path {...line} stroke={colors.onSkyInverse} strokeOpacity={0.2} strokeWidth={6} />
+      <Path
+        {...line}
+        stroke={colors.onSkyInverse}
+        strokeOpacity={0.2}
+        strokeWidth={strokeWidth + 2.5}
+      />
       <Path
         {...line}
         stroke={style === 'plain' ? colors.onSky : lightPhases[style]}
-        strokeWidth={3.5}
+        strokeWidth={strokeWidth}
       />
     </>
   );

@@ -107,7 +107,7 @@ export function ScoutControls(props: ScoutControlsProps) {
 
 const SideButton = styled(HudButton)`
   flex: 1;
-  max-width: 128px;
+  max-width: 36.5%;
 `;
 
 const Shutter = styled(Touchable)`

@@ -21,6 +21,7 @@ import type { Scene } from '../types';
 import { Anchor, BodyDisc, DrawnText, PathDot, PathSegment } from './PathParts';
 
 const EVENT_LABEL_HALF_WIDTH = 76;
+const HOUR_LABEL_HALF_WIDTH = 30;
 const LABEL_OFFSET_Y = 35;
 const TURN_DIRECTIONS = ['up', 'right', 'down', 'left'];
 
@@ -47,11 +48,19 @@ const EventTag = memo(
   },
 );
 
-/** Puts the label across the path from the hour labels, within the screen's width. */
+function clampLabelX(x: number, halfWidth: number, screenWidth: number): number {
+  return Math.min(screenWidth - halfWidth, Math.max(halfWidth, x));
+}
+
+function getHourLabelPoint(point: Point, poleAngle: number, width: number): Point {
+  const { x, y } = offsetPoint(point, poleAngle, 46, 28);
+  return { x: clampLabelX(x, HOUR_LABEL_HALF_WIDTH, width), y };
+}
+
+/** Puts the label across the path from the hour labels. */
 function getEventLabelPoint(point: Point, poleAngle: number, width: number): Point {
   const { x } = offsetPoint(point, poleAngle + 180, EVENT_LABEL_HALF_WIDTH + 12);
-  const maxX = width - EVENT_LABEL_HALF_WIDTH;
-  return { x: Math.min(maxX, Math.max(EVENT_LABEL_HALF_WIDTH, x)), y: point.y + LABEL_OFFSET_Y };
+  return { x: clampLabelX(x, EVENT_LABEL_HALF_WIDTH, width), y: point.y + LABEL_OFFSET_Y };
 }
 
 function TurnArrow({ name, angle, size }: { name: string; angle: number; size: Size }) {
@@ -128,7 +137,7 @@ export function SkyOverlay({ scene, viewpoint, showsTurnArrow }: SkyOverlayProps
         />
       )}
       {frame.hours.map(({ item, point, poleAngle }) => (
-        <Anchor key={item.time} point={offsetPoint(point, poleAngle, 46, 28)}>
+        <Anchor key={item.time} point={getHourLabelPoint(point, poleAngle, viewpoint.width)}>
           <HourTag time={item.time} timezone={timezone} />
         </Anchor>
       ))}

@@ -1,4 +1,5 @@
 import Calendar from 'lucide-react-native/icons/calendar';
+import { useWindowDimensions } from 'react-native';
 import styled, { ThemeProvider, useTheme } from 'styled-components/native';
 import { Column, Icon, Row } from '../../../components/ui';
 import { Slider } from '../../../components/ui/Slider';
@@ -7,7 +8,10 @@ import { formatDayLabel, getLocalDate, MINUTE_MS } from '../../../domain/time';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { withOpacity } from '../../../theme';
 import type { Scene } from '../types';
-import { HudPanel, HudTarget, HudText } from './Hud';
+import { HudPanel, HudTarget, HudText, useMaxHudFontScale } from './Hud';
+
+/** A constant width keeps the slider still while the time changes. */
+const CLOCK_WIDTH = 68;
 
 interface TimeBarProps {
   scene: Scene;
@@ -23,6 +27,7 @@ export function TimeBar({
   onPickDate,
 }: TimeBarProps) {
   const theme = useTheme();
+  const fontScale = Math.min(useWindowDimensions().fontScale, useMaxHudFontScale());
   const { formatTime, formatZoneLabel } = useFormatters(place.timezone);
   const dayLabel = formatDayLabel(path.localDate, getLocalDate(now, place.timezone), 'monthDay');
   const zoneLabel = formatZoneLabel(marker.time);
@@ -52,7 +57,9 @@ export function TimeBar({
             />
           </ThemeProvider>
         </Column>
-        <Clock align="right">{formatTime(marker.time)}</Clock>
+        <HudText align="right" style={{ minWidth: CLOCK_WIDTH * fontScale }}>
+          {formatTime(marker.time)}
+        </HudText>
       </Row>
       <Caption variant="caption" color="onSkyMuted" align="center">
         {describeMarker(marker)}
@@ -64,11 +71,6 @@ export function TimeBar({
 
 const Panel = styled(HudPanel)`
   padding: 0 14px ${({ theme }) => `${theme.spacing.sm}px ${theme.spacing.sm}px`};
-`;
-
-// A constant width keeps the slider still while the time changes.
-const Clock = styled(HudText)`
-  min-width: 68px;
 `;
 
 const Caption = styled(HudText)`

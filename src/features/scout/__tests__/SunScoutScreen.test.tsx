@@ -101,10 +101,9 @@ describe('scouting Reykjavik from San Francisco', () => {
 
   beforeEach(async () => {
     await openSunScout({ 'Phone heading (magnetic)': '255°' });
-    act(
-      () =>
-        void queryClient.setQueryData(savedLocationsQuery.queryKey, [buildLocation(0, reykjavik)]),
-    );
+    act(() => {
+      queryClient.setQueryData(savedLocationsQuery.queryKey, [buildLocation(0, reykjavik)]);
+    });
     await pressButton(/^Place,/);
     await userEvent.press(await screen.findByText('Reykjavik'));
     await screen.findByRole('button', { name: 'Place, Reykjavik' });

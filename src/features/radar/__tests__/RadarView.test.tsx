@@ -33,12 +33,12 @@ async function renderRadar(prefetchImage = async () => true) {
 }
 
 function getFrameIndex(): number {
-  return screen.getByRole('slider').props['aria-valuenow'];
+  return screen.getByLabelText('Radar time').props['aria-valuenow'];
 }
 
 async function stepFrames(actionName: 'increment' | 'decrement', stepCount: number) {
   for (let step = 0; step < stepCount; step++) {
-    fireEvent(screen.getByRole('slider'), 'accessibilityAction', { nativeEvent: { actionName } });
+    fireEvent(screen.getByLabelText('Radar time'), 'accessibilityAction', { nativeEvent: { actionName } });
   }
   await advanceTime(50);
 }
@@ -112,7 +112,7 @@ test.each([
 
   await stepFrames(actionName, 2);
 
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text });
+  expect(screen.getByLabelText('Radar time')).toHaveAccessibilityValue({ text });
 });
 
 test('only the selected frame is visible on the map', async () => {

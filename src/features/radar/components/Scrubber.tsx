@@ -1,9 +1,9 @@
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import type { TextStyle } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import styled from 'styled-components/native';
 import type { RadarFrame } from '../../../api/generated';
-import { Row, Text } from '../../../components/ui';
+import { ScrubArea } from '../../../components/charts/ScrubArea';
+import { Column, Row, Text } from '../../../components/ui';
 import { getLocalTime } from '../../../domain/time';
 import { useServices } from '../../../services';
 import type { ColorName } from '../../../theme';
@@ -11,7 +11,8 @@ import { listTimelineLabels } from '../timeline';
 
 const TICK_WIDTH = 3;
 const THUMB_WIDTH = 5;
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+const TICKS_HEIGHT = 32;
+const AXIS_HEIGHT = 20;
 
 interface ScrubberProps {
   frames: RadarFrame[];
@@ -32,7 +33,6 @@ export function Scrubber({
   onSelect,
 }: ScrubberProps) {
   const { haptics } = useServices();
-  const [width, setWidth] = useState(1);
   const lastIndex = frames.length - 1;
 
   function selectIndex(requestedIndex: number) {
@@ -43,33 +43,26 @@ export function Scrubber({
     onSelect(index);
   }
 
-  const selectAtTouch = ({ x }: { x: number }) => selectIndex((x / width) * lastIndex);
-  const drag = Gesture.Pan()
-    .runOnJS(true)
-    .minDistance(0)
-    .onBegin(selectAtTouch)
-    .onUpdate(selectAtTouch);
-
   return (
-    <GestureDetector gesture={drag}>
-      <Track
-        accessible
-        role="slider"
+    <Column flex>
+      <ScrubArea
+        height={TICKS_HEIGHT + AXIS_HEIGHT}
         aria-label="Radar time"
         aria-valuemin={0}
         aria-valuemax={lastIndex}
         aria-valuenow={frameIndex}
         aria-valuetext={valueText}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) =>
-          selectIndex(frameIndex + (nativeEvent.actionName === 'increment' ? 1 : -1))
-        }
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        onScrub={fraction => selectIndex(fraction * lastIndex)}
+        onStep={direction => selectIndex(frameIndex + direction)}
       >
-        <Scale frames={frames} now={now} timezone={timezone} />
-        <Thumb style={{ left: (frameIndex / Math.max(lastIndex, 1)) * (width - TICK_WIDTH) }} />
-      </Track>
-    </GestureDetector>
+        {width => (
+          <Column flex>
+            <Scale frames={frames} now={now} timezone={timezone} />
+            <Thumb style={{ left: (frameIndex / Math.max(lastIndex, 1)) * (width - TICK_WIDTH) }} />
+          </Column>
+        )}
+      </ScrubArea>
+    </Column>
   );
 }
 
@@ -111,13 +104,8 @@ const Scale = memo(({ frames, now, timezone }: ScaleProps) => (
   </>
 ));
 
-const Track = styled.View`
-  flex: 1;
-  min-height: ${({ theme }) => theme.sizes.touchTarget}px;
-`;
-
 const Ticks = styled(Row)`
-  height: 32px;
+  height: ${TICKS_HEIGHT}px;
 `;
 
 const Tick = styled.View<{ $color: ColorName; $isWholeHour: boolean }>`
@@ -128,13 +116,13 @@ const Tick = styled.View<{ $color: ColorName; $isWholeHour: boolean }>`
 `;
 
 const Axis = styled.View`
-  height: 20px;
+  height: ${AXIS_HEIGHT}px;
 `;
 
 const Thumb = styled.View`
   position: absolute;
   width: ${THUMB_WIDTH}px;
-  height: 32px;
+  height: ${TICKS_HEIGHT}px;
   margin-left: ${(TICK_WIDTH - THUMB_WIDTH) / 2}px;
   border-radius: 3px;
   background-color: ${({ theme }) => theme.colors.text};

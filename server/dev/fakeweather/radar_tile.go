@@ -45,7 +45,8 @@ func sampleReflectivity(eastKm, southKm, hours float64) float64 {
 	southKm += hours * northSpeedKmPerH
 	acrossKm, alongKm := 0.87*eastKm+0.5*southKm, 0.5*eastKm-0.87*southKm
 	meanderKm := 70*math.Sin(alongKm/170) + 190*math.Sin(alongKm/610+acrossKm/900)
-	dbz := -14 + 42*math.Cos(2*math.Pi*(acrossKm+meanderKm)/rainBandSpacingKm)
+	strengthDBZ := 13 * math.Sin(alongKm/190+acrossKm/230)
+	dbz := -18 + strengthDBZ + 42*math.Cos(2*math.Pi*(acrossKm+meanderKm)/rainBandSpacingKm)
 	// The octaves cannot lift this to a visible echo.
 	if dbz < -22 {
 		return dbz

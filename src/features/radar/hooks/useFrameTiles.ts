@@ -41,7 +41,9 @@ export function useFrameTiles(
     }
   });
 
-  const tilesKey = JSON.stringify(tiles);
+  // The key changes with the visible tiles and with a refresh, but not during playback.
+  const tileUrls = [currentFrame, ...upcomingFrames].map(frame => frame.tileUrl).sort();
+  const preloadKey = JSON.stringify([tiles, tileUrls]);
   useEffect(() => {
     const controller = new AbortController();
     const timer = setTimeout(() => preloadFrames(controller.signal), PRELOAD_DELAY_MS);
@@ -49,7 +51,7 @@ export function useFrameTiles(
       clearTimeout(timer);
       controller.abort();
     };
-  }, [tilesKey]);
+  }, [preloadKey]);
 
   return { isLoading, isError, isRetrying: isLoading && errorUpdateCount > 0, refetch };
 }

@@ -43,7 +43,7 @@ test('the scrubber drags to the end of the 4-hour forecast', async ({ page }) =>
   await expect(scrubber).toHaveText(/−2 h.*Now.*\+4 h/);
   const track = (await scrubber.boundingBox())!;
 
-  await dragPointer(page, { x: track.x + 5, y: track.y + 15 }, track.width);
+  await dragPointer(page, { x: track.x + 5, y: track.y + 15 }, track.width - 6);
 
   await expect(scrubber).toHaveAttribute('aria-valuetext', /In (3 h 5\d min|4 h)/);
 });

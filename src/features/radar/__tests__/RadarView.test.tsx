@@ -38,7 +38,9 @@ function getFrameIndex(): number {
 
 async function stepFrames(actionName: 'increment' | 'decrement', stepCount: number) {
   for (let step = 0; step < stepCount; step++) {
-    fireEvent(screen.getByLabelText('Radar time'), 'accessibilityAction', { nativeEvent: { actionName } });
+    fireEvent(screen.getByLabelText('Radar time'), 'accessibilityAction', {
+      nativeEvent: { actionName },
+    });
   }
   await advanceTime(50);
 }

@@ -1,5 +1,6 @@
 import { useMemo, useRef, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ThemeProvider } from 'styled-components/native';
 import type { Place, RadarFrame, RadarReport } from '../../../api/generated';
 import { Attribution, Banner, Column, Text } from '../../../components/ui';
 import {
@@ -12,6 +13,7 @@ import {
 } from '../../../domain/map';
 import { useServices } from '../../../services';
 import type { RadarMapHandle } from '../../../services/radarMap';
+import { themes } from '../../../theme';
 import { RefreshFailureBanner, type Tool } from '../../tools';
 import { type Playback, usePlayback } from '../hooks/usePlayback';
 import { LoadingPill, MapArea, Page, Panel } from '../screens/RadarScreen.styles';
@@ -64,16 +66,19 @@ export function RadarPlayer({ tool, place, report, now }: RadarPlayerProps) {
     <Page>
       <MapArea testID="radar-map" onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
         {size && viewport && (
-          <RadarMap
-            ref={mapRef}
-            position={place}
-            size={size}
-            viewport={viewport}
-            layers={listLayers(report.frames, playback)}
-            maxLayerZoom={report.maxZoom}
-            labels={labels}
-            onCameraChange={setCamera}
-          />
+          // The map has one look, which ThemeTint then recolours.
+          <ThemeProvider theme={themes.dark}>
+            <RadarMap
+              ref={mapRef}
+              position={place}
+              size={size}
+              viewport={viewport}
+              layers={listLayers(report.frames, playback)}
+              maxLayerZoom={report.maxZoom}
+              labels={labels}
+              onCameraChange={setCamera}
+            />
+          </ThemeProvider>
         )}
         <ThemeTint />
         <CameraControls mapRef={mapRef} zoom={camera.zoom} />

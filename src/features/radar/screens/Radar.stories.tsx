@@ -40,7 +40,7 @@ export const FrameFailed = buildStory({
   },
 });
 
-export const RefreshFailed = buildStory({ ...loaded, refreshFailure: 'error' });
+export const RefreshFailed = buildStory({ ...loaded, refreshFailure: 'error' as const });
 
 export const Loading = buildStory({ status: 'loading', place: bakerBeach });
 

@@ -31,13 +31,11 @@ export function TidePage({ tool, place, report, now, onPlan }: TidePageProps) {
   const zoneLabel = formatters.formatZoneLabel(now);
 
   if (!today) {
+    const message = 'The last predictions received have run out.';
+    // In the loaded state, the page would claim to be showing cached data.
     return (
-      <ToolPage tool={tool}>
-        <ErrorState
-          title="No tides for today"
-          message="The last predictions received have run out."
-          onRetry={tool.onRefresh}
-        />
+      <ToolPage tool={{ ...tool, state: { status: 'error', place, message } }}>
+        <ErrorState title="No tides for today" message={message} onRetry={tool.onRefresh} />
       </ToolPage>
     );
   }

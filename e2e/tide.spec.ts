@@ -54,7 +54,8 @@ test('a station is named, and dragging along its curve selects a time', async ({
   await curve.hover();
   const { x, y } = (await curve.boundingBox())!;
   await page.mouse.down();
-  await page.mouse.move(x - 15, y + 100, { steps: 5 });
+  // In a browser, gesture-handler ignores the one move that crosses the edge, so more must follow.
+  await page.mouse.move(x - 15, y + 100, { steps: 30 });
   await page.mouse.up();
 
   await expect(page.getByText('12:00 AM · Night', { exact: true })).toBeVisible();

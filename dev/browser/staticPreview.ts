@@ -23,8 +23,8 @@ export async function startStaticPreview(entryName: 'app' | 'stories'): Promise<
       entry: `dev/browser/${entryName}.tsx`,
       bundleOut: path.join(outputDirectory, `${entryName}.bundle`),
       platform: 'web',
-      // Development mode keeps React's warnings, which fail the tests.
-      dev: true,
+      // Development mode keeps React's warnings, which fail the tests. Timings need production.
+      dev: process.env.NODE_ENV !== 'production',
       minify: false,
     },
   );

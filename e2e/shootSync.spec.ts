@@ -135,7 +135,7 @@ async function runScenario(steps: Steps, clockOffsetsMs: number[]) {
         const edit = { ...operation, editId: randomUUID(), shootId, shootTitle: '' };
         const now = startTime + clockOffsetsMs[deviceIndex]! + stepIndex * STEP_MS;
         device.updateQueue(queue => appendEdit(queue, edit, now));
-        edits.push(device.queue.at(-1)!);
+        edits.push(device.queue.find(({ editId }) => editId === edit.editId)!);
       }
     } else if (action.type === 'sync') {
       network.faults = [...action.faults];

@@ -1,2 +1,2 @@
 export { recordActivity, useActivityStore } from './activity';
-export { defineAction, defineControl, useControlStore, type Control } from './registry';
+export { defineAction, defineControl, useControlStore } from './registry';

@@ -52,7 +52,7 @@ export function getChanceLabel({ darkness, bestHour }: AuroraNight): string {
 /** Names what keeps the night from a better rating. Null when nothing does. */
 export function describeLimit({ darkness, bestHour }: AuroraNight): string | null {
   if (!darkness) {
-    return 'The sky does not get dark';
+    return 'The sky doesn’t get dark';
   }
   if (!bestHour) {
     return 'No Kp forecast for this night';
@@ -75,12 +75,12 @@ export function describeView(coordinates: Coordinates, view: OvalView): string {
 export function describeRequiredKp(coordinates: Coordinates): string {
   const nakedEyeKp = getRequiredKp(coordinates, 'horizon');
   if (nakedEyeKp !== null) {
-    return `By eye from Kp ${formatKp(nakedEyeKp)}`;
+    return `By eye from Kp\u00A0${formatKp(nakedEyeKp)}`;
   }
   const cameraKp = getRequiredKp(coordinates, 'camera');
   return cameraKp === null
-    ? 'Out of range even at Kp 9'
-    : `On camera from Kp ${formatKp(cameraKp)}`;
+    ? 'Out of range even at Kp\u00A09'
+    : `On camera from Kp\u00A0${formatKp(cameraKp)}`;
 }
 
 export function describeCloud({ darkness, hours }: AuroraNight, clock: ClockFormat): Statistic {

@@ -1,4 +1,6 @@
 export { AuroraCurtain } from './components/AuroraCurtain';
+export { ChartLegend } from './components/ChartLegend';
+export { EmptyChart } from './components/EmptyChart';
 export { PlaceSwitcher } from './components/PlaceSwitcher';
 export { RefreshFailureBanner } from './components/RefreshFailureBanner';
 export { TileGridSkeleton } from './components/TileGridSkeleton';

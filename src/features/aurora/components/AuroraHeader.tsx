@@ -21,12 +21,20 @@ interface AuroraHeaderProps extends PropsWithChildren {
   headline: string;
   /** Sets the brightness of the drawn aurora. */
   chance?: AuroraChance;
+  /** Draws a daytime sky, for a night that never gets dark. */
+  isBright?: boolean;
 }
 
-export function AuroraHeader({ tool, headline, chance = 'none', children }: AuroraHeaderProps) {
+export function AuroraHeader({
+  tool,
+  headline,
+  chance = 'none',
+  isBright,
+  children,
+}: AuroraHeaderProps) {
   const { place } = tool.state;
   return (
-    <HeaderSky sky="night" ridgeHeight={6} sceneryScale={0.7}>
+    <HeaderSky sky={isBright ? 'day' : 'night'} ridgeHeight={6} sceneryScale={0.7}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <Svg width="100%" height="100%" viewBox="-32 -6 192 136" preserveAspectRatio="none">
           <AuroraCurtain opacity={CURTAIN_OPACITIES[chance]} />

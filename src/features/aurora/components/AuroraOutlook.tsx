@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
 import type { Forecast, KpForecast, Place } from '../../../api/generated';
 import {
   Attribution,
@@ -36,6 +37,9 @@ import {
 import { AuroraHeader, HeaderDetail } from './AuroraHeader';
 import { KpChart } from './KpChart';
 import { NightRow } from './NightRow';
+
+/** On a shorter screen, the header and a pinned button would leave little room to scroll. */
+const MIN_PINNED_BUTTON_HEIGHT = 700;
 
 interface AuroraOutlookProps {
   tool: Tool;
@@ -77,18 +81,26 @@ export function AuroraOutlook({
   const zoneLabel = formatZoneLabel(now);
   const isKpStale = isStale(observedUntil, now);
   const sources = [...kpForecast.attributions, ...(weather?.attributions ?? [])];
+  const { height, fontScale } = useWindowDimensions();
+  const isButtonPinned = height / fontScale >= MIN_PINNED_BUTTON_HEIGHT;
+  const planButton = window && <Button label="Plan tonight" onPress={() => onPlan(window)} />;
 
   return (
     <Screen
       header={
-        <AuroraHeader tool={tool} headline={getChanceLabel(tonight)} chance={bestHour?.chance}>
+        <AuroraHeader
+          tool={tool}
+          headline={getChanceLabel(tonight)}
+          chance={bestHour?.chance}
+          isBright={!tonight.darkness}
+        >
           {window && bestHour && (
             <HeaderDetail>{`Best ${formatTimeRange(window)}, ${describeView(place, bestHour.view)}`}</HeaderDetail>
           )}
           {limit ? <HeaderDetail>{limit}</HeaderDetail> : null}
         </AuroraHeader>
       }
-      footer={window && <Button label="Plan tonight" onPress={() => onPlan(window)} />}
+      footer={isButtonPinned && planButton}
       refreshing={tool.isRefreshing}
       onRefresh={tool.onRefresh}
     >
@@ -111,6 +123,7 @@ export function AuroraOutlook({
         <StatTile label="Darkness" {...describeDarkness(tonight, clock)} />
         <StatTile label="Moon" {...moon} />
       </TileGrid>
+      {!isButtonPinned && planButton}
       <Card>
         <Column gap="lg">
           <Row wrap gap="sm" justify="space-between">

@@ -1,6 +1,6 @@
-import styled from 'styled-components/native';
+import styled, { useTheme } from 'styled-components/native';
 import { AxisLabels } from '../../../components/charts/AxisLabels';
-import { Column, Row, Text } from '../../../components/ui';
+import { Column, Text } from '../../../components/ui';
 import { getLightPhaseAt } from '../../../domain/astronomy';
 import {
   formatKp,
@@ -11,11 +11,13 @@ import {
 } from '../../../domain/aurora';
 import type { GeoLocation } from '../../../domain/geo';
 import { formatDate, getLocalDate } from '../../../domain/time';
-import type { ColorName } from '../../../theme';
+import { withOpacity } from '../../../theme';
+import { ChartLegend, EmptyChart } from '../../tools';
 
 const PLOT_HEIGHT = 112;
 const MIN_BAR_HEIGHT = 3;
 const MIN_AXIS_KP = 6;
+const DAYLIGHT_OPACITY = 0.3;
 const TICKS = [1, 3, 5, 7, 9];
 const TICK_COLUMN_WIDTH = 18;
 /** A day label needs the width of this many bars. */
@@ -31,6 +33,7 @@ interface KpChartProps {
 
 /** A bar for each three hours from now. */
 export function KpChart({ location, now, intervals, muted }: KpChartProps) {
+  const { colors } = useTheme();
   const bars = intervals
     .map(interval => ({ ...getKpRange(interval), kp: interval.kp }))
     .filter(({ end }) => end > now)
@@ -43,10 +46,20 @@ export function KpChart({ location, now, intervals, muted }: KpChartProps) {
     label: formatDate(localDate, 'weekday'),
     dayBars: bars.filter(bar => bar.localDate === localDate),
   }));
-  const axisKp = Math.max(MIN_AXIS_KP, getPeakKp(bars) ?? 0);
+  const peakKp = getPeakKp(bars);
+  if (peakKp === null) {
+    return <EmptyChart message="No Kp forecast right now" minHeight={PLOT_HEIGHT} />;
+  }
+
+  const axisKp = Math.max(MIN_AXIS_KP, peakKp);
   const getHeight = (kp: number) => Math.max(MIN_BAR_HEIGHT, (kp / axisKp) * PLOT_HEIGHT);
-  const calmColor = muted ? 'neutral' : 'success';
-  const stormColor = muted ? 'text' : 'warning';
+  const calmColor = muted ? colors.neutral : colors.success;
+  const stormColor = muted ? colors.text : colors.warning;
+  const getBarStyle = (kp: number, isDark: boolean) => ({
+    height: getHeight(kp),
+    backgroundColor: kp >= STORM_MIN_KP ? stormColor : calmColor,
+    opacity: isDark ? 1 : DAYLIGHT_OPACITY,
+  });
   const summary = days
     .map(({ label, dayBars }) => `${label} ${formatKp(getPeakKp(dayBars))}`)
     .join(', ');
@@ -63,12 +76,7 @@ export function KpChart({ location, now, intervals, muted }: KpChartProps) {
             </Tick>
           ))}
           {bars.map(({ start, kp, isDark }) => (
-            <Bar
-              key={start}
-              $color={kp !== null && kp >= STORM_MIN_KP ? stormColor : calmColor}
-              $isFaded={!isDark}
-              $height={kp === null ? 0 : getHeight(kp)}
-            />
+            <Bar key={start} style={kp !== null && getBarStyle(kp, isDark)} />
           ))}
         </Plot>
         <AxisLabels
@@ -80,31 +88,14 @@ export function KpChart({ location, now, intervals, muted }: KpChartProps) {
           })}
         />
       </PlotArea>
-      <Row wrap gap="md">
-        <LegendItem color={calmColor} label="Night" />
-        <LegendItem color={calmColor} label="Daylight" isFaded />
-        <LegendItem color={stormColor} label={`Storm, Kp ${STORM_MIN_KP}+`} />
-      </Row>
+      <ChartLegend
+        items={[
+          { label: 'Night', color: calmColor },
+          { label: 'Daylight', color: withOpacity(calmColor, DAYLIGHT_OPACITY) },
+          { label: `Storm, Kp ${STORM_MIN_KP}+`, color: stormColor },
+        ]}
+      />
     </Column>
-  );
-}
-
-function LegendItem({
-  color,
-  label,
-  isFaded = false,
-}: {
-  color: ColorName;
-  label: string;
-  isFaded?: boolean;
-}) {
-  return (
-    <Row gap="xs">
-      <Swatch $color={color} $isFaded={isFaded} />
-      <Text variant="caption" color="textMuted">
-        {label}
-      </Text>
-    </Row>
   );
 }
 
@@ -124,7 +115,7 @@ const Tick = styled.View`
   right: 0;
   left: 0;
   height: 1px;
-  background-color: ${({ theme }) => theme.colors.border};
+  background-color: ${({ theme }) => withOpacity(theme.colors.text, 0.1)};
 `;
 
 const TickLabel = styled(Text)`
@@ -133,15 +124,7 @@ const TickLabel = styled(Text)`
   left: -${TICK_COLUMN_WIDTH}px;
 `;
 
-const Swatch = styled.View<{ $color: ColorName; $isFaded: boolean }>`
-  width: 10px;
-  height: 10px;
-  border-radius: 3px;
-  background-color: ${({ theme, $color }) => theme.colors[$color]};
-  opacity: ${({ $isFaded }) => ($isFaded ? 0.3 : 1)};
-`;
-
-const Bar = styled(Swatch)<{ $height: number }>`
+const Bar = styled.View`
   flex: 1;
-  height: ${({ $height }) => $height}px;
+  border-radius: 3px;
 `;

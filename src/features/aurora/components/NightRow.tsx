@@ -1,4 +1,4 @@
-import { Badge, ListRow } from '../../../components/ui';
+import { Badge, ListRow, useIsStacked } from '../../../components/ui';
 import type { AuroraChance, AuroraNight } from '../../../domain/aurora';
 import {
   type ClockFormat,
@@ -24,13 +24,19 @@ interface NightRowProps {
 
 export function NightRow({ night, clock, onPlan }: NightRowProps) {
   const { localDate, window, bestHour } = night;
-  const details = [window && `Best ${formatTimeRange(window, clock)}`, describeLimit(night)];
+  const isStacked = useIsStacked();
+  const chanceLabel = getChanceLabel(night);
+  const details = [
+    isStacked && chanceLabel,
+    window && `Best ${formatTimeRange(window, clock)}`,
+    describeLimit(night),
+  ];
   return (
     <ListRow
       title={formatDate(localDate)}
       subtitle={details.filter(Boolean).join('\n')}
       trailing={
-        <Badge label={getChanceLabel(night)} tone={CHANCE_TONES[bestHour?.chance ?? 'none']} />
+        !isStacked && <Badge label={chanceLabel} tone={CHANCE_TONES[bestHour?.chance ?? 'none']} />
       }
       onPress={window ? () => onPlan(window) : undefined}
     />

@@ -3,8 +3,10 @@ import { Row, Text, Touchable } from '../../../components/ui';
 import { getMonthName } from '../../../domain/time';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { withOpacity } from '../../../theme';
+import { EmptyChart } from '../../tools';
 import type { Metric, MonthSummary } from '../monthMetrics';
 
+const CHART_HEIGHT = 140;
 const MAX_BAR_HEIGHT = 96;
 const MIN_BAR_HEIGHT = 4;
 const VALUE_LABEL_HEIGHT = 22;
@@ -26,6 +28,10 @@ export function YearChart({ months, metric, selectedMonth, onSelectMonth }: Year
     return { month: summary.month, extent: value === null ? null : { base: base ?? value, value } };
   });
   const extents = bars.flatMap(({ extent }) => extent ?? []);
+  if (extents.length === 0) {
+    return <EmptyChart message="No records for this place" minHeight={CHART_HEIGHT} />;
+  }
+
   const axisMin = Math.min(...extents.map(({ base }) => base));
   const axisMax = Math.max(...extents.map(({ value }) => value));
   const pointsPerUnit = axisMax > axisMin ? MAX_BAR_HEIGHT / (axisMax - axisMin) : 0;

@@ -97,19 +97,19 @@ it.each<[ProToolName, string]>([
   expect(screen.getByText(expected)).toBeOnTheScreen();
 });
 
-it('hides the expired radar frames of an earlier visit until new ones load', async () => {
-  useSelectedPlaceStore.setState({ place: bakerBeach });
-  queryClient.setQueryData(
-    ['tools', 'Radar', bakerBeach.lat, bakerBeach.lon],
-    {},
-    { updatedAt: 1 },
-  );
+it.each<ProToolName>(['Radar', 'Tide', 'Aurora'])(
+  '%s hides week-old data while it loads',
+  async name => {
+    const updatedAt = Date.now() - 7 * DAY_MS;
+    useSelectedPlaceStore.setState({ place: bakerBeach });
+    queryClient.setQueryData(['tools', name, bakerBeach.lat, bakerBeach.lon], {}, { updatedAt });
 
-  renderTool({ name: 'Radar' });
+    renderTool({ name });
 
-  expect(screen.queryByText('Data for Baker Beach')).toBeNull();
-  expect(await screen.findByText('Data for Baker Beach')).toBeOnTheScreen();
-});
+    expect(screen.queryByText('Data for Baker Beach')).toBeNull();
+    expect(await screen.findByText('Data for Baker Beach')).toBeOnTheScreen();
+  },
+);
 
 it('asks for a place when there is none', async () => {
   renderTool({ locations: [] });

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import styled from 'styled-components/native';
-import { Row, Screen, ScreenHeader, Text } from '../../../components/ui';
+import { Row, Screen, ScreenHeader, Text, useIsStacked } from '../../../components/ui';
 import { PRO_TOOLS } from '../proTools';
 import type { Tool } from '../types';
 import { PlaceSwitcher } from './PlaceSwitcher';
@@ -17,6 +17,7 @@ interface ToolPageProps extends PropsWithChildren {
 /** The standard page of a Pro tool: header, place switcher and content with pull to refresh. */
 export function ToolPage({ tool, subtitle, badge, children }: ToolPageProps) {
   const { place } = tool.state;
+  const isStacked = useIsStacked();
   return (
     <Screen
       header={<ScreenHeader title={PRO_TOOLS[tool.name].title} onBack={tool.onBack} />}
@@ -27,7 +28,7 @@ export function ToolPage({ tool, subtitle, badge, children }: ToolPageProps) {
         <PlaceHeading>
           <Row gap="sm" justify="space-between">
             <PlaceSwitcher label={place.name} onPress={tool.onOpenPicker} />
-            {badge}
+            {!isStacked && badge}
           </Row>
           {subtitle ? (
             <Subtitle variant="small" color="textMuted">
@@ -36,6 +37,7 @@ export function ToolPage({ tool, subtitle, badge, children }: ToolPageProps) {
           ) : null}
         </PlaceHeading>
       )}
+      {isStacked && badge ? <Row>{badge}</Row> : null}
       <RefreshFailureBanner tool={tool} />
       {children}
     </Screen>

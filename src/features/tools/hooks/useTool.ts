@@ -5,6 +5,7 @@ import { getErrorMessage, isPaywallError } from '../../../api/errors';
 import type { Place } from '../../../api/generated';
 import { useIsPro } from '../../../hooks/useCurrentUser';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useNow } from '../../../hooks/useNow';
 import { usePaywall } from '../../../hooks/usePaywall';
 import { useSelectedPlace } from '../../../hooks/useSelectedPlace';
 import { PRO_TOOLS, type ProToolName } from '../proTools';
@@ -21,9 +22,10 @@ export function useTool<Data>(
   name: ProToolName,
   { fetchData, refreshIntervalMs }: ToolRequest<Data>,
 ): Tool<Data> {
-  const { title, requiresConnection, hasOwnPlace } = PRO_TOOLS[name];
+  const { title, maxAgeMs, requiresConnection, hasOwnPlace } = PRO_TOOLS[name];
   const navigation = useNavigation();
   const isFocused = useIsFocused();
+  const now = useNow();
   const isOnline = useIsOnline();
   const isPro = useIsPro();
   const { openPaywall } = usePaywall();
@@ -44,8 +46,8 @@ export function useTool<Data>(
   function getState(): ToolState<Data> {
     const error = query.error ?? selection.error;
     const isLocked = !isPro || isPaywallError(error);
-    const isExpired = requiresConnection && query.isStale && !query.isFetchedAfterMount;
-    const data = isLocked || isExpired ? undefined : query.data;
+    const isReplacingExpired = query.isFetching && !error && now - query.dataUpdatedAt > maxAgeMs;
+    const data = isLocked || isReplacingExpired ? undefined : query.data;
     const loaded = place && data !== undefined && { place, data };
 
     if (!isOnline) {

@@ -1,11 +1,11 @@
 import { useTheme } from 'styled-components/native';
 import { AxisLabels } from '../../../components/charts/AxisLabels';
 import { ScrubArea } from '../../../components/charts/ScrubArea';
-import { ColorDot } from '../../../components/ColorDot';
-import { Column, Row, Text } from '../../../components/ui';
+import { Column } from '../../../components/ui';
 import { LIGHT_PHASE_LABELS } from '../../../domain/astronomy';
 import { getLocalTime, HOUR_MS, MINUTE_MS } from '../../../domain/time';
 import type { Formatters } from '../../../hooks/useFormatters';
+import { ChartLegend } from '../../tools';
 import type { TideDay } from '../tideDays';
 import { PLOT_HEIGHT, TideCurve } from './TideCurve';
 
@@ -51,6 +51,10 @@ export function TideChart({
   const { lightPhases } = useTheme();
   const { day, selectedTime } = curveProps;
   const durationMs = day.end - day.start;
+  const hourLabels = listHourLabels(day, formatters);
+  const gridTimes = hourLabels.flatMap((label, index) =>
+    label ? day.start + index * HOUR_MS : [],
+  );
 
   return (
     <Column gap="sm">
@@ -64,19 +68,17 @@ export function TideChart({
         onScrub={fraction => onSelect(snapTime(day, day.start + fraction * durationMs))}
         onStep={direction => onSelect(snapTime(day, selectedTime + direction * HOUR_MS))}
       >
-        {width => <TideCurve {...curveProps} width={width} units={formatters.units} />}
+        {width => (
+          <TideCurve {...curveProps} width={width} gridTimes={gridTimes} units={formatters.units} />
+        )}
       </ScrubArea>
-      <AxisLabels labels={listHourLabels(day, formatters)} />
-      <Row aria-hidden wrap gap="md" justify="center">
-        {LEGEND_PHASES.map(phase => (
-          <Row key={phase} gap="xs">
-            <ColorDot $color={lightPhases[phase]} $size={8} />
-            <Text variant="caption" color="textMuted">
-              {LIGHT_PHASE_LABELS[phase]}
-            </Text>
-          </Row>
-        ))}
-      </Row>
+      <AxisLabels labels={hourLabels} />
+      <ChartLegend
+        items={LEGEND_PHASES.map(phase => ({
+          label: LIGHT_PHASE_LABELS[phase],
+          color: lightPhases[phase],
+        }))}
+      />
     </Column>
   );
 }

@@ -1,6 +1,6 @@
 import { area, line } from 'd3-shape';
 import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Svg, { Circle, G, Line, Path, Rect } from 'react-native-svg';
 import styled, { useTheme } from 'styled-components/native';
 import { Text } from '../../../components/ui';
@@ -28,6 +28,8 @@ interface TideCurveProps {
   /** The days that share the vertical scale. */
   days: readonly TideDay[];
   width: number;
+  /** The times that the axis labels. */
+  gridTimes: number[];
   selectedTime: number;
   units: Units;
 }
@@ -50,7 +52,7 @@ function buildGeometry(day: TideDay, days: readonly TideDay[], width: number) {
 }
 
 /** Draws one day's tide over its light phases, with a marker at `selectedTime`. */
-export function TideCurve({ day, days, width, selectedTime, units }: TideCurveProps) {
+export function TideCurve({ day, days, width, gridTimes, selectedTime, units }: TideCurveProps) {
   const { colors, lightPhases } = useTheme();
   const { getX, getY, linePath, areaPath } = useMemo(
     () => buildGeometry(day, days, width),
@@ -60,7 +62,7 @@ export function TideCurve({ day, days, width, selectedTime, units }: TideCurvePr
   const markerX = getX(selectedTime);
 
   return (
-    <View aria-hidden style={StyleSheet.absoluteFill}>
+    <Plot aria-hidden style={StyleSheet.absoluteFill}>
       <Svg width={width} height={PLOT_HEIGHT}>
         <Path d={areaPath} fill={colors.primary} fillOpacity={0.16} />
         {day.lightIntervals.map(({ start, end, phase }) => {
@@ -72,6 +74,12 @@ export function TideCurve({ day, days, width, selectedTime, units }: TideCurvePr
             </G>
           );
         })}
+        <Path
+          d={gridTimes.map(time => `M${getX(time)} 0V${PLOT_HEIGHT}`).join('')}
+          stroke={colors.text}
+          strokeOpacity={0.18}
+          strokeDasharray="2 3"
+        />
         <Path
           d={linePath}
           fill="none"
@@ -116,9 +124,15 @@ export function TideCurve({ day, days, width, selectedTime, units }: TideCurvePr
           {formatHeight(extreme.height, units)}
         </HeightLabel>
       ))}
-    </View>
+    </Plot>
   );
 }
+
+const Plot = styled.View`
+  overflow: hidden;
+  border-top-left-radius: ${({ theme }) => theme.radii.badge}px;
+  border-top-right-radius: ${({ theme }) => theme.radii.badge}px;
+`;
 
 const HeightLabel = styled(Text)`
   position: absolute;

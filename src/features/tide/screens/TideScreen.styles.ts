@@ -17,12 +17,16 @@ export const TableRow = styled(Row)`
   padding: 0 ${({ theme }) => theme.spacing.lg}px;
 `;
 
+export const ActionRow = styled(TableRow)`
+  margin-top: ${({ theme }) => -theme.spacing.lg}px;
+`;
+
 export const TimeCell = styled(Column)`
   padding: ${({ theme }) => theme.spacing.sm}px 0;
 `;
 
-export const KindCell = styled(Text)`
-  min-width: 36px;
+export const KindCell = styled(Text)<{ $fontScale: number }>`
+  min-width: ${({ $fontScale, theme }) => 34 * Math.min($fontScale, theme.maxFontScales.label)}px;
 `;
 
 export const HeightCell = styled(Text)`

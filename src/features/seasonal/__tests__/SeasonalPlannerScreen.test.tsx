@@ -52,7 +52,7 @@ it('points out no month when all are alike', () => {
 it('shows a missing average as "No data", not as 0', () => {
   renderPlanner({ data: buildClimate({ clearDayPercent: null }) });
 
-  expect(screen.getByLabelText('October, No data')).toBeOnTheScreen();
+  expect(screen.getByText('No records for this place')).toBeOnTheScreen();
   expect(screen.queryByText('0%')).toBeNull();
 });
 

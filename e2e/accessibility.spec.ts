@@ -4,7 +4,9 @@ import { startStaticPreview } from '../dev/browser/staticPreview';
 import { openStories, showStory } from '../dev/browser/storiesPage';
 import { expect, test } from './support';
 
-const ALL_STORIES_TIMEOUT_MS = 30 * 60 * 1000;
+const ALL_STORIES_TIMEOUT_MS = 15 * 60 * 1000;
+/** A story mostly waits to settle, so several pages check stories concurrently. */
+const PAGE_COUNT = 4;
 
 declare global {
   interface Window {
@@ -19,19 +21,30 @@ async function findSeriousViolations(page: Page): Promise<string[]> {
     .map(({ id, nodes }) => `${id}: ${nodes[0]?.html} ${nodes[0]?.failureSummary}`);
 }
 
-test('no story has a serious or critical accessibility violation', async ({ page }) => {
-  test.setTimeout(ALL_STORIES_TIMEOUT_MS);
-  const preview = await startStaticPreview('stories');
-  const storyIds = await openStories(page, preview.url, process.env.STORY_FILTERS?.split(','));
+/** Checks every `PAGE_COUNT`th story, starting at `pageIndex`. */
+async function checkStories(page: Page, previewUrl: string, pageIndex: number): Promise<string[]> {
+  const storyIds = await openStories(page, previewUrl, process.env.STORY_FILTERS?.split(','));
   await page.addScriptTag({ content: axe.source });
 
   const violations: string[] = [];
-  for (const storyId of storyIds) {
+  for (const storyId of storyIds.filter((_, index) => index % PAGE_COUNT === pageIndex)) {
     await showStory(page, storyId, 'light');
     const storyViolations = await findSeriousViolations(page);
     violations.push(...storyViolations.map(violation => `${storyId}: ${violation}`));
   }
+  return violations;
+}
+
+test('no story has a serious or critical accessibility violation', async ({ context }) => {
+  test.setTimeout(ALL_STORIES_TIMEOUT_MS);
+  const preview = await startStaticPreview('stories');
+
+  const violationsByPage = await Promise.all(
+    Array.from({ length: PAGE_COUNT }, async (_, pageIndex) =>
+      checkStories(await context.newPage(), preview.url, pageIndex),
+    ),
+  );
   preview.stop();
 
-  expect(violations).toEqual([]);
+  expect(violationsByPage.flat()).toEqual([]);
 });

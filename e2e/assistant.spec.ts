@@ -45,7 +45,7 @@ test('a window card opens New Shoot, prefilled', async ({ page }) => {
   await openAssistant(page);
 
   await page.getByRole('button', { name: 'When should I shoot tomorrow?' }).click();
-  await page.getByRole('button', { name: /^Plan .*Tomorrow, Heron Flats/ }).click();
+  await page.getByRole('button', { name: /Tomorrow · Heron Flats.* Plan$/ }).click();
 
   await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue(/ at Heron Flats$/);
 });

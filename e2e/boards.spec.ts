@@ -35,7 +35,7 @@ test('a new board is joined through its invitation, and its shoots appear live',
   await openMyShoots(page, owner);
   await openMyShoots(memberPage, await createAccount({ displayName: 'Jonas Okafor' }));
 
-  await getButton(page, 'Shared boards').click();
+  await getButton(page, 'Shared Boards').click();
   await getButton(page, 'New board').click();
   await getField(page, 'Board name').fill('Studio crew');
   await getButton(page, 'Create board').click();
@@ -77,7 +77,7 @@ test('two members see each other’s edits until one is removed', async ({ page,
   await expect(getVisibleText(page, /^Changed by Maya Lindqvist/)).toBeVisible();
 
   async function chooseMemberOption(name: RegExp) {
-    await getButton(ownerPage, 'Shared boards').click();
+    await getButton(ownerPage, 'Shared Boards').click();
     await getButton(ownerPage, /^Studio crew/).click();
     await getButton(ownerPage, /Jonas Okafor/).click();
     await ownerPage.getByRole('radio', { name }).click();
@@ -119,7 +119,7 @@ test('a member who leaves passes their shoots to the owner', async ({ page }) =>
   );
   const { id } = await seedShoot(member, { boardId: board.id });
   await openMyShoots(page, member);
-  await getButton(page, 'Shared boards').click();
+  await getButton(page, 'Shared Boards').click();
   await getButton(page, /^Studio crew/).click();
 
   await getButton(page, 'Leave board').click();
@@ -135,7 +135,7 @@ test('a member who leaves passes their shoots to the owner', async ({ page }) =>
 test('the owner renames and deletes a board, and keeps its shoots', async ({ page }) => {
   const { owner } = await seedSharedBoard();
   await openMyShoots(page, owner);
-  await getButton(page, 'Shared boards').click();
+  await getButton(page, 'Shared Boards').click();
   await getButton(page, /^Studio crew/).click();
 
   await getButton(page, 'Rename board').click();
@@ -152,7 +152,7 @@ test('the owner renames and deletes a board, and keeps its shoots', async ({ pag
 test.describe('a Free user without boards', () => {
   test.beforeEach(async ({ page }) => {
     await openMyShoots(page, await createAccount());
-    await getButton(page, 'Shared boards').click();
+    await getButton(page, 'Shared Boards').click();
   });
 
   test('needs Pro to create one', async ({ page }) => {

@@ -37,7 +37,7 @@ test('a purchase grants Pro and opens what was locked', async ({ page }) => {
 });
 
 for (const [outcome, message] of Object.entries({
-  fails: 'The purchase did not go through.',
+  fails: 'The purchase didn’t go through.',
   cancelled: 'You were not charged.',
 })) {
   test(`a purchase with the outcome "${outcome}" leaves the user on Free`, async ({ page }) => {

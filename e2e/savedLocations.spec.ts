@@ -31,7 +31,7 @@ test('deleting the location on show moves the forecast to the next one', async (
   await page.getByRole('button', { name: 'Edit Baker Beach' }).click();
   await page.getByRole('button', { name: 'Delete' }).click();
   await page
-    .getByRole('dialog', { name: 'Delete Baker Beach?' })
+    .getByRole('dialog', { name: 'Delete “Baker Beach”?' })
     .getByRole('button', { name: 'Delete' })
     .click();
   await page.getByRole('button', { name: 'Back' }).click();

@@ -12,7 +12,7 @@ test('a searched destination is researched without moving the forecast', async (
 
   await page.getByRole('button', { name: 'Moab, change location' }).click();
   await page.getByRole('button', { name: 'Search for a place' }).click();
-  await page.getByPlaceholder('Name, coordinates or map link').fill('Tromsø');
+  await page.getByRole('textbox', { name: 'Search for a place' }).fill('Tromsø');
   await page.getByText('Tromsø', { exact: true }).first().click();
   await page.getByRole('radio', { name: /^December/ }).click();
   await expect(page.getByText('Polar night all month')).toBeVisible();

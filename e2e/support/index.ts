@@ -15,10 +15,13 @@ const EXPECTED_MESSAGE_PREFIXES = [
 
 /** Playwright's `test`, which also fails when the app logs an error or a warning. */
 export const test = base.extend({
-  page: async ({ page }, runTest) => {
+  context: async ({ context }, runTest) => {
     const messages: string[] = [];
-    page.on('pageerror', error => messages.push(error.stack ?? error.message));
-    page.on('console', message => {
+    context.on('weberror', webError => {
+      const { stack, message } = webError.error();
+      messages.push(stack ?? message);
+    });
+    context.on('console', message => {
       const isProblem = ['error', 'warning'].includes(message.type());
       if (
         isProblem &&
@@ -27,7 +30,7 @@ export const test = base.extend({
         messages.push(message.text());
       }
     });
-    await runTest(page);
+    await runTest(context);
     expect(messages).toEqual([]);
   },
 });

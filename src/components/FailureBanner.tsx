@@ -1,9 +1,6 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { Banner } from './ui';
 
 /** Says why a request failed. Renders nothing without a `message`. */
 export function FailureBanner({ title, message }: { title?: string; message?: string }) {
-  return message ? (
-    <Banner tone="danger" icon={CircleAlert} title={title} message={message} />
-  ) : null;
+  return message ? <Banner tone="danger" title={title} message={message} /> : null;
 }

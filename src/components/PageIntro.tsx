@@ -1,13 +1,12 @@
 import styled from 'styled-components/native';
+import { PageTitle } from './PageTitle';
 import { Column, Text } from './ui';
 
 /** The large title and explanation that open a form or a step. */
 export function PageIntro({ title, message }: { title: string; message: string }) {
   return (
     <Container gap="sm">
-      <Text role="heading" variant="largeTitle">
-        {title}
-      </Text>
+      <PageTitle title={title} />
       <Text color="textMuted">{message}</Text>
     </Container>
   );

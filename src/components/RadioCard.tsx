@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import styled from 'styled-components/native';
-import { Touchable } from './ui';
+import { Touchable, useIsStacked } from './ui';
 
 /** Border plus padding, which stays constant so that checking a card does not move its content. */
 const INSET = 15;
@@ -10,13 +10,22 @@ interface RadioCardProps extends PropsWithChildren {
   onPress: () => void;
 }
 
-/** One choice of a radio group that is laid out as a row or a two-column grid. */
+/** One choice of a radio group that is a wrapping row: two cards a line, or one with large text. */
 export function RadioCard({ checked, ...touchableProps }: RadioCardProps) {
-  return <Container role="radio" aria-checked={checked} $isChecked={checked} {...touchableProps} />;
+  const isStacked = useIsStacked();
+  return (
+    <Container
+      role="radio"
+      aria-checked={checked}
+      $isChecked={checked}
+      $isStacked={isStacked}
+      {...touchableProps}
+    />
+  );
 }
 
-const Container = styled(Touchable)<{ $isChecked: boolean }>`
-  flex: 1 1 40%;
+const Container = styled(Touchable)<{ $isChecked: boolean; $isStacked: boolean }>`
+  flex: 1 1 ${({ $isStacked }) => ($isStacked ? 100 : 40)}%;
   padding: ${({ $isChecked }) => INSET - ($isChecked ? 2 : 1)}px;
   border-width: ${({ $isChecked }) => ($isChecked ? 2 : 1)}px;
   border-color: ${({ theme, $isChecked }) => theme.colors[$isChecked ? 'primary' : 'border']};

@@ -61,6 +61,7 @@ export function Sky({
                 viewBox={`0 0 390 ${SKYLINE_HEIGHT}`}
                 preserveAspectRatio="none"
               >
+                <Path d={FAR_RIDGE} fill={skies[sky][2]} />
                 <Path d={FAR_RIDGE} fill={skies[sky][1]} opacity={0.7} />
                 <Path d={NEAR_RIDGE} fill={illustration.ridge} />
               </Svg>

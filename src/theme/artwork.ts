@@ -84,7 +84,7 @@ export const fullSunArtwork: Artwork = {
   illustration: { ...standardArtwork.illustration, ridge: '#000000' },
 };
 
-const NIGHT_VISION_TILE: [string, string] = ['#170000', '#4D0604'];
+const NIGHT_VISION_TILE: [string, string] = ['#330302', '#4D0604'];
 
 export const nightVisionArtwork: Artwork = {
   lightPhases: { night: '#330302', blue: '#730C08', golden: '#FF4433', day: '#B01810' },

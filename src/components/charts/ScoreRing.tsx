@@ -18,7 +18,7 @@ interface ScoreRingProps {
 
 /** A score gauge for use on a Sky. */
 export function ScoreRing({ score, caption, size, muted }: ScoreRingProps) {
-  const { colors, illustration, skies } = useTheme();
+  const { colors, illustration } = useTheme();
   const gradientId = useId();
   const center = size / 2;
   const radius = center - STROKE_WIDTH / 2;
@@ -44,7 +44,8 @@ export function ScoreRing({ score, caption, size, muted }: ScoreRingProps) {
         {score !== null && score > 0 && (
           <Circle
             {...circle}
-            stroke={muted ? skies.overcast[3] : `url(#${gradientId})`}
+            stroke={muted ? colors.onSky : `url(#${gradientId})`}
+            strokeOpacity={muted ? 0.5 : 1}
             strokeDasharray={`${(circumference * score) / 100} ${circumference}`}
             strokeLinecap="round"
             transform={`rotate(-90 ${center} ${center})`}

@@ -1,3 +1,4 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import styled from 'styled-components/native';
 import { type Tone, withOpacity } from '../../theme';
 import { Button } from './Button';
@@ -12,19 +13,29 @@ import { useIsStacked } from './useIsStacked';
 interface BannerProps {
   message: string;
   title?: string;
-  /** A `danger` banner is announced as an alert. */
+  /** A `danger` banner is announced as an alert, and has a default icon. */
   tone?: Tone;
   icon?: IconComponent;
   action?: Action;
 }
 
-export function Banner({ message, title, tone = 'primary', icon, action }: BannerProps) {
+export function Banner({
+  message,
+  title,
+  tone = 'primary',
+  icon = tone === 'danger' ? CircleAlert : undefined,
+  action,
+}: BannerProps) {
   const isStacked = useIsStacked();
   useAnnouncement(tone === 'danger' ? [title, message].filter(Boolean).join('. ') : undefined);
 
   return (
-    <Container gap="md" $tone={tone}>
-      {icon && <Icon icon={icon} color={tone} />}
+    <Container gap="md" align={isStacked ? 'flex-start' : 'center'} $tone={tone}>
+      {icon && (
+        <IconSlot $isStacked={isStacked}>
+          <Icon icon={icon} color={tone} />
+        </IconSlot>
+      )}
       <Column flex>
         <Message accessible role={tone === 'danger' ? 'alert' : 'status'} aria-live="polite">
           {title ? (
@@ -48,6 +59,10 @@ const Container = styled(Row)<{ $tone: Tone }>`
   border: 1px solid ${({ theme, $tone }) => withOpacity(theme.colors[$tone], 0.14)};
   border-radius: ${({ theme }) => theme.radii.control}px;
   background-color: ${({ theme, $tone }) => theme.colors[`${$tone}Tint`]};
+`;
+
+const IconSlot = styled.View<{ $isStacked: boolean }>`
+  margin-top: ${({ theme, $isStacked }) => ($isStacked ? theme.spacing.lg : 0)}px;
 `;
 
 const Message = styled(Column)`

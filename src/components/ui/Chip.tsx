@@ -55,7 +55,9 @@ export function ChipRow({ children }: PropsWithChildren) {
 const Target = styled(Touchable)`
   max-width: 260px;
   min-height: ${({ theme }) => theme.sizes.touchTarget}px;
+  flex-shrink: 1;
   justify-content: center;
+  padding: 3px 0;
 `;
 
 const Pill = styled(Row)<{ $isSelected?: boolean }>`

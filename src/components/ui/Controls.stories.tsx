@@ -102,6 +102,7 @@ export const Lists: StoryObj = {
         <ScoreBadge score={63} />
         <ScoreBadge score={42} />
         <ScoreBadge score={null} />
+        <Badge label="Down 31" tone="danger" />
       </Row>
       <Banner
         icon={CloudRain}
@@ -115,7 +116,6 @@ export const Lists: StoryObj = {
           leading={<IconTile icon={MapPin} gradient="sunset" />}
           title="Baker Beach"
           subtitle="San Francisco"
-          trailing={<Badge label="Down 31" tone="danger" />}
           onPress={noop}
         />
         <SwitchRow title="Tell me if the score changes" value onValueChange={noop} />

@@ -34,7 +34,12 @@ export function EmptyState({
           {title}
         </Text>
         {message ? (
-          <Text color="textMuted" align="center">
+          <Text
+            color="textMuted"
+            align="center"
+            textBreakStrategy="balanced"
+            lineBreakStrategyIOS="push-out"
+          >
             {message}
           </Text>
         ) : null}

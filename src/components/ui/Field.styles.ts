@@ -1,5 +1,9 @@
+import { Platform } from 'react-native';
 import styled, { css } from 'styled-components/native';
-import type { ColorName } from '../../theme';
+import { type ColorName, withOpacity } from '../../theme';
+
+/** iOS draws the caret in the selection colour, and makes the highlight translucent by itself. */
+const SELECTION_OPACITY = Platform.OS === 'ios' ? 1 : 0.35;
 
 export const fieldFrame = css<{ $borderColor: ColorName }>`
   min-height: 58px;
@@ -15,6 +19,8 @@ export const Input = styled.TextInput.attrs(({ theme }) => ({
   placeholderTextColor: theme.colors.textMuted,
   maxFontSizeMultiplier: theme.maxFontScales.body,
   cursorColor: theme.colors.primary,
+  selectionColor: withOpacity(theme.colors.primary, SELECTION_OPACITY),
+  selectionHandleColor: theme.colors.primary,
   keyboardAppearance: theme.isDark ? 'dark' : 'light',
 }))`
   outline-style: solid;

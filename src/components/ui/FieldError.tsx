@@ -1,4 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useWindowDimensions } from 'react-native';
+import { useTheme } from 'styled-components/native';
 import { Row } from './Flex';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -6,6 +8,8 @@ import { useAnnouncement } from './useAnnouncement';
 
 /** Renders nothing without a `message`. */
 export function FieldError({ message }: { message?: string }) {
+  const { maxFontScales, typography } = useTheme();
+  const fontScale = Math.min(useWindowDimensions().fontScale, maxFontScales.caption);
   useAnnouncement(message);
 
   if (!message) {
@@ -13,7 +17,7 @@ export function FieldError({ message }: { message?: string }) {
   }
   return (
     <Row accessible role="alert" aria-live="polite" gap="xs" align="flex-start">
-      <Icon icon={CircleAlert} size={16} color="danger" />
+      <Icon icon={CircleAlert} size={typography.caption.lineHeight * fontScale} color="danger" />
       <Text variant="caption" weight="semibold" color="danger">
         {message}
       </Text>

@@ -1,6 +1,7 @@
 import { View, type ViewProps, type ViewStyle } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import type { Theme } from '../../theme';
+import { useIsStacked } from './useIsStacked';
 
 interface FlexProps extends ViewProps {
   gap?: keyof Theme['spacing'];
@@ -40,4 +41,9 @@ export function Row(props: FlexProps) {
 
 export function Column(props: FlexProps) {
   return <Flex direction="column" {...props} />;
+}
+
+/** A Row that becomes a Column of full-width children when the system text is large. */
+export function AdaptiveRow(props: FlexProps) {
+  return useIsStacked() ? <Column {...props} align="stretch" /> : <Row {...props} />;
 }

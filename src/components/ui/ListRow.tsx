@@ -21,6 +21,8 @@ const ACCESSORIES = {
 interface ListRowProps extends AccessibilityProps {
   title: string;
   subtitle?: string;
+  /** Limits a name to two lines and `subtitle`, such as an email address, to one. */
+  truncate?: boolean;
   icon?: IconComponent;
   leading?: ReactNode;
   value?: string;
@@ -35,6 +37,7 @@ interface ListRowProps extends AccessibilityProps {
 export function ListRow({
   title,
   subtitle,
+  truncate,
   icon,
   leading,
   value,
@@ -51,11 +54,20 @@ export function ListRow({
       {leading}
       {icon && <Icon icon={icon} color={destructive ? 'danger' : 'textMuted'} />}
       <Column flex>
-        <Text weight="medium" color={destructive ? 'danger' : 'text'}>
+        <Text
+          weight="medium"
+          color={destructive ? 'danger' : 'text'}
+          numberOfLines={truncate ? 2 : undefined}
+        >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="small" color="textMuted">
+          <Text
+            variant="small"
+            color="textMuted"
+            numberOfLines={truncate ? 1 : undefined}
+            ellipsizeMode="middle"
+          >
             {subtitle}
           </Text>
         ) : null}

@@ -51,6 +51,7 @@ export function Screen({
         {header}
         {scroll ? (
           <ScrollView
+            tabIndex={0}
             contentContainerStyle={styles.grow}
             keyboardShouldPersistTaps="handled"
             refreshControl={

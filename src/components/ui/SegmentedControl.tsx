@@ -23,7 +23,13 @@ export function SegmentedControl<Value extends string>({
           aria-checked={option.value === value}
           onPress={() => onChange(option.value)}
         >
-          <Text variant="label" color={option.value === value ? 'onSolid' : 'text'} align="center">
+          <Text
+            variant="label"
+            color={option.value === value ? 'onSolid' : 'text'}
+            align="center"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
             {option.label}
           </Text>
         </Segment>
@@ -41,7 +47,7 @@ const Track = styled.View`
 `;
 
 const Segment = styled(Touchable)`
-  flex: 1;
+  flex: 1 1 auto;
   min-height: ${({ theme }) => theme.sizes.touchTarget}px;
   justify-content: center;
   padding: ${({ theme }) => theme.spacing.xs}px;

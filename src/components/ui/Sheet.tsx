@@ -1,6 +1,7 @@
 import {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
@@ -45,7 +46,7 @@ function PresentedSheet({
   footer,
   children,
 }: Omit<SheetProps, 'visible'>) {
-  const { colors, radii, spacing } = useTheme();
+  const { spacing } = useTheme();
   const insets = useSafeAreaInsets();
   const bottomInset = insets.bottom + useKeyboardHeight();
   const modalRef = useRef<BottomSheetModal>(null);
@@ -75,16 +76,17 @@ function PresentedSheet({
       stackBehavior="push"
       topInset={insets.top + spacing.xl}
       backdropComponent={Backdrop}
-      backgroundStyle={{ backgroundColor: colors.surface, borderRadius: radii.sheet }}
-      handleIndicatorStyle={{ backgroundColor: colors.track }}
+      // Screen readers announce the library's own background and handle as sliders that do nothing.
+      backgroundComponent={Background}
+      handleComponent={Handle}
       onDismiss={handleDismiss}
     >
       <Body role="dialog" aria-modal aria-label={label} onAccessibilityEscape={onClose}>
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <BottomSheetScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
           <Content $bottomPadding={footer ? footerHeight : bottomInset + spacing.lg}>
             {title ? (
               <Row justify="space-between">
-                <Text role="heading" variant="title">
+                <Text role="heading" variant="title" numberOfLines={2}>
                   {title}
                 </Text>
                 <CloseButton icon={X} label="Close" color="textMuted" onPress={onClose} />
@@ -119,6 +121,32 @@ function Backdrop({ style, ...backdropProps }: BottomSheetBackdropProps) {
     />
   );
 }
+
+function Background({ style }: BottomSheetBackgroundProps) {
+  return <Surface style={style} />;
+}
+
+function Handle() {
+  return <HandleBar />;
+}
+
+// The side borders are off screen, which leaves an outline along the top edge.
+const Surface = styled.View`
+  margin: 0 -1px;
+  border: 1px solid ${({ theme }) => theme.colors.border};
+  border-radius: ${({ theme }) => theme.radii.sheet}px;
+  background-color: ${({ theme }) => theme.colors.surface};
+  pointer-events: none;
+`;
+
+const HandleBar = styled.View`
+  width: 36px;
+  height: 4px;
+  align-self: center;
+  margin: 10px 0;
+  border-radius: 2px;
+  background-color: ${({ theme }) => theme.colors.track};
+`;
 
 const Body = styled.View`
   flex: 1;

@@ -3,6 +3,7 @@ import styled from 'styled-components/native';
 import { Card } from './Card';
 import { Row } from './Flex';
 import { Text } from './Text';
+import { useIsStacked } from './useIsStacked';
 
 interface StatTileProps {
   label: string;
@@ -13,12 +14,15 @@ interface StatTileProps {
 }
 
 export function StatTile({ label, value, detail, inset }: StatTileProps) {
+  const isStacked = useIsStacked();
   return (
     <Tile accessible $isInset={inset}>
       <Text variant="caption" color="textMuted">
         {label}
       </Text>
-      <Text variant="title">{value}</Text>
+      <Text variant={isStacked ? 'heading' : 'title'} weight="bold">
+        {value}
+      </Text>
       {detail ? (
         <Text variant="caption" color="textMuted">
           {detail}

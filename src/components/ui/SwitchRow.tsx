@@ -10,6 +10,7 @@ const THUMB_DURATION_MS = 150;
 interface SwitchRowProps {
   title: string;
   subtitle?: string;
+  truncate?: boolean;
   icon?: IconComponent;
   leading?: ReactNode;
   value: boolean;

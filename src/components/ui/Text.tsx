@@ -6,7 +6,7 @@ import {
 } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import type { ColorName, FontWeight, TextVariant } from '../../theme';
-import { joinTimeRanges } from './joinTimeRanges';
+import { joinTimeRanges } from './lineBreaks';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;

@@ -19,7 +19,13 @@ export function UnderlineTabs<Value extends string>({
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
           >
-            <Text variant="label" color={isSelected ? 'primary' : 'textMuted'} align="center">
+            <Text
+              variant="label"
+              color={isSelected ? 'primary' : 'textMuted'}
+              align="center"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
               {option.label}
             </Text>
             {isSelected && <Underline />}
@@ -40,6 +46,7 @@ const Tab = styled(Touchable)`
   flex: 1 1 auto;
   min-height: ${({ theme }) => theme.sizes.touchTarget}px;
   justify-content: center;
+  padding: 0 ${({ theme }) => theme.spacing.xs}px;
 `;
 
 const Underline = styled.View`

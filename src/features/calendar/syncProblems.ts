@@ -14,7 +14,7 @@ export const SYNC_PROBLEMS = {
   },
   writeFailed: {
     title: 'Your calendar may be out of date',
-    body: 'Your phone refused a change to it. Sunslate will keep trying.',
+    body: 'An event couldn’t be updated. Sunslate will keep trying.',
   },
 };
 

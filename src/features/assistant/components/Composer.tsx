@@ -39,7 +39,7 @@ export function Composer({ draft, disabled, onChangeDraft, onSend }: ComposerPro
       <Frame gap="sm" $borderColor={isTooLong ? 'danger' : validBorderColor}>
         <QuestionInput
           aria-label="Your question"
-          placeholder="Ask about light or weather"
+          placeholder="Ask a question"
           value={draft}
           enterKeyHint="send"
           submitBehavior="submit"

@@ -24,6 +24,7 @@ export function Conversation({ exchanges, children, ...itemProps }: Conversation
   return (
     <ScrollView
       ref={scrollView}
+      tabIndex={0}
       keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       onContentSizeChange={scrollToEnd}

@@ -2,7 +2,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { ActivityIndicator } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import type { AssistantWindow } from '../../../api/generated';
-import { Banner, Chip, Column, ListGroup, ListRow, Row, Text } from '../../../components/ui';
+import { Banner, Button, Column, ListGroup, ListRow, Row, Text } from '../../../components/ui';
 import { isSending, type Exchange } from '../useChatStore';
 import { ReplyText } from './ReplyText';
 import { WindowCard } from './WindowCard';
@@ -70,9 +70,11 @@ export function ExchangeItem({
         </ListGroup>
       )}
       {isLatest && reply && reply.suggestions.length > 0 && (
-        <Column align="flex-start">
+        <Column gap="sm" align="flex-start">
           {reply.suggestions.map(suggestion => (
-            <Chip
+            <Button
+              variant="secondary"
+              size="small"
               key={suggestion}
               label={suggestion}
               disabled={!canSend}

@@ -14,10 +14,10 @@ export function LimitCard({ allowance, onUpgrade }: LimitCardProps) {
   return (
     <Card>
       <Column gap="md">
-        <Row gap="md">
+        <Row gap="md" align="flex-start">
           <IconTile icon={Sparkles} gradient="sunset" />
           <Column flex>
-            <Text variant="heading">You’ve used today’s {allowance.limit} messages</Text>
+            <Text variant="heading">You’ve used today’s {allowance.limit} questions</Text>
             <Text variant="small" color="textMuted">
               You get {allowance.limit} more at {formatHour(allowance.resetsAt)}
               {onUpgrade ? ', or keep going now with Pro.' : '.'}

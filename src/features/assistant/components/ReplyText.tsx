@@ -1,7 +1,5 @@
 import { Text } from '../../../components/ui';
-import { joinTimeRanges } from '../../../components/ui/joinTimeRanges';
-
-const NO_BREAK_SPACE = '\u00a0';
+import { joinTimeRanges, joinWords } from '../../../components/ui/lineBreaks';
 
 /** "6:37 PM", "18:37", "5 – 7 PM" or "11 AM – 1 PM". */
 const TIME_PATTERN = /\b((?:[\d:]+(?: [AP]M)? – )?(?:\d+:\d\d(?: [AP]M)?|\d+ [AP]M))\b/;
@@ -15,7 +13,7 @@ export function ReplyText({ text }: { text: string }) {
           part
         ) : (
           <Text key={index} weight="semibold">
-            {joinTimeRanges(part).replace(/ /g, NO_BREAK_SPACE)}
+            {joinWords(joinTimeRanges(part))}
           </Text>
         ),
       )}

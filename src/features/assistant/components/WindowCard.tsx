@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import styled from 'styled-components/native';
 import type { AssistantWindow } from '../../../api/generated';
-import { Card, Column, Icon, Row, ScoreBadge, Text } from '../../../components/ui';
+import { Card, Column, Icon, joinPhrases, Row, ScoreBadge, Text } from '../../../components/ui';
 import { formatDayLabel, getLocalDate } from '../../../domain/time';
 import { useFormatters } from '../../../hooks/useFormatters';
 
@@ -21,17 +21,13 @@ export function WindowCard({ window, isBest, now, onPlan }: WindowCardProps) {
   const isOver = Date.parse(window.end) <= now;
 
   return (
-    <Card
-      padded={false}
-      aria-label={isOver ? undefined : `Plan ${range}, ${day}, ${name}, score ${window.peakScore}`}
-      onPress={isOver ? undefined : () => onPlan(window)}
-    >
+    <Card padded={false} onPress={isOver ? undefined : () => onPlan(window)}>
       <Content gap="md">
         <ScoreBadge score={window.peakScore} solid={isBest && !isOver} muted={isOver} />
         <Column flex>
           <Text variant="heading">{range}</Text>
           <Text variant="small" color="textMuted" numberOfLines={2}>
-            {day} · {name}
+            {joinPhrases(`${day} · ${name}`)}
           </Text>
           {zoneLabel ? (
             <Text variant="caption" color="textMuted">

@@ -8,5 +8,6 @@ export const ContextBar = styled(Row)`
 `;
 
 export const PlaceSlot = styled.View`
-  max-width: 55%;
+  flex: 1;
+  flex-direction: row;
 `;

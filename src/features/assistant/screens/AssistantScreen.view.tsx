@@ -12,6 +12,7 @@ import {
   Screen,
   ScreenHeader,
   Text,
+  useIsStacked,
 } from '../../../components/ui';
 import { Composer } from '../components/Composer';
 import { Conversation } from '../components/Conversation';
@@ -51,6 +52,7 @@ export function AssistantView({
 }: AssistantViewProps) {
   const { exchanges, onAsk } = conversationProps;
   const [isConfirmingClear, setIsConfirmingClear] = useState(false);
+  const isStacked = useIsStacked();
   const isEmpty = exchanges.length === 0;
   const canSend = isOnline && !exchanges.some(isSending);
 
@@ -98,7 +100,7 @@ export function AssistantView({
             weight="medium"
             color={allowance.remainingCount <= 1 ? 'warning' : 'textMuted'}
           >
-            {allowance.remainingCount} of {allowance.limit} left today
+            {allowance.remainingCount} {isStacked ? 'left' : `of ${allowance.limit} left today`}
           </Text>
         )}
       </ContextBar>

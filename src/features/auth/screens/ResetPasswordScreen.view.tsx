@@ -1,6 +1,6 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import MailOpen from 'lucide-react-native/icons/mail-open';
-import { Button, FormTextField, IconTile, Row, TextButton } from '../../../components/ui';
+import { AdaptiveRow, Button, FormTextField, IconTile, TextButton } from '../../../components/ui';
 import { useSubmissionForm } from '../../../hooks/useSubmissionForm';
 import { AuthPage, EMBLEM_SIZE } from '../components/AuthPage';
 import {
@@ -31,7 +31,7 @@ function EmailStep({ title, initialEmail, isEmailEditable, flow, onBack }: Reset
     <AuthPage
       emblem={<IconTile icon={KeyRound} gradient="sunset" size={EMBLEM_SIZE} />}
       title={title}
-      message="We will email you a 6-digit code, so that we know it is you."
+      message="We’ll email you a 6-digit code to confirm it’s you."
       failureMessage={form.bannerMessage}
       onBack={onBack}
     >
@@ -74,14 +74,14 @@ function CodeStep({ isEmailEditable, flow, onBack }: ResetPasswordViewProps) {
         {...getSubmitKeyProps(form.submitForm)}
       />
       <Button label="Set password" loading={codeSubmission.isPending} onPress={form.submitForm} />
-      <Row justify="space-evenly" wrap>
+      <AdaptiveRow justify="space-evenly">
         <TextButton
           label="Send a new code"
           disabled={requestSubmission.isPending}
           onPress={() => requestSubmission.submit({ email: codeRecipient })}
         />
         {isEmailEditable && <TextButton label="Use another email" onPress={flow.restart} />}
-      </Row>
+      </AdaptiveRow>
     </AuthPage>
   );
 }

@@ -24,11 +24,18 @@ export function InviteCard({ boardName, inviteCode }: { boardName: string; invit
 
   return (
     <Card padded={false}>
-      <CodeSky sky="blue" ridgeHeight={36}>
+      <CodeSky sky="blue" ridgeHeight={6} sceneryScale={0.7}>
         <Text variant="label" color="onSkyMuted" align="center">
           Invite code
         </Text>
-        <Code variant="largeTitle" color="onSky" align="center" selectable>
+        <Code
+          variant="largeTitle"
+          color="onSky"
+          align="center"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          selectable
+        >
           {formatInviteCode(inviteCode)}
         </Code>
       </CodeSky>

@@ -33,7 +33,8 @@ export function MemberRow({
       <ListRow
         title={isCurrentUser ? `${displayName} (you)` : displayName}
         leading={<MemberAvatar member={member} />}
-        value={ROLE_LABELS[role]}
+        subtitle={ROLE_LABELS[role]}
+        truncate
         onPress={canManage ? () => setOverlay('options') : undefined}
       />
       <OptionSheet

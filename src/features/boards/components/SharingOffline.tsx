@@ -2,6 +2,6 @@ import { OfflineState } from '../../../components/ui';
 
 export function SharingOffline() {
   return (
-    <OfflineState message="Sharing needs a connection. Your boards’ shoots are still in My Shoots." />
+    <OfflineState message="Sharing needs a connection. Shared shoots are still in My Shoots." />
   );
 }

@@ -3,6 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { Board, BoardMemberUpdateRole } from '../../../api/generated';
 import { PendingList } from '../../../components/PendingList';
+import { PageTitle } from '../../../components/PageTitle';
 import {
   Banner,
   Column,
@@ -64,9 +65,7 @@ function BoardContent(props: BoardDetailViewProps) {
   return (
     <>
       <Column>
-        <Text role="heading" variant="largeTitle">
-          {board.name}
-        </Text>
+        <PageTitle title={board.name} />
         <Text color="textMuted">{formatMemberCount(board)}</Text>
       </Column>
       {board.inviteCode && <InviteCard boardName={board.name} inviteCode={board.inviteCode} />}

@@ -36,10 +36,10 @@ export function JoinBoardView({ initialCode, isOnline, submission, onBack }: Joi
         <Button label="Join board" loading={submission.isPending} onPress={form.submitForm} />
       }
     >
-      <IconTile icon={UserPlus} gradient="azure" size={56} />
+      <IconTile icon={UserPlus} gradient="azure" size={52} />
       <PageIntro
         title="Join a board"
-        message="Members see your name and the shoots you put on the board, and nothing else of yours."
+        message="Members see only your name and the shoots you add to the board."
       />
       <FailureBanner message={form.bannerMessage} />
       <FormTextField

@@ -76,6 +76,7 @@ export function DeviceCalendars({
           <SwitchRow
             key={id}
             leading={<UserColorDot $color={color} $size={12} />}
+            truncate
             title={title}
             subtitle={accountName === title ? undefined : accountName}
             value={selectedIds.includes(id)}

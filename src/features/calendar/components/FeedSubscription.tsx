@@ -36,7 +36,7 @@ export function FeedSubscription({
       <SetupCard
         icon={Link2}
         title="Subscribe from anywhere"
-        detail="For a calendar that isn’t on this phone, such as a studio computer’s. Changes take longer to show."
+        detail="See your shoots on another device, such as a studio computer. Changes take longer to show."
       >
         <FailureBanner message={creation.failure?.message} />
         <Button

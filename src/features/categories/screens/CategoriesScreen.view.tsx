@@ -67,7 +67,7 @@ function CategoryList(props: CategoriesViewProps) {
         ))}
       </ListGroup>
       <Text variant="small" color="textMuted" align="center">
-        {categories.length} of {categoryLimit} used. Tap one to rename or recolour it.
+        {categories.length} of {categoryLimit} used. Tap one to edit it.
       </Text>
     </>
   );

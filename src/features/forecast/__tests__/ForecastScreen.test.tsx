@@ -156,7 +156,9 @@ describe('a forecast fetched eight hours ago, before midnight', () => {
   });
 
   it('greys the weather', () => {
-    expect(screen.getAllByText(/^\d+°$/)[0]).toHaveStyle({ color: themes.light.colors.textMuted });
+    expect(screen.getAllByText(/^\d+°$/, { includeHiddenElements: true })[0]).toHaveStyle({
+      color: themes.light.colors.textMuted,
+    });
   });
 
   it('keeps the colour of the sun times', () => {
@@ -199,7 +201,7 @@ describe('7-day', () => {
 
     renderHome({ place, now: Date.parse('2025-10-24T10:00+02:00') }, { tab: 'Week' });
 
-    expect(getLabels(/best score/).map(label => label.split(',')[0])).toEqual([
+    expect(getLabels(/out of 100/).map(label => label.split(',')[0])).toEqual([
       'Today',
       'Tomorrow',
       'Sun 26',
@@ -230,7 +232,7 @@ describe('30-day', () => {
     }
 
     expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
-      text: /^Wednesday, Oct 27, .*Low confidence$/,
+      text: /^Wednesday, Oct 27, Low confidence, \d+ out of 100$/,
     });
     expect(screen.queryByRole('button', { name: 'Plan shoot' })).toBeNull();
   });

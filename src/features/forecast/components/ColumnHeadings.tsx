@@ -1,6 +1,5 @@
-import { Column, Row, Text, useIsStacked } from '../../../components/ui';
+import { Column, Row, Text, useIsStacked, useWidthClass } from '../../../components/ui';
 import { getWindUnit, type Units } from '../../../domain/units';
-import { useWidthClass } from '../hooks/useWidthClass';
 import { COLUMN_FLEX, DateCell, HeadingRow, ScoreHeading, ValueCell } from './HourTable.styles';
 
 const TEXT_PROPS = { variant: 'caption', color: 'textMuted', 'aria-hidden': true } as const;

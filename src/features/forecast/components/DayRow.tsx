@@ -3,7 +3,17 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Minus from 'lucide-react-native/icons/minus';
 import styled from 'styled-components/native';
 import { ScoreBars } from '../../../components/charts/ScoreBars';
-import { Column, Icon, IconButton, Row, ScoreBadge, Text, Touchable } from '../../../components/ui';
+import {
+  Column,
+  Icon,
+  IconButton,
+  joinPhrases,
+  Row,
+  ScoreBadge,
+  Text,
+  Touchable,
+  useIsStacked,
+} from '../../../components/ui';
 import type { DaySummary, ScoredHour } from '../../../domain/scoring';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { DayListProps } from '../types';
@@ -32,6 +42,7 @@ export function DayRow({
   onPlan,
 }: DayRowProps) {
   const { clock, formatTimeRange } = useFormatters(scored.location.timezone);
+  const isStacked = useIsStacked();
   const { bestWindow, peakHour, score } = day;
   const name = formatDayName(scored, day, now, showSparkline ? 'weekdayDay' : 'medium');
   const description = describeDay(day, clock);
@@ -42,7 +53,7 @@ export function DayRow({
         aria-label={summarizeDay(name, day, clock)}
         onPress={() => onOpenDay(day.localDate)}
       >
-        <Icon icon={peakHour ? getWeatherIcon(peakHour) : Minus} size={22} />
+        {!isStacked && <Icon icon={peakHour ? getWeatherIcon(peakHour) : Minus} size={22} />}
         <Column flex>
           <Row gap="sm" justify="space-between" align="flex-end">
             <Text variant="heading">{name}</Text>
@@ -61,7 +72,7 @@ export function DayRow({
             )}
           </Row>
           <Description variant="caption" color="textMuted">
-            {description}
+            {joinPhrases(description)}
           </Description>
         </Column>
         <Row>

@@ -1,6 +1,7 @@
+import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import { FACTOR_ICONS } from '../../../components/factorIcons';
-import { Column, getScoreTone, Icon, Row, Text } from '../../../components/ui';
+import { Column, getScoreTone, Icon, Row, Text, useIsStacked } from '../../../components/ui';
 import { FACTOR_LABELS, type FactorExplanation } from '../../../domain/scoring';
 import { Meter } from './Meter';
 
@@ -13,33 +14,38 @@ export function FactorRow({
 }) {
   const { factor, reason, points, maxPoints } = explanation;
   const percent = maxPoints === 0 ? 0 : (100 * points) / maxPoints;
+  const { fontScale } = useWindowDimensions();
+  const isStacked = useIsStacked();
+  const meter = <Meter percent={percent} color={muted ? 'neutral' : getScoreTone(percent)} />;
+
   return (
-    <Row
+    <Column
       accessible
       role="group"
       aria-label={`${FACTOR_LABELS[factor]}: ${reason}, ${points} of ${maxPoints} points`}
-      gap="md"
+      gap="xs"
     >
-      <Icon icon={FACTOR_ICONS[factor]} />
-      <Column flex={3}>
-        <Text variant="label">{FACTOR_LABELS[factor]}</Text>
-        <Text variant="caption" color="textMuted">
-          {reason}
-        </Text>
-      </Column>
-      <Column flex={2}>
-        <Meter percent={percent} color={muted ? 'neutral' : getScoreTone(percent)} />
-      </Column>
-      <Points variant="small" color="textMuted" align="right">
-        <Text variant="small" weight="bold">
-          {points}
-        </Text>
-        {` / ${maxPoints}`}
-      </Points>
-    </Row>
+      <Row gap="md">
+        <Icon icon={FACTOR_ICONS[factor]} />
+        <Column flex={3}>
+          <Text variant="label">{FACTOR_LABELS[factor]}</Text>
+          <Text variant="caption" color="textMuted">
+            {reason}
+          </Text>
+        </Column>
+        {!isStacked && <Column flex={2}>{meter}</Column>}
+        <Points variant="small" color="textMuted" align="right" $fontScale={fontScale}>
+          <Text variant="small" weight="bold">
+            {points}
+          </Text>
+          {` / ${maxPoints}`}
+        </Points>
+      </Row>
+      {isStacked && meter}
+    </Column>
   );
 }
 
-const Points = styled(Text)`
-  min-width: 50px;
+const Points = styled(Text)<{ $fontScale: number }>`
+  min-width: ${({ theme, $fontScale }) => 50 * Math.min($fontScale, theme.maxFontScales.small)}px;
 `;

@@ -1,6 +1,6 @@
 import History from 'lucide-react-native/icons/history';
 import styled from 'styled-components/native';
-import { Icon, Row, Text } from '../../../components/ui';
+import { Icon, Row, Text, useIsStacked } from '../../../components/ui';
 import { formatUpdatedAgo } from '../../../domain/time';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { PlaceForecast } from '../types';
@@ -9,6 +9,7 @@ import type { PlaceForecast } from '../types';
 export function ForecastCaption({ state }: { state: PlaceForecast }) {
   const { place, now, forecast, isOnline, errorMessage } = state;
   const zoneLabel = useFormatters(place.timezone).formatZoneLabel(now);
+  const isStacked = useIsStacked();
   const age = forecast && (
     <Text variant="caption" color="onSkyMuted">
       {formatUpdatedAgo(forecast.fetchedAt, now)}
@@ -17,7 +18,7 @@ export function ForecastCaption({ state }: { state: PlaceForecast }) {
   const isOutdated = forecast && (forecast.isStale || !isOnline || errorMessage !== undefined);
 
   return (
-    <Container wrap>
+    <Container wrap $isStacked={isStacked}>
       {isOutdated ? (
         <AgeBadge gap="xs">
           <Icon icon={History} size={13} color="onSkyGolden" />
@@ -35,9 +36,9 @@ export function ForecastCaption({ state }: { state: PlaceForecast }) {
   );
 }
 
-const Container = styled(Row)`
+const Container = styled(Row)<{ $isStacked: boolean }>`
   min-height: 22px;
-  margin-top: -8px;
+  margin-top: ${({ $isStacked }) => ($isStacked ? 0 : -8)}px;
   pointer-events: none;
   column-gap: ${({ theme }) => theme.spacing.sm}px;
 `;

@@ -26,7 +26,7 @@ export function FreshnessBanner({ state, isRefreshing, onRetry }: FreshnessBanne
     <Banner
       tone="warning"
       icon={History}
-      title={errorMessage ? 'Could not refresh' : 'Over 6 hours old'}
+      title={errorMessage ? 'Couldn’t refresh' : 'Over 6 hours old'}
       message={message}
       action={{ label: 'Retry', disabled: isRefreshing, onPress: onRetry }}
     />

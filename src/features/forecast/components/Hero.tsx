@@ -1,7 +1,14 @@
 import styled from 'styled-components/native';
 import { ScoreRing } from '../../../components/charts/ScoreRing';
-import { Button, Column, Row, Text, useIsStacked } from '../../../components/ui';
-import { useWidthClass } from '../hooks/useWidthClass';
+import {
+  Button,
+  Column,
+  joinPhrases,
+  Row,
+  Text,
+  useIsStacked,
+  useWidthClass,
+} from '../../../components/ui';
 import type { PlanHandler } from '../types';
 import type { Headline } from '../utils/dayText';
 
@@ -40,7 +47,7 @@ export function Hero({ headline, onPlan, ...ringProps }: HeroProps) {
         <ScoreRing size={isCompact ? 104 : 118} {...ringProps} />
         <Column flex>
           <Text variant="caption" weight="semibold" color="onSkyMuted">
-            {label}
+            {joinPhrases(label)}
           </Text>
           <Text
             variant={isCompact ? 'title' : 'largeTitle'}

@@ -1,6 +1,6 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { memo } from 'react';
-import { Icon, Row, ScoreBadge, Text } from '../../../components/ui';
+import { memo, useState } from 'react';
+import { Column, Icon, Row, ScoreBadge, Text, type WidthClass } from '../../../components/ui';
 import type { ScoredHour } from '../../../domain/scoring';
 import {
   formatPercent,
@@ -9,13 +9,13 @@ import {
   type Units,
 } from '../../../domain/units';
 import type { ColorName } from '../../../theme';
-import type { WidthClass } from '../hooks/useWidthClass';
 import { describeHour } from '../utils/hourText';
 import { getHourIcon } from '../utils/weatherAppearance';
 import {
   COLUMN_FLEX,
   IconCell,
   RowButton,
+  RowCells,
   ScoreCell,
   StackedLines,
   TimeCell,
@@ -56,6 +56,7 @@ function HourRowContent({
   isStacked,
   onPress,
 }: HourRowProps) {
+  const [isPressed, setIsPressed] = useState(false);
   const { weather, warnings } = hour;
   const variant = widthClass === 'regular' ? 'small' : 'caption';
   const valueColor = isStale ? 'textMuted' : 'text';
@@ -105,38 +106,43 @@ function HourRowContent({
   );
 
   return (
-    <RowButton
-      aria-label={`${timeLabel}, ${describeHour(hour, units)}${HIGHLIGHTS[highlight].spokenSuffix}`}
-      $fill={getRowFill(highlight, isStale)}
-      $hasDivider={highlight === 'none'}
-      onPress={() => onPress(hour.start)}
-    >
-      {isStacked ? (
-        <StackedLines>
-          <Row justify="space-between">
-            <Row gap="sm">
-              <Text variant="heading">{timeLabel}</Text>
-              <Icon size={24} {...getHourIcon(hour)} />
+    <Column>
+      <RowButton
+        aria-label={`${timeLabel}, ${describeHour(hour, units)}${HIGHLIGHTS[highlight].spokenSuffix}`}
+        $fill={isPressed ? 'track' : getRowFill(highlight, isStale)}
+        $hasDivider={highlight === 'none'}
+        onPress={() => onPress(hour.start)}
+        onPressIn={() => setIsPressed(true)}
+        onPressOut={() => setIsPressed(false)}
+      />
+      <RowCells aria-hidden>
+        {isStacked ? (
+          <StackedLines>
+            <Row justify="space-between">
+              <Row gap="sm">
+                <Text variant="heading">{timeLabel}</Text>
+                <Icon size={24} {...getHourIcon(hour)} />
+              </Row>
+              {scoreCell}
             </Row>
+            <Row>{valueCells}</Row>
+          </StackedLines>
+        ) : (
+          <>
+            <TimeCell variant={variant} weight="semibold">
+              {timeLabel}
+            </TimeCell>
+            {widthClass !== 'narrow' && (
+              <IconCell>
+                <Icon size={18} {...getHourIcon(hour)} />
+              </IconCell>
+            )}
             {scoreCell}
-          </Row>
-          <Row>{valueCells}</Row>
-        </StackedLines>
-      ) : (
-        <>
-          <TimeCell variant={variant} weight="semibold">
-            {timeLabel}
-          </TimeCell>
-          {widthClass !== 'narrow' && (
-            <IconCell>
-              <Icon size={18} {...getHourIcon(hour)} />
-            </IconCell>
-          )}
-          {scoreCell}
-          {valueCells}
-        </>
-      )}
-    </RowButton>
+            {valueCells}
+          </>
+        )}
+      </RowCells>
+    </Column>
   );
 }
 

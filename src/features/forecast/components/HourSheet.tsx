@@ -4,6 +4,7 @@ import {
   Banner,
   Button,
   Column,
+  joinPhrases,
   Row,
   ScoreBadge,
   Sheet,
@@ -60,7 +61,7 @@ export function HourSheet({
             {title}
           </Text>
           <Text variant="small" color="textMuted">
-            {describeHourLight(location, hour, clock)}
+            {joinPhrases(describeHourLight(location, hour, clock))}
           </Text>
         </Column>
         <ScoreBadge

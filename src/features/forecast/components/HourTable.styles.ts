@@ -1,4 +1,4 @@
-import styled from 'styled-components/native';
+import styled, { css } from 'styled-components/native';
 import { Row, Text, Touchable } from '../../../components/ui';
 import type { ColorName } from '../../../theme';
 
@@ -16,24 +16,38 @@ export const HeadingRow = styled(Row)`
   padding: ${({ theme }) => `${theme.spacing.sm}px ${theme.spacing.md}px`};
 `;
 
-export const RowButton = styled(Touchable)<{ $fill: ColorName; $hasDivider: boolean }>`
-  min-height: 46px;
-  flex-direction: row;
-  align-items: center;
-  padding: 0 ${({ theme }) => theme.spacing.md}px;
+const rowSurface = css<{ $fill: ColorName; $hasDivider: boolean }>`
   border-top-width: ${({ $hasDivider }) => ($hasDivider ? 1 : 0)}px;
   border-top-color: ${({ theme }) => theme.colors.border};
   background-color: ${({ theme, $fill }) => theme.colors[$fill]};
 `;
 
-export const WindowButton = styled(RowButton)`
+/** Lies behind RowCells. A screen reader reads its label in place of their bare numbers. */
+export const RowButton = styled(Touchable)<{ $fill: ColorName; $hasDivider: boolean }>`
+  ${rowSurface}
+  position: absolute;
+  top: 0;
+  right: 0;
+  bottom: 0;
+  left: 0;
+`;
+
+export const RowCells = styled(Row)`
+  min-height: 46px;
+  padding: 0 ${({ theme }) => theme.spacing.md}px;
+  pointer-events: none;
+`;
+
+export const WindowButton = styled(Touchable)<{ $fill: ColorName; $hasDivider: boolean }>`
+  ${rowSurface}
   min-height: ${({ theme }) => theme.sizes.touchTarget}px;
+  flex-direction: row;
+  align-items: center;
   flex-wrap: wrap;
   align-content: center;
   justify-content: space-between;
   column-gap: ${({ theme }) => theme.spacing.sm}px;
-  padding-top: ${({ theme }) => theme.spacing.sm}px;
-  padding-bottom: ${({ theme }) => theme.spacing.sm}px;
+  padding: ${({ theme }) => `${theme.spacing.sm}px ${theme.spacing.md}px`};
 `;
 
 const TableText = styled(Text).attrs({ maxFontSizeMultiplier: MAX_FONT_SCALE })``;

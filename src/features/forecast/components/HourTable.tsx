@@ -1,9 +1,8 @@
 import { Fragment, useState } from 'react';
-import { Card, useIsStacked } from '../../../components/ui';
+import { Card, useIsStacked, useWidthClass } from '../../../components/ui';
 import type { ScoredHour } from '../../../domain/scoring';
 import { formatDayLabel, getLocalDate } from '../../../domain/time';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useWidthClass } from '../hooks/useWidthClass';
 import type { LoadedForecast, PlanHandler } from '../types';
 import { groupHours, type HourRun, isInBestWindow } from '../utils/hourSections';
 import { ColumnHeadings } from './ColumnHeadings';

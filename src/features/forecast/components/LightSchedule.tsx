@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import styled, { useTheme } from 'styled-components/native';
 import { ColorDot } from '../../../components/ColorDot';
-import { ListGroup, Row, StatTile, Text, TileGrid } from '../../../components/ui';
+import { AdaptiveRow, ListGroup, Row, StatTile, Text, TileGrid } from '../../../components/ui';
 import {
   getLightIntervals,
   getMoonEvents,
@@ -60,10 +60,12 @@ export function LightSchedule({
       {intervals.length > 0 && (
         <ListGroup>
           {intervals.map(interval => (
-            <PhaseRow key={interval.start} accessible wrap gap="md">
+            <PhaseRow key={interval.start} accessible gap="md">
               <ColorDot $color={lightPhases[interval.phase]} $size={10} />
-              <PhaseName variant="label">{LIGHT_PHASE_LABELS[interval.phase]}</PhaseName>
-              <Text variant="small">{formatInterval(interval, day, clock)}</Text>
+              <AdaptiveRow flex justify="space-between">
+                <Text variant="label">{LIGHT_PHASE_LABELS[interval.phase]}</Text>
+                <Text variant="small">{formatInterval(interval, day, clock)}</Text>
+              </AdaptiveRow>
             </PhaseRow>
           ))}
         </ListGroup>
@@ -79,10 +81,5 @@ export function LightSchedule({
 }
 
 const PhaseRow = styled(Row)`
-  row-gap: 0;
   padding: ${({ theme }) => `${theme.spacing.md}px ${theme.spacing.lg}px`};
-`;
-
-const PhaseName = styled(Text)`
-  flex-grow: 1;
 `;

@@ -2,7 +2,7 @@ import Sunrise from 'lucide-react-native/icons/sunrise';
 import Sunset from 'lucide-react-native/icons/sunset';
 import styled from 'styled-components/native';
 import { LightStrip } from '../../../components/charts/LightStrip';
-import { Column, Icon, type IconComponent, Row, Text } from '../../../components/ui';
+import { Column, Icon, type IconComponent, Row, Text, useWidthClass } from '../../../components/ui';
 import { getLightIntervals } from '../../../domain/astronomy';
 import type { GeoLocation } from '../../../domain/geo';
 import { getDayRange } from '../../../domain/time';
@@ -32,6 +32,8 @@ export function LightSummary({ location, localDate, now }: LightSummaryProps) {
   const { clock } = useFormatters(location.timezone);
   const intervals = getLightIntervals(location, localDate);
   const day = getDayRange(localDate, location.timezone);
+  const labels = getLightLabels(location, localDate, now, clock);
+  const hasTwoColumns = useWidthClass() === 'narrow' && labels.length > 2;
 
   return (
     <Ground gap="xs">
@@ -41,21 +43,23 @@ export function LightSummary({ location, localDate, now }: LightSummaryProps) {
         summary={describeIntervals(intervals, day, clock)}
       />
       <Row wrap gap="xs" justify="space-between">
-        {getLightLabels(location, localDate, now, clock).map(({ kind, text }) => {
+        {labels.map(({ kind, text }, index) => {
           const { color, icon, iconName } = APPEARANCES[kind];
           return (
-            <Row
+            <Label
               key={kind}
               accessible
               role="group"
               aria-label={iconName && `${iconName} ${text}`}
               gap="xs"
+              justify={index % 2 === 0 ? 'flex-start' : 'flex-end'}
+              $isHalfWidth={hasTwoColumns}
             >
               {icon && <Icon icon={icon} size={15} color={color} />}
               <Text variant="caption" weight="medium" color={color}>
                 {text}
               </Text>
-            </Row>
+            </Label>
           );
         })}
       </Row>
@@ -67,4 +71,9 @@ const Ground = styled(Column)`
   margin-top: -1px;
   padding: ${({ theme }) => `0px 20px ${theme.spacing.lg}px`};
   background-color: ${({ theme }) => theme.illustration.ridge};
+`;
+
+const Label = styled(Row)<{ $isHalfWidth: boolean }>`
+  min-width: ${({ $isHalfWidth }) => ($isHalfWidth ? 40 : 0)}%;
+  max-width: 100%;
 `;

@@ -95,7 +95,9 @@ export function MonthChart({
                   (day.score ?? 0) >= WINDOW_MIN_SCORE
                 }
                 style={{ height: getBarHeight(day.score) }}
-              />
+              >
+                {index === selectedIndex && <SelectionMark />}
+              </Bar>
             ))}
             <Svg width={width} height={PLOT_HEIGHT} style={StyleSheet.absoluteFill}>
               <Line
@@ -142,4 +144,14 @@ const Bar = styled.View<{ $color: ColorName; $isFaded: boolean }>`
   border-radius: 4px;
   background-color: ${({ theme, $color }) => theme.colors[$color]};
   opacity: ${({ $isFaded }) => ($isFaded ? 0.4 : 1)};
+`;
+
+const SelectionMark = styled.View`
+  position: absolute;
+  right: 0;
+  bottom: -7px;
+  left: 0;
+  height: 4px;
+  border-radius: 2px;
+  background-color: ${({ theme }) => theme.colors.primary};
 `;

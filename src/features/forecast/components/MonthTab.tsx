@@ -4,6 +4,7 @@ import {
   Button,
   Card,
   Column,
+  joinPhrases,
   ListGroup,
   Row,
   ScoreBadge,
@@ -49,7 +50,7 @@ export function MonthTab(props: DayListProps) {
           <Column flex>
             <Text variant="title">{name}</Text>
             <Text variant="small" color="textMuted">
-              {describeDay(day, clock)}
+              {joinPhrases(describeDay(day, clock))}
             </Text>
           </Column>
           <ScoreBadge
@@ -65,7 +66,7 @@ export function MonthTab(props: DayListProps) {
           muted={isStale}
           onSelect={({ localDate }) => setSelectedDate(localDate)}
         />
-        <Row gap="sm" align="stretch">
+        <Row wrap gap="sm" align="stretch">
           <ActionButton
             label="See hours"
             variant="tinted"
@@ -99,5 +100,6 @@ const ChartCard = styled(Card)`
 `;
 
 const ActionButton = styled(Button)`
-  flex: 1;
+  min-width: 45%;
+  flex-grow: 1;
 `;

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import styled from 'styled-components/native';
 import { MoonDisc } from '../../../components/MoonDisc';
 import { Sky } from '../../../components/Sky';
-import { Column, Row, Text } from '../../../components/ui';
+import { Column, Row, Text, useWidthClass } from '../../../components/ui';
 import { getNight } from '../../../domain/astronomy';
 import type { GeoLocation } from '../../../domain/geo';
 import { formatDuration, type TimeRange } from '../../../domain/time';
@@ -19,6 +19,7 @@ interface NightCardProps {
 
 export function NightCard({ title, location, localDate }: NightCardProps) {
   const { formatTimeRange } = useFormatters(location.timezone);
+  const isNarrow = useWidthClass() === 'narrow';
   const { darkness, moonlessDarkness, milkyWayCore, moon } = useMemo(
     () => getNight(location, localDate),
     [location, localDate],
@@ -28,7 +29,7 @@ export function NightCard({ title, location, localDate }: NightCardProps) {
 
   function renderStretch(label: string, range: TimeRange | null, absenceReason: string) {
     return (
-      <Stretch accessible wrap justify="space-between">
+      <Stretch accessible $isNarrow={isNarrow}>
         <Text variant="small" color="onSkyMuted">
           {label}
         </Text>
@@ -46,7 +47,7 @@ export function NightCard({ title, location, localDate }: NightCardProps) {
           <Text variant="caption" weight="semibold" color="onSkyBlue">
             {title}
           </Text>
-          <Text role="heading" variant="title" color="onSky">
+          <Text role="heading" variant={isNarrow ? 'heading' : 'title'} weight="bold" color="onSky">
             {moonlessDarkness
               ? `${formatDuration(moonlessDarkness.end - moonlessDarkness.start)} of dark sky`
               : 'No fully dark sky'}
@@ -75,7 +76,9 @@ const Summary = styled(Row)`
   padding: 14px 0;
 `;
 
-const Stretch = styled(Row)`
+const Stretch = styled.View<{ $isNarrow: boolean }>`
+  flex-direction: ${({ $isNarrow }) => ($isNarrow ? 'column' : 'row')};
+  justify-content: space-between;
   column-gap: ${({ theme }) => theme.spacing.sm}px;
   padding: 10px 0;
   border-top-width: 1px;

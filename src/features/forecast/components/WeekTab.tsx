@@ -1,5 +1,4 @@
-import { ListGroup, Text } from '../../../components/ui';
-import { useWidthClass } from '../hooks/useWidthClass';
+import { ListGroup, Text, useWidthClass } from '../../../components/ui';
 import type { DayListProps } from '../types';
 import { DayRow } from './DayRow';
 

@@ -53,7 +53,13 @@ export function DayView({ state, localDate, onChangeDate, onBack }: DayViewProps
         <DateBar>
           <Row>
             <Column flex>
-              <Text role="heading" variant="title" color="onSky">
+              <Text
+                role="heading"
+                variant="title"
+                color="onSky"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+              >
                 {formatDate(localDate, 'long')}
               </Text>
             </Column>

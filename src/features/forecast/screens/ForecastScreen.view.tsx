@@ -28,7 +28,7 @@ function getNoticeFootnote(noticeList: WeatherNoticeList | undefined, hasError: 
   if (noticeList?.covered === false) {
     return 'Official weather notices are not available for this region.';
   }
-  return hasError ? 'Official weather notices could not be checked.' : undefined;
+  return hasError ? 'Couldn’t check for official weather notices.' : undefined;
 }
 
 export function ForecastView({

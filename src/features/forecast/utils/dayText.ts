@@ -68,10 +68,10 @@ export function describeDay(day: DaySummary, clock: ClockFormat): string {
   return `No window · ${warning ? WARNING_LABELS[warning] : describeNoWindow(day)}`;
 }
 
-/** What a screen reader says for the day called `name`. */
+/** What a screen reader says for the day called `name`, in the order of its row. */
 export function summarizeDay(name: string, day: DaySummary, clock: ClockFormat): string {
-  const score = day.score === null ? 'no score' : `best score ${day.score}`;
-  return `${name}, ${score}, ${describeDay(day, clock)}`;
+  const score = day.score === null ? 'no data' : `${day.score} out of 100`;
+  return `${name}, ${describeDay(day, clock)}, ${score}`;
 }
 
 export function getDayHeadline(day: DaySummary, clock: ClockFormat): Headline {

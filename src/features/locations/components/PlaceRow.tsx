@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import styled from 'styled-components/native';
 import type { PlaceMatch } from '../../../api/generated';
-import { Badge, Button, Column, ListRow, Row } from '../../../components/ui';
+import { Badge, Button, Column, ListRow, Row, useWidthClass } from '../../../components/ui';
 import { formatCoordinates } from '../../../domain/coordinates';
 
 interface PlaceRowProps {
@@ -21,11 +21,12 @@ function describePlace(place: PlaceMatch): string {
 }
 
 export function PlaceRow({ place, isSaved, isSaving, onPress, onSave }: PlaceRowProps) {
+  const isNarrow = useWidthClass() === 'narrow';
   return (
     <Row>
       <Column flex>
         <ListRow
-          icon={MapPin}
+          icon={isNarrow ? undefined : MapPin}
           title={place.name}
           subtitle={describePlace(place)}
           accessory={onSave ? 'none' : 'chevron'}

@@ -5,20 +5,19 @@ import Mountain from 'lucide-react-native/icons/mountain';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { ScrollView } from 'react-native';
 import type { Location, Place, PlaceSearchResults } from '../../../api/generated';
+import { IconList } from '../../../components/IconList';
 import {
   Attribution,
   Banner,
+  Card,
   Column,
   EmptyState,
   ErrorState,
-  IconTile,
   ListGroup,
   ListSkeleton,
   OfflineState,
-  Row,
   SearchField,
   SectionTitle,
-  Text,
 } from '../../../components/ui';
 import { findSamePosition } from '../../../domain/coordinates';
 import type { SearchState } from '../hooks/usePlaceSearch';
@@ -26,9 +25,9 @@ import { CurrentPositionButton, type CurrentPositionProps } from './CurrentPosit
 import { PlaceRow } from './PlaceRow';
 
 const SEARCH_TIPS = [
-  { icon: Mountain, title: 'A name', example: 'Moab, Utah' },
-  { icon: Crosshair, title: 'Coordinates', example: '37.79, -122.48 or 37°47′N 122°29′W' },
-  { icon: Link, title: 'A map link', example: 'From Google Maps or Apple Maps' },
+  { icon: Mountain, title: 'A name', detail: 'Moab, Utah' },
+  { icon: Crosshair, title: 'Coordinates', detail: '37.79, -122.48 or 37°47′N\u00a0122°29′W' },
+  { icon: Link, title: 'A map link', detail: 'From Google Maps or Apple Maps' },
 ];
 
 interface PlaceListProps {
@@ -54,7 +53,6 @@ export function PlaceSearchView(props: PlaceSearchViewProps) {
       <SearchField
         autoFocus
         label="Search for a place"
-        placeholder="Name, coordinates or map link"
         value={props.text}
         onChangeText={props.onChangeText}
       />
@@ -140,17 +138,9 @@ function SearchTips() {
   return (
     <>
       <SectionTitle title="Ways to search" />
-      {SEARCH_TIPS.map(({ icon, title, example }) => (
-        <Row key={title} gap="md">
-          <IconTile icon={icon} />
-          <Column flex>
-            <Text variant="label">{title}</Text>
-            <Text variant="small" color="textMuted">
-              {example}
-            </Text>
-          </Column>
-        </Row>
-      ))}
+      <Card>
+        <IconList items={SEARCH_TIPS} />
+      </Card>
     </>
   );
 }

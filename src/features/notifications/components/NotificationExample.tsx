@@ -31,5 +31,6 @@ const Backdrop = styled(Sky)`
 const Bubble = styled(Row)`
   padding: ${({ theme }) => theme.spacing.md}px;
   border-radius: ${({ theme }) => theme.radii.card}px;
+  border: 1px solid ${({ theme }) => theme.colors.border};
   background-color: ${({ theme }) => theme.colors.surface};
 `;

@@ -8,6 +8,7 @@ const meta: Meta<typeof NotificationSettingsView> = {
     settings: { preShoot: true, scoreChange: true },
     permission: 'granted',
     isOnline: true,
+    onRetry() {},
     onBack() {},
   },
 };

@@ -15,13 +15,13 @@ const DELIVERY_FACTS: IconListItem[] = [
   {
     icon: AlarmClock,
     title: 'Reminders',
-    detail: 'They carry the latest score and rain that your phone has seen, and need no signal.',
+    detail: 'They arrive even with no signal, and show the last known score and chance of rain.',
   },
   {
     icon: CloudRain,
     title: 'Score changes',
     detail:
-      'When a shoot in the next 7 days moves by 15 points, or rain or wind appears. At most once in 6 hours.',
+      'Sent when a shoot in the next 7 days gains or loses 15 points, or turns wet or windy. At most one every 6 hours.',
   },
   {
     icon: Smartphone,

@@ -19,7 +19,7 @@ test('an unavailable position leads to the search', async () => {
 
   await pressTexts('Continue', 'Use my location');
 
-  expect(await screen.findByText(/could not find your position/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Couldn’t find your position/)).toBeOnTheScreen();
 });
 
 test('going back keeps the chosen shoot type', async () => {

@@ -42,7 +42,7 @@ export function PermissionStep({ isLocating, onLocate, onSearch, onBack }: Permi
         </Ring>
       </Landscape>
       <Text variant="caption" color="textMuted" align="center">
-        Your position is read only while you use the app.
+        Your location is used only while the app is open.
       </Text>
     </Screen>
   );

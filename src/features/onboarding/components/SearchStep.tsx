@@ -8,7 +8,7 @@ import { StepHeader } from './StepHeader';
 
 const FAILURE_MESSAGES: Record<PositionFailure, string> = {
   denied: 'Location access is off, which is fine. Search for a place instead.',
-  unavailable: 'We could not find your position. Search for a place instead.',
+  unavailable: 'Couldn’t find your position. Search for a place instead.',
 };
 
 interface SearchStepProps {

@@ -2,7 +2,7 @@ import type { ShootType } from '../../../api/generated';
 import { PageIntro } from '../../../components/PageIntro';
 import { RadioCard } from '../../../components/RadioCard';
 import { SHOOT_TYPE_OPTIONS } from '../../../components/shootTypes';
-import { Button, Column, IconTile, Row, Screen, Text } from '../../../components/ui';
+import { Button, Column, IconTile, Row, Screen, Text, useIsStacked } from '../../../components/ui';
 import { StepHeader } from './StepHeader';
 
 interface ShootTypeStepProps {
@@ -12,6 +12,8 @@ interface ShootTypeStepProps {
 }
 
 export function ShootTypeStep({ shootType, onSelect, onContinue }: ShootTypeStepProps) {
+  const isStacked = useIsStacked();
+  const CardContent = isStacked ? Row : Column;
   return (
     <Screen
       header={<StepHeader stepNumber={1} />}
@@ -24,15 +26,15 @@ export function ShootTypeStep({ shootType, onSelect, onContinue }: ShootTypeStep
       <Row role="radiogroup" aria-label="Shoot type" gap="md" align="stretch" wrap>
         {Object.values(SHOOT_TYPE_OPTIONS).map(({ value, label, description, icon, gradient }) => (
           <RadioCard key={value} checked={value === shootType} onPress={() => onSelect(value)}>
-            <Column gap="md">
+            <CardContent gap="md">
               <IconTile icon={icon} gradient={gradient} size={52} />
-              <Column>
+              <Column flex={isStacked}>
                 <Text variant="heading">{label}</Text>
                 <Text variant="small" color="textMuted">
                   {description}
                 </Text>
               </Column>
-            </Column>
+            </CardContent>
           </RadioCard>
         ))}
       </Row>

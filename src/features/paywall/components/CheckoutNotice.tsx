@@ -27,7 +27,7 @@ export function CheckoutNotice({ checkout, onRestore }: CheckoutNoticeProps) {
           tone="warning"
           icon={CircleAlert}
           title="Paid, but not active yet"
-          message="We could not reach Sunslate. Trying again is free."
+          message="Couldn’t reach Sunslate. You won’t be charged again."
           action={{ label: 'Try again', onPress: onRestore }}
         />
       );
@@ -37,10 +37,10 @@ export function CheckoutNotice({ checkout, onRestore }: CheckoutNoticeProps) {
       return <Banner icon={Info} message="This store account has no subscription to restore." />;
     case 'purchaseFailed':
       return (
-        <FailureBanner message="The purchase did not go through. Check your payment method and try again." />
+        <FailureBanner message="The purchase didn’t go through. Check your payment method and try again." />
       );
     case 'restoreFailed':
-      return <FailureBanner message="The store did not answer. Try Restore again." />;
+      return <FailureBanner message="The store didn’t answer. Try Restore again." />;
     case 'receiptRejected':
       return <FailureBanner message={checkout.message} />;
     default:

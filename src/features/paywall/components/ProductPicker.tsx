@@ -1,6 +1,6 @@
 import styled from 'styled-components/native';
 import { RadioCard } from '../../../components/RadioCard';
-import { Badge, Row, Text } from '../../../components/ui';
+import { Badge, Column, Row, Skeleton, SkeletonBlock, Text } from '../../../components/ui';
 import type { BillingProduct } from '../../../services/billing';
 import { describeBilling, getSavingPercent } from '../pricing';
 
@@ -14,7 +14,7 @@ interface ProductPickerProps {
 
 export function ProductPicker({ products, selectedProductId, onSelect }: ProductPickerProps) {
   return (
-    <Row role="radiogroup" aria-label="Billing period" gap="md" align="stretch">
+    <Row role="radiogroup" aria-label="Billing period" gap="md" align="stretch" wrap>
       {products.map(product => {
         const savingPercent = getSavingPercent(product, products);
         return (
@@ -23,14 +23,16 @@ export function ProductPicker({ products, selectedProductId, onSelect }: Product
             checked={product.id === selectedProductId}
             onPress={() => onSelect(product.id)}
           >
-            <PeriodRow gap="xs" justify="space-between" wrap>
-              <Text variant="label">{PERIOD_LABELS[product.period]}</Text>
-              {savingPercent > 0 && <Badge label={`Save ${savingPercent}%`} tone="success" />}
-            </PeriodRow>
+            <Text variant="label">{PERIOD_LABELS[product.period]}</Text>
             <Text variant="title">{product.displayPrice}</Text>
             <Text variant="caption" color="textMuted">
               {describeBilling(product)}
             </Text>
+            {savingPercent > 0 && (
+              <Corner>
+                <Badge label={`Save ${savingPercent}%`} tone="success" />
+              </Corner>
+            )}
           </RadioCard>
         );
       })}
@@ -38,8 +40,22 @@ export function ProductPicker({ products, selectedProductId, onSelect }: Product
   );
 }
 
-// Growing keeps both prices on one line when a narrow screen wraps the badge.
-const PeriodRow = styled(Row)`
-  flex-grow: 1;
-  min-height: 24px;
+export function ProductPickerSkeleton() {
+  return (
+    <Skeleton label="Loading prices">
+      <Row gap="md">
+        {Object.keys(PERIOD_LABELS).map(period => (
+          <Column key={period} flex>
+            <SkeletonBlock height={92} radius={16} />
+          </Column>
+        ))}
+      </Row>
+    </Skeleton>
+  );
+}
+
+const Corner = styled.View`
+  position: absolute;
+  top: -13px;
+  right: ${({ theme }) => theme.spacing.md}px;
 `;

@@ -11,8 +11,6 @@ export const Headline = styled.View`
 `;
 
 export const Body = styled.View`
-  flex-grow: 1;
-  justify-content: space-between;
-  gap: ${({ theme }) => theme.spacing.lg}px;
+  gap: ${({ theme }) => theme.spacing.xl}px;
   padding: ${({ theme: { spacing } }) => `${spacing.xl}px ${spacing.lg}px ${spacing.md}px`};
 `;

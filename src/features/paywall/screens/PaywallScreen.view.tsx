@@ -1,14 +1,15 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import { useState } from 'react';
 import type { PlanCatalog } from '../../../api/generated';
 import { Banner, Button, Column, Screen, ScreenHeader, Text } from '../../../components/ui';
 import { CheckoutNotice } from '../components/CheckoutNotice';
-import { OfferPanel } from '../components/OfferPanel';
+import { OfferNotice } from '../components/OfferNotice';
+import { ProductPicker, ProductPickerSkeleton } from '../components/ProductPicker';
 import { ProFeatureList } from '../components/ProFeatureList';
 import type { CheckoutState } from '../hooks/useCheckout';
 import type { Offer } from '../hooks/useOffer';
 import { Body, Headline, Hero } from './PaywallScreen.styles';
 
-const STATUSES_WITHOUT_NOTICE: CheckoutState['status'][] = ['idle', 'purchasing', 'restoring'];
 /** A second purchase in these states could charge the user twice. */
 const STATUSES_WITHOUT_OFFER: CheckoutState['status'][] = ['pending', 'activationFailed'];
 
@@ -40,12 +41,33 @@ export function PaywallView({
     disabled: status === 'restoring' || status === 'purchasing',
     onPress: onRestore,
   };
-  const notice = !STATUSES_WITHOUT_NOTICE.includes(status) && (
-    <CheckoutNotice checkout={checkout} onRestore={onRestore} />
+  const [selectedProductId, setSelectedProductId] = useState<string>();
+  const hasOffer = !proStatus && !STATUSES_WITHOUT_OFFER.includes(status);
+  const products = hasOffer && offer.status === 'ready' ? offer.products : [];
+  const product = products.find(({ id }) => id === selectedProductId) ?? products[0];
+
+  const footer = (
+    <>
+      <CheckoutNotice checkout={checkout} onRestore={onRestore} />
+      {hasOffer && <OfferNotice offer={offer} />}
+      {product && (
+        <>
+          <Button
+            label="Purchase"
+            loading={status === 'purchasing'}
+            onPress={() => onPurchase(product.id)}
+          />
+          <Text variant="caption" color="textMuted" align="center">
+            Renews automatically at {product.displayPrice} a {product.period}.
+          </Text>
+        </>
+      )}
+      {proStatus && <Button label="Done" onPress={onClose} />}
+    </>
   );
 
   return (
-    <Screen background="surface" padded={false} footer={notice}>
+    <Screen background="surface" padded={false} footer={footer}>
       <Hero sky="golden" ridgeHeight={10} sceneryScale={0.7}>
         <ScreenHeader onSky action={proStatus ? undefined : restoreAction} onClose={onClose} />
         <Headline>
@@ -58,25 +80,27 @@ export function PaywallView({
         </Headline>
       </Hero>
       <Body>
+        {proStatus && (
+          <Banner
+            tone="success"
+            icon={BadgeCheck}
+            title="You already have Pro"
+            message={`${proStatus}. Change or cancel a subscription in your store account.`}
+          />
+        )}
         <ProFeatureList plans={plans} />
-        {proStatus ? (
-          <Column gap="md">
-            <Banner
-              tone="success"
-              icon={BadgeCheck}
-              title="You already have Pro"
-              message={`${proStatus}. Change or cancel a subscription in your store account.`}
+        {hasOffer && offer.status === 'loading' && <ProductPickerSkeleton />}
+        {product && (
+          <Column gap="sm">
+            <ProductPicker
+              products={products}
+              selectedProductId={product.id}
+              onSelect={setSelectedProductId}
             />
-            <Button label="Done" onPress={onClose} />
+            <Text variant="caption" color="textMuted" align="center">
+              Cancel in your store account at least 24 hours before renewal.
+            </Text>
           </Column>
-        ) : (
-          !STATUSES_WITHOUT_OFFER.includes(status) && (
-            <OfferPanel
-              offer={offer}
-              isPurchasing={status === 'purchasing'}
-              onPurchase={onPurchase}
-            />
-          )
         )}
       </Body>
     </Screen>

@@ -16,7 +16,7 @@ export function ScorePreviewCard({ title, caption, peakScore, bars }: ScorePrevi
             <Text variant="label" numberOfLines={1}>
               {title}
             </Text>
-            <Text variant="caption" color="textMuted" numberOfLines={1}>
+            <Text variant="caption" color="textMuted" numberOfLines={1} adjustsFontSizeToFit>
               {caption}
             </Text>
           </Column>

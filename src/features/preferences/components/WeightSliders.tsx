@@ -1,7 +1,7 @@
 import styled from 'styled-components/native';
 import type { Weights } from '../../../api/generated';
 import { FACTOR_ICONS } from '../../../components/factorIcons';
-import { Column, Icon, ListGroup, Row, Text } from '../../../components/ui';
+import { Column, Icon, ListGroup, Row, Text, useWidthClass } from '../../../components/ui';
 import { Slider } from '../../../components/ui/Slider';
 import { FACTOR_LABELS, FACTORS } from '../../../domain/scoring';
 
@@ -13,46 +13,46 @@ interface WeightSlidersProps {
 }
 
 export function WeightSliders({ weights, onChange }: WeightSlidersProps) {
+  const isNarrow = useWidthClass() === 'narrow';
   return (
     <ListGroup>
-      {FACTORS.map(factor => (
-        <WeightRow key={factor} wrap>
-          <FactorLabel gap="md" aria-hidden>
-            <Icon icon={FACTOR_ICONS[factor]} color="textMuted" />
-            <Text weight="medium">{FACTOR_LABELS[factor]}</Text>
-          </FactorLabel>
-          <Control gap="xs">
-            <Column flex>
-              <Slider
-                label={FACTOR_LABELS[factor]}
-                value={weights[factor]}
-                valueText={`${weights[factor]} of ${MAX_WEIGHT}`}
-                min={0}
-                max={MAX_WEIGHT}
-                onChange={weight => onChange({ ...weights, [factor]: weight })}
-              />
-            </Column>
-            <Weight aria-hidden variant="heading" align="right">
-              {weights[factor]}
-            </Weight>
-          </Control>
-        </WeightRow>
-      ))}
+      {FACTORS.map(factor => {
+        const slider = (
+          <Slider
+            label={FACTOR_LABELS[factor]}
+            value={weights[factor]}
+            valueText={`${weights[factor]} of ${MAX_WEIGHT}`}
+            min={0}
+            max={MAX_WEIGHT}
+            onChange={weight => onChange({ ...weights, [factor]: weight })}
+          />
+        );
+        return (
+          <WeightRow key={factor} $isNarrow={isNarrow}>
+            <Row gap="xs" justify="space-between">
+              <FactorLabel gap="md" aria-hidden>
+                <Icon icon={FACTOR_ICONS[factor]} color="textMuted" />
+                <Text weight="medium">{FACTOR_LABELS[factor]}</Text>
+              </FactorLabel>
+              {!isNarrow && <Column flex>{slider}</Column>}
+              <Weight aria-hidden variant="heading" align="right">
+                {weights[factor]}
+              </Weight>
+            </Row>
+            {isNarrow && slider}
+          </WeightRow>
+        );
+      })}
     </ListGroup>
   );
 }
 
-const WeightRow = styled(Row)`
-  padding: 5px ${({ theme }) => theme.spacing.lg}px;
+const WeightRow = styled.View<{ $isNarrow: boolean }>`
+  padding: ${({ theme: { spacing }, $isNarrow }) => ($isNarrow ? `10px ${spacing.lg}px 0px` : `5px ${spacing.lg}px`)};
 `;
 
 const FactorLabel = styled(Row)`
-  min-width: 138px;
-`;
-
-// With large text the slider wraps below its label instead of shrinking.
-const Control = styled(Row)`
-  flex: 1 1 112px;
+  min-width: 140px;
 `;
 
 const Weight = styled(Text)`

@@ -21,7 +21,7 @@ export function useScorePreview({
     return buildEmptyPreview('Pick a place in Forecast to preview them.');
   }
   if (!forecast) {
-    return buildEmptyPreview(error ? 'The forecast could not be loaded.' : 'Loading the forecast…');
+    return buildEmptyPreview(error ? 'Couldn’t load the forecast.' : 'Loading the forecast…');
   }
   if (weightsError) {
     return buildEmptyPreview('Nothing to score while every slider is at 0.');

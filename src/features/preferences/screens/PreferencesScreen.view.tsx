@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import type { ShootType } from '../../../api/generated';
+import { ScoreBarsSkeleton } from '../../../components/charts/ScoreBarsSkeleton';
 import { FailureBanner } from '../../../components/FailureBanner';
 import { SHOOT_TYPE_OPTIONS } from '../../../components/shootTypes';
 import {
@@ -8,12 +9,11 @@ import {
   IconTile,
   ListGroup,
   ListRow,
+  ListSkeleton,
   OptionSheet,
   Screen,
   ScreenHeader,
   SectionTitle,
-  Skeleton,
-  SkeletonBlock,
 } from '../../../components/ui';
 import type { Submission } from '../../../hooks/useSubmission';
 import { FineTuning, type FineTuningProps } from '../components/FineTuning';
@@ -24,7 +24,6 @@ import type { ScorePreview } from '../scorePreview';
 import { PinnedPreview } from './PreferencesScreen.styles';
 
 const TITLE = 'Preferences';
-const SKELETON_CARD_HEIGHTS = [146, 66, 276, 220];
 
 interface PreferencesViewProps extends Omit<FineTuningProps, 'values'> {
   draft: PreferenceDraft;
@@ -117,13 +116,16 @@ export function PreferencesFallbackView({
   return (
     <Screen header={<ScreenHeader title={TITLE} onBack={onBack} />}>
       {errorMessage ? (
-        <ErrorState title="Preferences did not load" message={errorMessage} onRetry={onRetry} />
+        <ErrorState
+          title="Couldn’t load your preferences"
+          message={errorMessage}
+          onRetry={onRetry}
+        />
       ) : (
-        <Skeleton label="Loading your preferences">
-          {SKELETON_CARD_HEIGHTS.map(height => (
-            <SkeletonBlock key={height} height={height} radius={16} />
-          ))}
-        </Skeleton>
+        <>
+          <ScoreBarsSkeleton label="Loading today’s scores" />
+          <ListSkeleton label="Loading your preferences" rowCount={6} />
+        </>
       )}
     </Screen>
   );

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import styled from 'styled-components/native';
 import { Sky } from '../../../components/Sky';
-import { Column, Row, Text, Touchable } from '../../../components/ui';
+import { Column, joinPhrases, Row, Text, Touchable } from '../../../components/ui';
 import { getHints, WARNING_LABELS } from '../../../domain/scoring';
 import { formatDayLabel, formatUpdatedAgo, getLocalDate } from '../../../domain/time';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -59,7 +59,7 @@ export function BestPickCard({ pick, now, onPress }: BestPickCardProps) {
             <Text variant="caption" weight="semibold" color="onSky">
               {peak.recommendedRange ? 'Best this week' : 'No window this week. Closest:'}
             </Text>
-            <Text variant="title" color="onSky" numberOfLines={1}>
+            <Text variant="title" color="onSky" numberOfLines={2}>
               {name}
             </Text>
           </Column>
@@ -73,7 +73,7 @@ export function BestPickCard({ pick, now, onPress }: BestPickCardProps) {
           color="onSky"
           onLayout={event => setDetailsHeight(event.nativeEvent.layout.height)}
         >
-          {details.filter(Boolean).join(' · ')}
+          {joinPhrases(details.filter(Boolean).join(' · '))}
         </Text>
       </Scene>
     </Touchable>
@@ -85,5 +85,6 @@ const Scene = styled(Sky)`
   justify-content: space-between;
   gap: ${({ theme }) => theme.spacing.xxl}px;
   padding: ${({ theme }) => `14px ${theme.spacing.lg}px 10px`};
+  border: 1px solid ${({ theme }) => theme.colors.border};
   border-radius: ${({ theme }) => theme.radii.card}px;
 `;

@@ -10,7 +10,7 @@ interface DeleteLocationDialogProps {
 export function DeleteLocationDialog({ location, onClose }: DeleteLocationDialogProps) {
   return (
     <ConfirmRequestDialog
-      title={`Delete ${location.name}?`}
+      title={`Delete “${location.name}”?`}
       message="Shoots planned there are kept."
       confirmLabel="Delete"
       onConfirm={() => removeLocation(location.id)}

@@ -11,6 +11,7 @@ import {
   SkeletonBlock,
   Text,
   Touchable,
+  useIsStacked,
 } from '../../../components/ui';
 import { useFormatters, type Formatters } from '../../../hooks/useFormatters';
 import { useServices } from '../../../services';
@@ -53,12 +54,14 @@ export function LocationCard({
   const { location, cells, staleFetchedAt, hasFailed } = row;
   const { haptics } = useServices();
   const formatters = useFormatters(location.timezone);
+  const isStacked = useIsStacked();
   const startDrag = useReorderableDrag();
   const actions = listLocationActions(index, locationCount);
 
   return (
     <Container padded={false}>
       <Summary
+        $isStacked={isStacked}
         accessibilityActions={actions.map(({ value, label }) => ({ name: value, label }))}
         onAccessibilityAction={({ nativeEvent }) => {
           const action = actions.find(({ value }) => value === nativeEvent.actionName);
@@ -68,7 +71,7 @@ export function LocationCard({
         }}
         onPress={() => onOpen(location)}
       >
-        <Column flex>
+        <Column flex={!isStacked}>
           <Text variant="heading" numberOfLines={2}>
             {location.name}
           </Text>
@@ -111,10 +114,10 @@ const Container = styled(Card)`
   margin-bottom: ${({ theme }) => theme.spacing.sm}px;
 `;
 
-const Summary = styled(Touchable)`
+const Summary = styled(Touchable)<{ $isStacked: boolean }>`
   flex: 1;
-  flex-direction: row;
-  align-items: center;
-  gap: ${({ theme }) => theme.spacing.md}px;
+  flex-direction: ${({ $isStacked }) => ($isStacked ? 'column' : 'row')};
+  align-items: ${({ $isStacked }) => ($isStacked ? 'flex-start' : 'center')};
+  gap: ${({ theme }) => theme.spacing.sm}px;
   padding: 14px 0 14px ${({ theme }) => theme.spacing.lg}px;
 `;

@@ -100,7 +100,7 @@ function Locations(props: SavedLocationsViewProps) {
     <Footer $bottomInset={insets.bottom}>
       <Text variant="caption" color="textMuted" align="center">
         {mode === 'list'
-          ? 'Scores are the best of what is left today.'
+          ? 'Best scores for the rest of today.'
           : 'A filled score is that location’s best window.\nTap any score for its hours.'}
       </Text>
       <Attribution sources={props.attributions} />
@@ -135,7 +135,12 @@ function Locations(props: SavedLocationsViewProps) {
       </Row>
 
       {!isOnline && (
-        <Banner tone="neutral" icon={WifiOff} message="Offline. Showing the last forecasts." />
+        <Banner
+          tone="neutral"
+          icon={WifiOff}
+          title="Offline"
+          message="Showing the last forecasts received."
+        />
       )}
       {isOnline && errorMessage ? (
         <Banner

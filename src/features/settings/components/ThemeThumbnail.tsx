@@ -1,4 +1,4 @@
-import styled, { ThemeProvider } from 'styled-components/native';
+import styled, { ThemeProvider, useTheme } from 'styled-components/native';
 import type { ThemeName } from '../../../api/generated';
 import { Sky } from '../../../components/Sky';
 import { themes, type ColorName } from '../../../theme';
@@ -7,6 +7,7 @@ const LINE_COLORS: ColorName[] = ['text', 'primary'];
 
 /** A miniature screen in the theme's colours. System is half Light and half Dark. */
 export function ThemeThumbnail({ themeName }: { themeName: ThemeName }) {
+  const { userColorOverride } = useTheme();
   const paneThemeNames = themeName === 'system' ? (['light', 'dark'] as const) : [themeName];
   return (
     <Frame aria-hidden>
@@ -22,6 +23,7 @@ export function ThemeThumbnail({ themeName }: { themeName: ThemeName }) {
           </Pane>
         </ThemeProvider>
       ))}
+      {userColorOverride && <Tint />}
     </Frame>
   );
 }
@@ -33,6 +35,15 @@ const Frame = styled.View`
   overflow: hidden;
   border: 1px solid ${({ theme }) => theme.colors.track};
   border-radius: ${({ theme }) => theme.radii.control}px;
+`;
+
+/** Keeps the previews of bright themes from dazzling in Night Vision. */
+const Tint = styled.View`
+  position: absolute;
+  width: 100%;
+  height: 100%;
+  background-color: ${({ theme }) => theme.userColorOverride};
+  mix-blend-mode: multiply;
 `;
 
 const Pane = styled.View`

@@ -24,9 +24,7 @@ export function AccountView({ user, onEditName, onChangePassword, onBack }: Acco
         <ListRow
           icon={KeyRound}
           title={user.hasPassword ? 'Change password' : 'Set a password'}
-          subtitle={
-            user.hasPassword ? 'Signs out your other devices' : 'You sign in with Google for now'
-          }
+          subtitle={user.hasPassword ? 'Signs out your other devices' : 'You sign in with Google'}
           onPress={onChangePassword}
         />
       </ListGroup>

@@ -16,7 +16,7 @@ import { DATA_CREDIT_SECTIONS } from '../dataCredits';
 export function DataCreditsScreen() {
   const navigation = useNavigation();
   return (
-    <Screen header={<ScreenHeader title="Data credits" onBack={navigation.goBack} />}>
+    <Screen header={<ScreenHeader title="Data Credits" onBack={navigation.goBack} />}>
       <Text variant="small" color="textMuted">
         Sunslate is built on open data. We convert and combine these values into scores, which the
         providers do not endorse. Sun and moon times are calculated on your phone.

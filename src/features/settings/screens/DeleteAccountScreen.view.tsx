@@ -13,7 +13,7 @@ const CONSEQUENCES: IconListItem[] = [
   {
     icon: Trash,
     title: 'Your data is erased',
-    detail: 'Saved locations, personal shoots, categories and preferences cannot be recovered.',
+    detail: 'Saved locations, personal shoots, categories and preferences can’t be recovered.',
   },
   {
     icon: Users,
@@ -27,7 +27,7 @@ const CONSEQUENCES: IconListItem[] = [
   },
   {
     icon: CreditCard,
-    title: 'A subscription is not cancelled',
+    title: 'Subscriptions keep renewing',
     detail: 'If you pay for Pro, cancel it in your store account.',
   },
 ];
@@ -62,7 +62,7 @@ export function DeleteAccountView({ email, submission, onBack }: DeleteAccountVi
     <Screen header={<ScreenHeader onBack={onBack} />} footer={footer}>
       <PageIntro
         title="Delete your account"
-        message={`This permanently deletes the account of ${email}.`}
+        message={`This permanently deletes the account for ${email}.`}
       />
       <Card>
         <IconList items={CONSEQUENCES} tone="danger" />
@@ -71,7 +71,7 @@ export function DeleteAccountView({ email, submission, onBack }: DeleteAccountVi
         destructive
         visible={isConfirming}
         title="Delete for good?"
-        message="Boards you own are deleted, and your shoots on other boards pass to their owners. This cannot be undone."
+        message="Boards you own are deleted, and your shoots on other boards pass to their owners. This can’t be undone."
         confirmLabel="Delete everything"
         cancelLabel="Keep my account"
         onConfirm={confirmDeletion}

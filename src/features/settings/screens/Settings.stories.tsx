@@ -24,6 +24,7 @@ export const Free: Story = {};
 export const ProWithLongName: Story = {
   args: {
     user: buildUser({
+      plan: 'pro',
       displayName: LONG_TEXT.displayName,
       email: LONG_TEXT.email,
     }),

@@ -70,6 +70,7 @@ export function SettingsView({
       <ListGroup>
         <ListRow
           leading={<IconTile icon={UserRound} />}
+          truncate
           title={user.displayName}
           subtitle={user.email}
           onPress={() => onOpen('Account')}
@@ -85,9 +86,9 @@ export function SettingsView({
           value={SHOOT_TYPE_OPTIONS[user.shootType].label}
           onPress={() => onOpen('Preferences')}
         />
-        <ListRow icon={MapPin} title="Saved locations" onPress={() => onOpen('SavedLocations')} />
+        <ListRow icon={MapPin} title="Saved Locations" onPress={() => onOpen('SavedLocations')} />
         <ListRow icon={Tags} title="Categories" onPress={() => onOpen('Categories')} />
-        <ListRow icon={Users} title="Shared boards" onPress={() => onOpen('Boards')} />
+        <ListRow icon={Users} title="Shared Boards" onPress={() => onOpen('Boards')} />
         <ListRow icon={Bell} title="Notifications" onPress={() => onOpen('NotificationSettings')} />
         <ListRow
           icon={CalendarSync}
@@ -116,7 +117,7 @@ export function SettingsView({
       <SectionTitle title="About" />
       <ListGroup>
         <ListRow icon={Info} title="Disclaimer" onPress={() => onOpen('Disclaimer')} />
-        <ListRow icon={Database} title="Data credits" onPress={() => onOpen('DataCredits')} />
+        <ListRow icon={Database} title="Data Credits" onPress={() => onOpen('DataCredits')} />
       </ListGroup>
 
       <ListGroup>

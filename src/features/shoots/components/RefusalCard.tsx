@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState } from 'react';
 import styled from 'styled-components/native';
 import { Column, Dialog, Icon, Row, Text, TextButton } from '../../../components/ui';
+import { withOpacity } from '../../../theme';
 import type { Refusal } from '../hooks/useRefusals';
 
 interface RefusalCardProps {
@@ -54,6 +55,7 @@ export function RefusalCard({ refusal, onEdit }: RefusalCardProps) {
 
 const Container = styled(Row)`
   padding: ${({ theme }) => theme.spacing.md}px 14px 0;
+  border: 1px solid ${({ theme }) => withOpacity(theme.colors.danger, 0.14)};
   border-radius: ${({ theme }) => theme.radii.control}px;
   background-color: ${({ theme }) => theme.colors.dangerTint};
 `;

@@ -5,7 +5,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTheme } from 'styled-components/native';
 import type { Category } from '../../../api/generated';
 import { UserColorDot } from '../../../components/ColorDot';
-import { Badge, Icon, Row, Text, type IconComponent } from '../../../components/ui';
+import { Badge, Icon, type IconComponent, joinPhrases, Row, Text } from '../../../components/ui';
 import { WARNING_LABELS, type Warning } from '../../../domain/scoring';
 import type { LocalShoot } from '../sync/applyEdits';
 
@@ -27,7 +27,7 @@ export function IconLine({ icon, text }: { icon: IconComponent; text: string }) 
     <Row gap="sm">
       <Icon icon={icon} size={14} />
       <Text variant="small" color="textMuted" numberOfLines={2}>
-        {text}
+        {joinPhrases(text)}
       </Text>
     </Row>
   );

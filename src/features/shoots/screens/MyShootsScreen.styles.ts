@@ -4,8 +4,8 @@ import { Column } from '../../../components/ui';
 
 export const listStyles = StyleSheet.create({ content: { paddingBottom: 4 } });
 
-export const HeaderSurface = styled.View`
-  background-color: ${({ theme }) => theme.colors.surface};
+export const HeaderSurface = styled.View<{ $hasTabs: boolean }>`
+  background-color: ${({ theme, $hasTabs }) => theme.colors[$hasTabs ? 'surface' : 'background']};
 `;
 
 export const ListHeader = styled(Column)`

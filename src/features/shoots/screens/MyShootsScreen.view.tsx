@@ -60,14 +60,14 @@ interface MyShootsViewProps extends LoadState, ShootFiltersProps {
 
 function Header(props: MyShootsViewProps) {
   return (
-    <HeaderSurface>
+    <HeaderSurface $hasTabs={props.hasShoots}>
       <ScreenHeader
         large
         title="My Shoots"
         right={
           <Row gap="xs">
             <IconButton icon={Tags} label="Categories" onPress={props.onOpenCategories} />
-            <IconButton icon={Users} label="Shared boards" onPress={props.onOpenBoards} />
+            <IconButton icon={Users} label="Shared Boards" onPress={props.onOpenBoards} />
             <IconButton icon={Plus} label="New shoot" variant="solid" onPress={props.onPlanShoot} />
           </Row>
         }
@@ -93,7 +93,7 @@ function ConnectionBanner({ isOnline, errorMessage, onRetry }: LoadState) {
         tone="neutral"
         icon={WifiOff}
         title="Offline"
-        message="Your changes are kept and sync later."
+        message="Changes sync when you reconnect."
       />
     );
   }
@@ -121,7 +121,7 @@ function EmptyColumn({ columnName, filter, onChangeFilter, onPlanShoot }: MyShoo
       icon={ListFilter}
       sky="blue"
       title="No shoots match"
-      message="Try another column, or show everything."
+      message="Try another tab, or show everything."
       action={{ label: 'Clear filters', onPress: () => onChangeFilter({}) }}
     />
   );

@@ -6,6 +6,7 @@ import Share from 'lucide-react-native/icons/share';
 import UserPen from 'lucide-react-native/icons/user-pen';
 import type { PropsWithChildren } from 'react';
 import type { Attribution as DataCredit, Location } from '../../../api/generated';
+import { PageTitle } from '../../../components/PageTitle';
 import {
   Attribution,
   Badge,
@@ -16,15 +17,14 @@ import {
   Screen,
   ScreenHeader,
   SectionTitle,
-  Skeleton,
-  SkeletonBlock,
   Text,
+  useIsStacked,
 } from '../../../components/ui';
 import { isShootActive, type BetterOption } from '../../../domain/shoots';
 import { formatAge } from '../../../domain/time';
 import { BetterOptions } from '../components/detail/BetterOptions';
 import { LightTimeline } from '../components/detail/LightTimeline';
-import { NoScoreCard, ScoreCard } from '../components/detail/ScoreCard';
+import { NoScoreCard, ScoreCard, ScoreCardSkeleton } from '../components/detail/ScoreCard';
 import { ShootHours } from '../components/detail/ShootHours';
 import { RefusalCard } from '../components/RefusalCard';
 import { CategoryLine, IconLine } from '../components/ShootLabels';
@@ -67,9 +67,7 @@ function Summary({ shoot, boardName, userId, now }: ShootDetailViewProps) {
   return (
     <Column gap="xs">
       <CategoryLine category={shoot.category} boardName={boardName} />
-      <Text role="heading" variant="largeTitle">
-        {shoot.title}
-      </Text>
+      <PageTitle title={shoot.title} />
       <Column>
         <ShootTimeAndPlace shoot={shoot} now={now} />
         {shoot.boardId && authorName && (
@@ -124,9 +122,7 @@ function ScoreSection({
     return null;
   }
   return noScoreReason === 'loading' ? (
-    <Skeleton label="Loading the score">
-      <SkeletonBlock height={132} radius={16} />
-    </Skeleton>
+    <ScoreCardSkeleton />
   ) : (
     <NoScoreCard reason={noScoreReason} />
   );
@@ -148,6 +144,7 @@ export function ShootDetailView(props: ShootDetailViewProps) {
   const { shoot, outlook, betterOptions, attributions, now } = props;
   const { timezone } = shoot.location;
   const isOwnShoot = shoot.ownerId === props.userId;
+  const isStacked = useIsStacked();
 
   return (
     <Screen
@@ -162,13 +159,13 @@ export function ShootDetailView(props: ShootDetailViewProps) {
         <Row gap="sm" align="stretch">
           <FooterButton
             label="Call sheet"
-            icon={Share}
+            icon={isStacked ? undefined : Share}
             variant="secondary"
             onPress={props.onShareCallSheet}
           />
           <FooterButton
             label="Directions"
-            icon={Navigation}
+            icon={isStacked ? undefined : Navigation}
             variant="secondary"
             onPress={props.onOpenDirections}
           />

@@ -1,17 +1,28 @@
+import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import styled from 'styled-components/native';
 import type { Location } from '../../../../api/generated';
+import { IconList } from '../../../../components/IconList';
 import {
+  AdaptiveRow,
   Button,
   Card,
   Column,
+  joinPhrases,
   ListGroup,
   Row,
   ScoreBadge,
   SectionTitle,
   Text,
+  useIsStacked,
 } from '../../../../components/ui';
 import { formatShootDate, formatShootHours, type BetterOption } from '../../../../domain/shoots';
 import { useFormatters, type Formatters } from '../../../../hooks/useFormatters';
+
+const NO_OPTIONS = {
+  icon: CalendarSearch,
+  title: 'Nothing better yet',
+  detail: 'We checked that day, the same light within a week, and your saved locations nearby.',
+};
 
 interface BetterOptionsProps {
   options: BetterOption<Location>[];
@@ -43,15 +54,13 @@ function describeOption(
 
 export function BetterOptions({ options, timezone, isOwnShoot, now, onMove }: BetterOptionsProps) {
   const formatters = useFormatters(timezone);
+  const isStacked = useIsStacked();
   return (
     <>
       <SectionTitle title="Better options" badge={isOwnShoot ? undefined : 'By your preferences'} />
       {options.length === 0 ? (
         <Card>
-          <Text variant="small" color="textMuted">
-            Nothing scores 70 without a warning that day, in the same light within a week, or at
-            your saved locations nearby. Options appear here when the forecast improves.
-          </Text>
+          <IconList items={[NO_OPTIONS]} tone="neutral" />
         </Card>
       ) : (
         <ListGroup>
@@ -59,13 +68,15 @@ export function BetterOptions({ options, timezone, isOwnShoot, now, onMove }: Be
             const { title, subtitle } = describeOption(option, formatters, now);
             return (
               <OptionRow key={index} gap="md">
-                <ScoreBadge score={option.score} />
-                <Column flex>
-                  <Text variant="label">{title}</Text>
-                  <Text variant="caption" color="textMuted">
-                    {subtitle}
-                  </Text>
-                </Column>
+                <Row flex={!isStacked} gap="md">
+                  <ScoreBadge score={option.score} />
+                  <Column flex>
+                    <Text variant="label">{title}</Text>
+                    <Text variant="caption" color="textMuted">
+                      {joinPhrases(subtitle)}
+                    </Text>
+                  </Column>
+                </Row>
                 <Button
                   label="Move"
                   aria-label={`Move to ${title}`}
@@ -82,6 +93,6 @@ export function BetterOptions({ options, timezone, isOwnShoot, now, onMove }: Be
   );
 }
 
-const OptionRow = styled(Row)`
+const OptionRow = styled(AdaptiveRow)`
   padding: 10px ${({ theme }) => theme.spacing.lg}px;
 `;

@@ -1,28 +1,26 @@
-import { useWindowDimensions } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import type { Shoot } from '../../../../api/generated';
 import { ColorDot } from '../../../../components/ColorDot';
 import {
   Column,
+  joinPhrases,
   ListGroup,
   Row,
   SectionTitle,
   StatTile,
   Text,
   TileGrid,
+  useWidthClass,
 } from '../../../../components/ui';
 import { buildLightTimeline, describeSunDay, toTimeRange } from '../../../../domain/shoots';
 import { formatCompactTime, getLocalDate } from '../../../../domain/time';
 import { useFormatters } from '../../../../hooks/useFormatters';
 
-const SINGLE_LINE_MIN_WIDTH = 375;
-
 export function LightTimeline({ shoot }: { shoot: Shoot }) {
   const { location } = shoot;
   const { clock } = useFormatters(location.timezone);
   const { colors, illustration, lightPhases } = useTheme();
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < SINGLE_LINE_MIN_WIDTH;
+  const EntryText = useWidthClass() === 'regular' ? Row : Column;
   const dotColors = { ...lightPhases, horizon: illustration.horizon, end: colors.track };
 
   return (
@@ -33,12 +31,12 @@ export function LightTimeline({ shoot }: { shoot: Shoot }) {
           <EntryRow key={`${kind}-${time}`} accessible gap="md">
             <ColorDot $color={dotColors[kind]} $size={10} />
             <EntryTime variant="label">{formatCompactTime(time, clock)}</EntryTime>
-            <Text variant="small">{label}</Text>
-            <Column flex>
-              <Text variant={isNarrow ? 'caption' : 'small'} color="textMuted" align="right">
-                {isNarrow ? detail.replace(' · ', '\n') : detail}
+            <EntryText flex justify="space-between">
+              <Text variant="small">{label}</Text>
+              <Text variant="small" color="textMuted">
+                {joinPhrases(detail)}
               </Text>
-            </Column>
+            </EntryText>
           </EntryRow>
         ))}
       </ListGroup>

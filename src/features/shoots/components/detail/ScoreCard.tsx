@@ -1,7 +1,8 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { Shoot } from '../../../../api/generated';
-import { Badge, Card, Column, IconTile, Row, Text } from '../../../../components/ui';
+import { IconList } from '../../../../components/IconList';
+import { Badge, Card, Column, Row, Skeleton, SkeletonBlock, Text } from '../../../../components/ui';
 import { WINDOW_MIN_SCORE } from '../../../../domain/scoring';
 import { describeFactorChange, formatScoreDelta, isShootActive } from '../../../../domain/shoots';
 import { formatUpdatedAgo, isStale } from '../../../../domain/time';
@@ -27,9 +28,9 @@ function describeOutlook(score: number, { trend, warnings }: ShootOutlook, units
     return describeFactorChange(trend.cause, units);
   }
   if (warnings.length > 0) {
-    return 'Some of its hours need a second look';
+    return 'The forecast has warnings';
   }
-  return score >= WINDOW_MIN_SCORE ? 'Conditions look good' : 'Short of a good window';
+  return score >= WINDOW_MIN_SCORE ? 'Conditions look good' : 'Conditions could be better';
 }
 
 export function ScoreCard({ shoot, score, outlook, history, isOwnShoot, now }: ScoreCardProps) {
@@ -64,14 +65,14 @@ export function ScoreCard({ shoot, score, outlook, history, isOwnShoot, now }: S
             )}
           </Row>
           <Text color="textMuted">
-            {isActive ? describeOutlook(score, outlook, units) : 'The last score it had'}
+            {isActive ? describeOutlook(score, outlook, units) : 'Last recorded score'}
           </Text>
         </Column>
         {isActive && <ShootBadges warnings={warnings} />}
         {isActive && fetchedAt && (
           <Text variant="caption" color="textMuted">
             {formatUpdatedAgo(fetchedAt, now)}
-            {!isOwnShoot && ' · By its owner’s preferences'}
+            {!isOwnShoot && ' · Owner’s preferences'}
           </Text>
         )}
       </Column>
@@ -83,28 +84,36 @@ const NO_SCORE_COPY = {
   tooEarly: {
     icon: Hourglass,
     title: 'No score yet',
-    message: 'It arrives 15 days before the shoot. The light times below won’t change.',
+    detail: 'It arrives 15 days before the shoot. The light times below won’t change.',
   },
   unavailable: {
     icon: CloudOff,
     title: 'No forecast right now',
-    message: 'The score appears as soon as the forecast loads. Light times need no connection.',
+    detail: 'The score appears as soon as the forecast loads. Light times need no connection.',
   },
 };
 
 export function NoScoreCard({ reason }: { reason: keyof typeof NO_SCORE_COPY }) {
-  const { icon, title, message } = NO_SCORE_COPY[reason];
   return (
     <Card>
-      <Row gap="md">
-        <IconTile icon={icon} tone="neutral" />
-        <Column flex>
-          <Text variant="heading">{title}</Text>
-          <Text variant="small" color="textMuted">
-            {message}
-          </Text>
-        </Column>
-      </Row>
+      <IconList items={[NO_SCORE_COPY[reason]]} tone="neutral" />
     </Card>
+  );
+}
+
+export function ScoreCardSkeleton() {
+  return (
+    <Skeleton label="Loading the score">
+      <Card>
+        <Column gap="md">
+          <Row justify="space-between">
+            <SkeletonBlock width={56} height={40} />
+            <SkeletonBlock width={104} height={52} radius={12} />
+          </Row>
+          <SkeletonBlock width="55%" height={14} />
+          <SkeletonBlock width="35%" height={10} />
+        </Column>
+      </Card>
+    </Skeleton>
   );
 }

@@ -11,7 +11,7 @@ import {
 import { useFormatters } from '../../../../hooks/useFormatters';
 
 const TIME_COLUMN_FLEX = 1.5;
-const MAX_FONT_SCALE = 1.3;
+const MAX_FONT_SCALE = 1.15;
 
 interface WeatherColumn {
   factor: Factor;
@@ -73,9 +73,7 @@ export function ShootHours({ hours, timezone, showScores, isStale }: ShootHoursP
               ...columns.map(({ heading, formatValue }) => `${formatValue(weather)} ${heading}`),
             ].join(', ')}
           >
-            <Column flex={TIME_COLUMN_FLEX}>
-              <Text variant="label">{formatHour(start)}</Text>
-            </Column>
+            <TimeCell variant="label">{formatHour(start)}</TimeCell>
             {showScores && (
               <Column flex align="center">
                 <ScoreBadge score={score} size="small" muted={isStale} />
@@ -105,6 +103,14 @@ const TableRow = styled(Row)`
   padding: ${({ theme }) => `${theme.spacing.sm}px ${theme.spacing.lg}px`};
 `;
 
-const Cell = styled(Text).attrs({ maxFontSizeMultiplier: MAX_FONT_SCALE })`
+const Cell = styled(Text).attrs({
+  numberOfLines: 1,
+  adjustsFontSizeToFit: true,
+  maxFontSizeMultiplier: MAX_FONT_SCALE,
+})`
   flex: 1;
+`;
+
+const TimeCell = styled(Cell)`
+  flex: ${TIME_COLUMN_FLEX};
 `;

@@ -1,14 +1,16 @@
 import styled from 'styled-components/native';
 import { ScoreBars } from '../../../../components/charts/ScoreBars';
+import { ScoreBarsSkeleton } from '../../../../components/charts/ScoreBarsSkeleton';
 import {
+  AdaptiveRow,
   Card,
   Column,
+  joinPhrases,
   Row,
   ScoreBadge,
-  Skeleton,
-  SkeletonBlock,
   Text,
   TextButton,
+  useIsStacked,
 } from '../../../../components/ui';
 import {
   NO_WINDOW_LABELS,
@@ -39,12 +41,9 @@ interface DayScoresCardProps {
 export function DayScoresCard({ forecast, range, now, onSelectRange }: DayScoresCardProps) {
   const { scored, isLoading, isStale } = forecast;
   const { formatHour, formatTimeRange } = useFormatters(scored?.location.timezone);
+  const isStacked = useIsStacked();
   if (isLoading) {
-    return (
-      <Skeleton label="Loading the day’s scores">
-        <SkeletonBlock height={180} radius={16} />
-      </Skeleton>
-    );
+    return <ScoreBarsSkeleton label="Loading the day’s scores" />;
   }
 
   const day = scored?.days.find(({ start, end }) => start <= range.start && range.start < end);
@@ -62,6 +61,7 @@ export function DayScoresCard({ forecast, range, now, onSelectRange }: DayScores
 
   const { bestWindow, noWindowReason } = day;
   const { score, warnings } = scoreRange(scored.hours, range);
+  const warningLabels = warnings.map(warning => WARNING_LABELS[warning]);
   const windowSummary = bestWindow
     ? `Best window ${formatTimeRange(bestWindow)}`
     : `No window · ${NO_WINDOW_LABELS[noWindowReason ?? 'noData']}`;
@@ -74,11 +74,11 @@ export function DayScoresCard({ forecast, range, now, onSelectRange }: DayScores
   return (
     <Card>
       <Column gap="md">
-        <Row gap="sm" justify="space-between">
-          <Column flex>
+        <AdaptiveRow gap="sm">
+          <Column flex={!isStacked}>
             <Text variant="label">{formatDate(day.localDate, 'long')}</Text>
             <Text variant="caption" color="textMuted">
-              {windowSummary}
+              {joinPhrases(windowSummary)}
             </Text>
           </Column>
           {bestWindow && (
@@ -87,7 +87,7 @@ export function DayScoresCard({ forecast, range, now, onSelectRange }: DayScores
               onPress={() => onSelectRange(getPrefillRange(bestWindow, now))}
             />
           )}
-        </Row>
+        </AdaptiveRow>
         <ScoreBars
           bars={bars}
           muted={isStale || needsBetterOption({ score, warnings })}
@@ -96,10 +96,8 @@ export function DayScoresCard({ forecast, range, now, onSelectRange }: DayScores
         {score !== null && (
           <Row gap="sm">
             <ScoreBadge score={score} size="small" muted={isStale} />
-            <Text variant="small" color={warnings.length > 0 ? 'warning' : 'textMuted'}>
-              {[formatTimeRange(range), ...warnings.map(warning => WARNING_LABELS[warning])].join(
-                ' · ',
-              )}
+            <Text variant="small" color={warnings.length > 0 ? 'danger' : 'textMuted'}>
+              {joinPhrases([formatTimeRange(range), ...warningLabels].join(' · '))}
             </Text>
           </Row>
         )}
@@ -109,5 +107,6 @@ export function DayScoresCard({ forecast, range, now, onSelectRange }: DayScores
 }
 
 const InlineButton = styled(TextButton)`
+  align-items: flex-start;
   margin: -${({ theme }) => theme.spacing.xs}px 0;
 `;

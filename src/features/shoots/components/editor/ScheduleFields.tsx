@@ -1,5 +1,12 @@
 import { useState } from 'react';
-import { Column, FieldError, PressableField, Row, Text } from '../../../../components/ui';
+import {
+  AdaptiveRow,
+  Column,
+  FieldError,
+  PressableField,
+  Text,
+  useIsStacked,
+} from '../../../../components/ui';
 import { findEndError, formatShootDate } from '../../../../domain/shoots';
 import { HOUR_MS } from '../../../../domain/time';
 import { useFormatters } from '../../../../hooks/useFormatters';
@@ -19,6 +26,7 @@ export function ScheduleFields({ form, hasPastStart, now }: ScheduleFieldsProps)
   const { range, timezone } = form;
   const { formatTime, formatZoneLabel } = useFormatters(timezone);
   const [openField, setOpenField] = useState<'start' | 'end'>();
+  const isStacked = useIsStacked();
   const zoneLabel = formatZoneLabel(range.start);
   const errors = {
     start: hasPastStart
@@ -37,18 +45,18 @@ export function ScheduleFields({ form, hasPastStart, now }: ScheduleFieldsProps)
 
   return (
     <Column gap="sm">
-      <Row gap="sm" align="flex-start">
+      <AdaptiveRow gap="sm" align="flex-start">
         {(['start', 'end'] as const).map(name => (
-          <Column key={name} flex>
+          <Column key={name} flex={!isStacked}>
             <PressableField
               label={FIELD_LABELS[name]}
-              value={`${formatShootDate(range[name], timezone, now)}\n${formatTime(range[name])}`}
+              value={`${formatShootDate(range[name], timezone, now)}${isStacked ? ', ' : '\n'}${formatTime(range[name])}`}
               invalid={errors[name] !== undefined}
               onPress={() => setOpenField(name)}
             />
           </Column>
         ))}
-      </Row>
+      </AdaptiveRow>
       <FieldError message={errors.start} />
       <FieldError message={errors.end} />
       {zoneLabel && (

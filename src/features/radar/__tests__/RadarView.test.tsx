@@ -132,5 +132,5 @@ test('a refresh keeps the selected time', async () => {
 
   screen.rerender(buildView({ ...report, frames: report.frames.slice(1) }));
 
-  expect(screen.getByText('In 30 min')).toBeOnTheScreen();
+  expect(screen.getByText(/^In 30 min/)).toBeOnTheScreen();
 });

@@ -8,6 +8,7 @@ import (
 	"io"
 	"os"
 	"os/signal"
+	"runtime/debug"
 	"syscall"
 
 	"github.com/caarlos0/env/v11"
@@ -16,12 +17,18 @@ import (
 	"sunslate.app/server/internal/database"
 )
 
+// defaultMemoryLimitBytes makes the garbage collector keep the process under 256 MB in a burst.
+const defaultMemoryLimitBytes = 160 << 20
+
 var errUsage = errors.New("usage: server [grant-pro <email> <YYYY-MM-DD>]")
 
 // command runs on a migrated database and writes its log or result to output.
 type command func(ctx context.Context, settings config.Config, db *database.DB, output io.Writer) error
 
 func main() {
+	if os.Getenv("GOMEMLIMIT") == "" {
+		debug.SetMemoryLimit(defaultMemoryLimitBytes)
+	}
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	err := run(ctx, os.Args[1:], env.ToMap(os.Environ()), os.Stdout)
 	stop()

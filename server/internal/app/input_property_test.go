@@ -11,7 +11,6 @@ import (
 	"github.com/stretchr/testify/require"
 	"pgregory.net/rapid"
 
-	"sunslate.app/server/dev/weathertest"
 	"sunslate.app/server/internal/api"
 	"sunslate.app/server/internal/apptest"
 )
@@ -26,7 +25,7 @@ type populatedAccount struct {
 }
 
 func newPopulatedAccount(t *testing.T) populatedAccount {
-	board := weathertest.New(t).NewBoard()
+	board := newServerWithEveryProvider(t).NewBoard()
 	return populatedAccount{User: board.Owner, idsByCollection: map[string][]string{
 		"boards":     {board.ID.String(), board.AddMember(api.BoardRoleEditor).ID.String()},
 		"categories": {board.Owner.CreateCategory("Brand").ID.String()},

@@ -40,6 +40,8 @@ type Options[V any] struct {
 	ValidateUpdate func(previous, next V) error
 	// GetRefreshTime, if set, replaces TTL for a value that knows when it becomes outdated.
 	GetRefreshTime func(V) time.Time
+	// GetExpiryTime, if set, replaces MaxAge for a value that is derived from older data.
+	GetExpiryTime func(V) time.Time
 }
 
 // Entry is a cached value. Value is shared between callers and must not be modified.

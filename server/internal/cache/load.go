@@ -79,6 +79,9 @@ func (c *Cache[V]) buildRecord(value V) record {
 	if c.options.GetRefreshTime != nil {
 		fresh.refreshAt = c.options.GetRefreshTime(value)
 	}
+	if c.options.GetExpiryTime != nil {
+		fresh.expiresAt = c.options.GetExpiryTime(value)
+	}
 	return fresh
 }
 

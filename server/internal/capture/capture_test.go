@@ -5,6 +5,7 @@ import (
 	"errors"
 	"io"
 	"net/http"
+	"os"
 	"path"
 	"strings"
 	"testing"
@@ -123,6 +124,18 @@ func TestOversizedUploadIsRefused(t *testing.T) {
 	response := board.Owner.Put(newCapturePath(shoot), apptest.NewCaptureForm(t, apptest.Object{"image": content}))
 
 	response.RequireError(http.StatusRequestEntityTooLarge, "body_too_large")
+}
+
+func TestUploadLeavesNoTemporaryFile(t *testing.T) {
+	_, board, shoot := newBoardShoot(t)
+	temporaryDirectory := t.TempDir()
+	t.Setenv("TMPDIR", temporaryDirectory)
+
+	attachCapture(t, board.Owner, shoot)
+
+	entries, err := os.ReadDir(temporaryDirectory)
+	require.NoError(t, err)
+	assert.Empty(t, entries)
 }
 
 func TestShootLimitHoldsUnderConcurrentUploads(t *testing.T) {

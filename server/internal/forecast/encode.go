@@ -13,10 +13,11 @@ import (
 
 // encodedForecast is a forecast in the form in which it is sent.
 type encodedForecast struct {
-	gzipBody []byte
-	// checksum identifies the content. Every replica computes the same one.
-	checksum  string
-	refreshAt time.Time
+	GzipBody []byte
+	// Checksum identifies the content. Every replica computes the same one.
+	Checksum  string
+	FetchedAt time.Time
+	RefreshAt time.Time
 }
 
 func encodeForecast(forecast *weather.Forecast, refreshAt time.Time) (encodedForecast, error) {
@@ -29,5 +30,5 @@ func encodeForecast(forecast *weather.Forecast, refreshAt time.Time) (encodedFor
 		return encodedForecast{}, fmt.Errorf("compress forecast: %w", err)
 	}
 	checksum := fmt.Sprintf("%.12x", sha256.Sum256(body.Bytes()))
-	return encodedForecast{gzipBody: bytes.Clone(body.Bytes()), checksum: checksum, refreshAt: refreshAt}, nil
+	return encodedForecast{GzipBody: bytes.Clone(body.Bytes()), Checksum: checksum, FetchedAt: forecast.FetchedAt, RefreshAt: refreshAt}, nil
 }

@@ -38,6 +38,18 @@ func TestProviderFailureKeepsTheLastGoodForecast(t *testing.T) {
 	}
 }
 
+func TestStaleForecastExpiresThreeDaysAfterItsFetch(t *testing.T) {
+	server := weathertest.New(t)
+	user := server.NewFreeUser()
+	getParisForecast(user)
+	server.Upstream.SetHandler(seriesPath, failureResponses["server error"])
+
+	server.Clock.Advance(71 * time.Hour)
+	user.Get(parisPath).RequireStatus(http.StatusOK)
+	server.Clock.Advance(time.Hour)
+	user.Get(parisPath).RequireError(http.StatusServiceUnavailable, "provider_unavailable")
+}
+
 func TestProviderFailureWithoutOlderDataIs503AndIsNotRetriedAtOnce(t *testing.T) {
 	server := weathertest.New(t)
 	user := server.NewFreeUser()

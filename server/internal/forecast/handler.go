@@ -45,21 +45,21 @@ type encodedResponse struct {
 func (r encodedResponse) VisitGetForecastResponse(writer http.ResponseWriter) error {
 	header := writer.Header()
 	// The tag is weak because it names both the compressed and the plain body.
-	header.Set("ETag", `W/"`+r.forecast.checksum+`"`)
+	header.Set("ETag", `W/"`+r.forecast.Checksum+`"`)
 	header.Set("Cache-Control", "private, no-cache")
 	header.Add("Vary", "Accept-Encoding")
-	if strings.Contains(r.requestHeader.Get("If-None-Match"), r.forecast.checksum) {
+	if strings.Contains(r.requestHeader.Get("If-None-Match"), r.forecast.Checksum) {
 		writer.WriteHeader(http.StatusNotModified)
 		return nil
 	}
 
 	header.Set("Content-Type", "application/json")
 	if !strings.Contains(r.requestHeader.Get("Accept-Encoding"), "gzip") {
-		return writeDecompressed(writer, r.forecast.gzipBody)
+		return writeDecompressed(writer, r.forecast.GzipBody)
 	}
 	header.Set("Content-Encoding", "gzip")
-	header.Set("Content-Length", strconv.Itoa(len(r.forecast.gzipBody)))
-	_, err := writer.Write(r.forecast.gzipBody)
+	header.Set("Content-Length", strconv.Itoa(len(r.forecast.GzipBody)))
+	_, err := writer.Write(r.forecast.GzipBody)
 	return err
 }
 

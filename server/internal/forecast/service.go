@@ -4,7 +4,8 @@ package forecast
 
 import (
 	"context"
-	"runtime"
+	"crypto/sha256"
+	"fmt"
 	"slices"
 	"time"
 
@@ -23,6 +24,8 @@ const (
 	maxAge = 3 * 24 * time.Hour
 	// ensembleMaxWait is how long a slow ensemble may delay a forecast that is otherwise ready.
 	ensembleMaxWait = 3 * time.Second
+	// maxConcurrentBuilds bounds the memory of a burst of misses, each of which needs megabytes.
+	maxConcurrentBuilds = 16
 )
 
 // SeriesProvider supplies the 16-day forecast.
@@ -44,9 +47,7 @@ type Service struct {
 	seriesCache      *cache.Cache[weather.Series]
 	ensembleCache    *cache.Cache[weather.Ensemble]
 	encodedCache     *cache.Cache[encodedForecast]
-	// encoderSlots bounds the memory of a burst of misses: each encoding needs over a megabyte,
-	// and more encodings than processors would not finish sooner.
-	encoderSlots *semaphore.Weighted
+	buildSlots       *semaphore.Weighted
 }
 
 // NewService returns a service that caches in store.
@@ -54,7 +55,7 @@ func NewService(store *cache.Store, series SeriesProvider, ensemble EnsembleProv
 	return &Service{
 		seriesProvider:   series,
 		ensembleProvider: ensemble,
-		encoderSlots:     semaphore.NewWeighted(int64(runtime.GOMAXPROCS(0))),
+		buildSlots:       semaphore.NewWeighted(maxConcurrentBuilds),
 		seriesCache: cache.New(store, cache.Options[weather.Series]{
 			Name:           "forecast",
 			BaseURL:        series.Source().BaseURL,
@@ -70,12 +71,13 @@ func NewService(store *cache.Store, series SeriesProvider, ensemble EnsembleProv
 			MaxWait:        ensembleMaxWait,
 			ValidateUpdate: func(previous, next weather.Ensemble) error { return validateUpdate(previous.Steps, next.Steps) },
 		}),
-		encodedCache: cache.NewInMemory(store, cache.Options[encodedForecast]{
-			Name:           "encoded_forecast",
+		encodedCache: cache.New(store, cache.Options[encodedForecast]{
+			// A body has data from both providers, so its key depends on both addresses.
+			Name:           fmt.Sprintf("encoded_forecast_%.4x", sha256.Sum256([]byte(ensemble.Source().BaseURL))),
 			BaseURL:        series.Source().BaseURL,
-			TTL:            seriesTTL,
-			GetRefreshTime: func(encoded encodedForecast) time.Time { return encoded.refreshAt },
-		}, func(encoded encodedForecast) int { return cap(encoded.gzipBody) }),
+			GetRefreshTime: func(encoded encodedForecast) time.Time { return encoded.RefreshAt },
+			GetExpiryTime:  func(encoded encodedForecast) time.Time { return encoded.FetchedAt.Add(maxAge) },
+		}),
 	}
 }
 
@@ -106,18 +108,18 @@ func (s *Service) GetShortRangeForecast(ctx context.Context, cell geo.Cell) (*we
 	return s.buildForecast(inputs{series: series}), nil
 }
 
-// getEncodedForecast returns the response body of GET /forecast. Encoding costs far more than the
-// rest of a request, so the body is kept for as long as its inputs are.
+// getEncodedForecast returns the response body of GET /forecast. Building one costs far more than
+// the rest of a request, so bodies are cached too, and a cached one never waits for a build slot.
 func (s *Service) getEncodedForecast(ctx context.Context, cell geo.Cell) (encodedForecast, error) {
 	entry, err := s.encodedCache.Get(ctx, cell.Key(), func(ctx context.Context) (encodedForecast, error) {
+		if err := s.buildSlots.Acquire(ctx, 1); err != nil {
+			return encodedForecast{}, fmt.Errorf("wait for a build slot: %w", err)
+		}
+		defer s.buildSlots.Release(1)
 		entries, err := s.getInputs(ctx, cell)
 		if err != nil {
 			return encodedForecast{}, err
 		}
-		if err := s.encoderSlots.Acquire(ctx, 1); err != nil {
-			return encodedForecast{}, err
-		}
-		defer s.encoderSlots.Release(1)
 		refreshAt := slices.MinFunc([]time.Time{entries.series.RefreshAt, entries.ensemble.RefreshAt}, time.Time.Compare)
 		return encodeForecast(s.buildForecast(entries), refreshAt)
 	})

@@ -57,7 +57,11 @@ func (p Publisher) PublishShootsChanged(ctx context.Context, shootIDs ...uuid.UU
 	if len(shootIDs) == 1 {
 		event.ShootID = &shootIDs[0]
 	}
-	return p.publish(ctx, event, gorm.Expr("SELECT DISTINCT user_id FROM shoot_access WHERE shoot_id IN ?", shootIDs))
+	// Shoots with the same board and owner have the same readers, so one of them is enough.
+	const readersQuery = `
+		SELECT DISTINCT user_id FROM shoot_access
+		WHERE shoot_id = ANY (ARRAY (SELECT DISTINCT ON (board_id, owner_id) id FROM shoots WHERE id IN ?))`
+	return p.publish(ctx, event, gorm.Expr(readersQuery, shootIDs))
 }
 
 func (p Publisher) publish(ctx context.Context, event api.LiveEvent, recipients clause.Expr) error {

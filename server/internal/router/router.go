@@ -48,6 +48,7 @@ func New(options Options) (*gin.Engine, error) {
 		gin.CustomRecoveryWithWriter(nil, reportPanic),
 		limitByAddress(options.AddressLimiter),
 		authenticate(options.Authenticator),
+		limitBodies(),
 		validateRequest,
 	)
 	return engine, nil

@@ -51,7 +51,6 @@ func validateInstant(value string) error {
 
 func validateRequest(c *gin.Context) {
 	matched := getOperation(c)
-	c.Request.Body = http.MaxBytesReader(c.Writer, c.Request.Body, matched.maxBodyBytes)
 	if err := validateSchema(c, matched); err != nil {
 		abortWithError(c, err)
 		return

@@ -34,6 +34,8 @@ type RangeScore struct {
 	Subscores Subscores
 	// Warnings has every warning within the range, the most disruptive first. It is never nil.
 	Warnings []Factor
+	// Hours are the hours behind Score, and nil without one.
+	Hours []Hour
 }
 
 // GetDayBounds returns date from midnight to midnight, or from noon to noon for astro.
@@ -96,7 +98,7 @@ func (s Scorer) ScoreRange(start, end time.Time) RangeScore {
 	if scoredDuration == 0 || scoredDuration != interval.Duration() {
 		return RangeScore{Warnings: collectWarnings(hours)}
 	}
-	return RangeScore{Score: roundScore(score), HasScore: true, Subscores: subscores, Warnings: collectWarnings(hours)}
+	return RangeScore{Score: roundScore(score), HasScore: true, Subscores: subscores, Warnings: collectWarnings(hours), Hours: hours}
 }
 
 func collectWarnings(hours []Hour) []Factor {

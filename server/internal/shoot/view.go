@@ -3,13 +3,11 @@ package shoot
 import (
 	"context"
 	"fmt"
-	"math"
 	"time"
 
 	"github.com/google/uuid"
 
 	"sunslate.app/server/internal/api"
-	"sunslate.app/server/internal/scoring"
 	"sunslate.app/server/internal/shootscore"
 	"sunslate.app/server/internal/timezone"
 )
@@ -17,7 +15,7 @@ import (
 const viewColumns = `
 	shoots.id, owner_id, board_id, category_id, title, notes, shoots.shoot_type, cancelled,
 	locations.id AS location_id, location_name, location_lat, location_lon, location_timezone,
-	start_at, end_at, saved_as_done, updated_at, updated_by_id, score_state,
+	start_at, end_at, saved_as_done, updated_at, updated_by_id, score_state -> 'summary' AS score_summary,
 	categories.name AS category_name, categories.color AS category_color,
 	users.display_name AS updated_by_name, can_edit, notify_pre_shoot, notify_score_change`
 
@@ -25,9 +23,9 @@ const viewColumns = `
 type view struct {
 	ID            uuid.UUID
 	OwnerID       uuid.UUID
-	Fields        Fields            `gorm:"embedded"`
-	Toggles       Toggles           `gorm:"embedded"`
-	ScoreState    *shootscore.State `gorm:"serializer:json"`
+	Fields        Fields              `gorm:"embedded"`
+	Toggles       Toggles             `gorm:"embedded"`
+	ScoreSummary  *shootscore.Summary `gorm:"serializer:json"`
 	CategoryName  string
 	CategoryColor string
 	CanEdit       bool
@@ -85,8 +83,12 @@ func (v view) toResponse(now time.Time) (api.Shoot, error) {
 	if v.UpdatedByID.Valid {
 		response.UpdatedBy = &api.ShootAuthor{ID: v.UpdatedByID.UUID, DisplayName: v.UpdatedByName}
 	}
-	if v.ScoreState != nil {
-		addScore(&response, *v.ScoreState)
+	if summary := v.ScoreSummary; summary != nil {
+		response.LastScore = &summary.Score
+		response.ForecastFetchedAt = &summary.ForecastFetchedAt
+		response.Warnings = summary.Warnings
+		response.PrecipProb = summary.PrecipProb
+		response.Trend = summary.Trend
 	}
 	return response, nil
 }
@@ -96,24 +98,4 @@ func toPointer(id uuid.NullUUID) *uuid.UUID {
 		return nil
 	}
 	return &id.UUID
-}
-
-func addScore(response *api.Shoot, state shootscore.State) {
-	response.LastScore = &state.Latest.Score
-	response.ForecastFetchedAt = &state.ForecastFetchedAt
-	if rain, exists := state.Latest.Readings[scoring.FactorRain]; exists {
-		response.PrecipProb = new(int(math.Round(rain.Value)))
-	}
-	for _, warning := range state.Latest.Warnings {
-		response.Warnings = append(response.Warnings, api.ShootFactor(warning))
-	}
-
-	change := shootscore.Change{Previous: state.First, Current: state.Latest}
-	if change.Delta() == 0 {
-		return
-	}
-	response.Trend = &api.ScoreTrend{Delta: change.Delta()}
-	if cause, exists := change.FindCause(); exists {
-		response.Trend.Cause = &api.FactorChange{Factor: api.FactorChangeFactor(cause.Factor), From: cause.From, To: cause.To}
-	}
 }

@@ -45,7 +45,7 @@ func assessInterval(scorer scoring.Scorer, interval astronomy.Interval) (Assessm
 
 	// A missing value is NaN, which propagates through max and addition.
 	var rain, wind, cloud, temp float64
-	for _, hour := range scorer.ScoreHours(interval.Start, interval.End) {
+	for _, hour := range rangeScore.Hours {
 		share := hour.Overlap(interval).Seconds() / interval.Duration().Seconds()
 		rain = max(rain, getValueOrNaN(hour.Weather.PrecipProb))
 		wind = max(wind, getValueOrNaN(hour.Weather.Wind))

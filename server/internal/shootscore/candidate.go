@@ -67,6 +67,7 @@ func (c candidate) computeUpdate(forecast *weather.Forecast, owner preference.Pr
 	}
 
 	next, change := advanceState(previous, observed, noticeTiming{now: now, shootStart: c.StartAt, lastNoticeAt: c.LastNoticeAt})
+	next.Summary = summarizeState(next)
 	if reflect.DeepEqual(previous, &next) {
 		return nil, nil
 	}

@@ -25,6 +25,9 @@ type State struct {
 	Notified Assessment `json:"notified"`
 	// Deferred is the assessment before a change whose notice minNoticeInterval suppressed.
 	Deferred *Assessment `json:"deferred,omitempty"`
+
+	// Summary is derived from the fields above, so that listing shoots need not decode them.
+	Summary Summary `json:"summary"`
 }
 
 // observation is the result of scoring a shoot once.

@@ -1,5 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import styled from 'styled-components/native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { type Tone, withOpacity } from '../../theme';
 import { Button } from './Button';
 import { Column, Row } from './Flex';
@@ -7,7 +8,6 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
 import type { Action, IconComponent } from './types';
-import { useAnnouncement } from './useAnnouncement';
 import { useIsStacked } from './useIsStacked';
 
 interface BannerProps {

@@ -1,10 +1,10 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useWindowDimensions } from 'react-native';
 import { useTheme } from 'styled-components/native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Row } from './Flex';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { useAnnouncement } from './useAnnouncement';
 
 /** Renders nothing without a `message`. */
 export function FieldError({ message }: { message?: string }) {

@@ -11,13 +11,13 @@ import { type PropsWithChildren, type ReactNode, useEffect, useRef, useState } f
 import { Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled, { useTheme } from 'styled-components/native';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { Row } from './Flex';
 import { IconButton } from './IconButton';
 import { Footer } from './Screen';
 import { registerOpenSheet } from './SheetHost';
 import { Text } from './Text';
-import { useAndroidBack } from './useAndroidBack';
-import { useKeyboardHeight } from './useKeyboardHeight';
 
 interface SheetProps extends PropsWithChildren {
   visible: boolean;

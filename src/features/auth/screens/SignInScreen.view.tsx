@@ -3,7 +3,7 @@ import type { Credentials } from '../../../api/generated';
 import { BrandMark } from '../../../components/BrandMark';
 import { FailureBanner } from '../../../components/FailureBanner';
 import { Button, Column, FormTextField, Screen, Text, TextButton } from '../../../components/ui';
-import { useKeyboardHeight } from '../../../components/ui/useKeyboardHeight';
+import { useKeyboardHeight } from '../../../hooks/useKeyboardHeight';
 import type { Submission } from '../../../hooks/useSubmission';
 import { useSubmissionForm } from '../../../hooks/useSubmissionForm';
 import { EMBLEM_SIZE } from '../components/AuthPage';

@@ -30,10 +30,10 @@ function VisiblePicker({ place, onSelect, onClose, canManage }: LocationPickerPr
   const navigation = useNavigation();
   const { locations, isLoading, error, refetch } = useSavedLocations();
   const { savePlace } = useSavePlace();
-  const { locate, isLocating, failure, openSettings } = useCurrentPlace();
+  const { locatePlace, isLocating, failure, openSettings } = useCurrentPlace();
 
   async function handleLocate() {
-    const currentPlace = await locate();
+    const currentPlace = await locatePlace();
     if (currentPlace) {
       onClose();
       onSelect(currentPlace);

@@ -23,7 +23,7 @@ export function PlaceSearch({ onSelectPlace, canSave }: PlaceSearchProps) {
   const { state, retry } = usePlaceSearch(text);
   const { locations } = useSavedLocations();
   const { savePlace, savingPlace } = useSavePlace();
-  const { locate, isLocating, failure, openSettings } = useCurrentPlace();
+  const { locatePlace, isLocating, failure, openSettings } = useCurrentPlace();
 
   function handleSelect(place: Place) {
     onSelectPlace(toPlace(findSamePosition(locations, place) ?? place));
@@ -36,7 +36,7 @@ export function PlaceSearch({ onSelectPlace, canSave }: PlaceSearchProps) {
   }
 
   async function handleLocate() {
-    const place = await locate();
+    const place = await locatePlace();
     if (canSave) {
       setCurrentPlace(place);
     } else if (place) {

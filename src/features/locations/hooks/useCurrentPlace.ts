@@ -33,12 +33,12 @@ export function useCurrentPlace() {
    * Resolves to undefined after a failure. It also does so after the component has unmounted, so
    * that a slow fix cannot replace a place that the user has chosen since.
    */
-  async function locate(): Promise<Place | undefined> {
+  async function locatePlace(): Promise<Place | undefined> {
     setFailure(undefined);
     setIsLocating(true);
     const place = await requestPlace().finally(() => setIsLocating(false));
     return isMounted.current ? place : undefined;
   }
 
-  return { locate, isLocating, failure, openSettings: () => systemSettings.openAppSettings() };
+  return { locatePlace, isLocating, failure, openSettings: () => systemSettings.openAppSettings() };
 }

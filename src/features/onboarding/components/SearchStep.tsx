@@ -1,7 +1,7 @@
 import type { Place } from '../../../api/generated';
 import { PageIntro } from '../../../components/PageIntro';
 import { Screen, TextButton } from '../../../components/ui';
-import { useKeyboardHeight } from '../../../components/ui/useKeyboardHeight';
+import { useKeyboardHeight } from '../../../hooks/useKeyboardHeight';
 import type { PositionFailure } from '../../../services/geolocation';
 import { PlaceSearch } from '../../locations';
 import { StepHeader } from './StepHeader';

@@ -2,7 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { IconButton, Row } from '../../../components/ui';
-import { useAndroidBack } from '../../../components/ui/useAndroidBack';
+import { useAndroidBack } from '../../../hooks/useAndroidBack';
 
 const STEP_NUMBERS = [1, 2, 3];
 

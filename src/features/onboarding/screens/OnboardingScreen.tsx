@@ -15,7 +15,7 @@ function getPreviousStep(step: OnboardingStep): OnboardingStep {
 export function OnboardingScreen() {
   const user = useCurrentUser();
   const { selectPlace } = useSelectedPlace();
-  const { locate, isLocating, failure: positionFailure } = useCurrentPlace();
+  const { locatePlace, isLocating, failure: positionFailure } = useCurrentPlace();
   const { mutateAsync: updatePreferences } = useUpdatePreferences();
   const { mutateAsync: updateUser } = useUpdateUser();
   const [step, setStep] = useState<OnboardingStep>('shootType');
@@ -32,7 +32,7 @@ export function OnboardingScreen() {
   }
 
   async function requestPosition() {
-    const place = await locate();
+    const place = await locatePlace();
     if (place) {
       continueWithPlace(place);
     } else {

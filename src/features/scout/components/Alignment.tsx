@@ -4,9 +4,9 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import styled from 'styled-components/native';
 import { useStore } from 'zustand';
 import { Button, IconButton, Row, TextButton } from '../../../components/ui';
-import { useAndroidBack } from '../../../components/ui/useAndroidBack';
 import { createViewpoint, getDragCorrection, type Size } from '../../../domain/projection';
 import type { SkyBody } from '../../../domain/scout';
+import { useAndroidBack } from '../../../hooks/useAndroidBack';
 import { addCorrection, type AttitudeStore } from '../attitudeStore';
 import { HudPanel, HudText } from './Hud';
 

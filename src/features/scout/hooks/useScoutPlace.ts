@@ -9,13 +9,13 @@ import { useCurrentPlace } from '../../locations';
  */
 export function useScoutPlace(canLocate: boolean) {
   const { place: forecastPlace, isLoading } = useSelectedPlace();
-  const { locate, isLocating, failure } = useCurrentPlace();
+  const { locatePlace, isLocating, failure } = useCurrentPlace();
   const [chosenPlace, choosePlace] = useState<Place>();
   const [currentPlace, setCurrentPlace] = useState<Place>();
 
   const updatePosition = useEffectEvent(async () => {
     if (!isLocating && !failure) {
-      const locatedPlace = await locate();
+      const locatedPlace = await locatePlace();
       setCurrentPlace(previousPlace => locatedPlace ?? previousPlace);
     }
   });

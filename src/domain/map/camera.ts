@@ -1,4 +1,4 @@
-import type { Coordinates } from '../geo';
+import { toRadians, type Coordinates } from '../geo';
 import { BASE_MAP } from './baseMap';
 
 /** A Web Mercator position. The world runs from 0 to 1, eastward and southward, and repeats in x. */
@@ -20,7 +20,7 @@ export function getWorldSize(zoom: number): number {
 }
 
 export function toWorldPoint({ lat, lon }: Coordinates): WorldPoint {
-  const northing = Math.asinh(Math.tan((lat * Math.PI) / 180));
+  const northing = Math.asinh(Math.tan(toRadians(lat)));
   return { x: lon / 360 + 0.5, y: 0.5 - northing / (2 * Math.PI) };
 }
 

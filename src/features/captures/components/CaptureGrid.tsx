@@ -1,12 +1,9 @@
-import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
-import { Row, Text, Touchable } from '../../../components/ui';
+import { Row, Text, Touchable, useWidthClass } from '../../../components/ui';
 import type { CaptureItem } from '../hooks/useCaptureItems';
 import { CaptureImage } from './CaptureImage';
 
 const THUMBNAIL_HEIGHT = 144;
-/** The screen width, at the default text size, that fits three captions without wrapping. */
-const MIN_THREE_COLUMN_WIDTH = 375;
 
 interface CaptureGridProps {
   items: CaptureItem[];
@@ -15,8 +12,7 @@ interface CaptureGridProps {
 }
 
 export function CaptureGrid({ items, disabled, onSelect }: CaptureGridProps) {
-  const { width, fontScale } = useWindowDimensions();
-  const columnCount = width / fontScale >= MIN_THREE_COLUMN_WIDTH ? 3 : 2;
+  const columnCount = useWidthClass() === 'regular' ? 3 : 2;
   return (
     <Grid wrap align="flex-start">
       {items.map(item => (
@@ -27,7 +23,7 @@ export function CaptureGrid({ items, disabled, onSelect }: CaptureGridProps) {
           $columnCount={columnCount}
           onPress={() => onSelect(item)}
         >
-          <CaptureImage imageUri={item.imageUri} height={THUMBNAIL_HEIGHT} resizeMode="cover" />
+          <CaptureImage imageUri={item.imageUri} height={THUMBNAIL_HEIGHT} isThumbnail />
           <Name variant="caption" weight="semibold" numberOfLines={1}>
             {item.capture.locationName}
           </Name>

@@ -1,16 +1,18 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { ActivityIndicator, Image, StyleSheet } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
+import { ThemeTint } from '../../../components/ThemeTint';
 import { Icon } from '../../../components/ui';
 import type { CaptureItem } from '../hooks/useCaptureItems';
 
 interface CaptureImageProps {
   imageUri: CaptureItem['imageUri'];
   height: number;
-  resizeMode: 'cover' | 'contain';
+  /** A thumbnail is cropped and takes the theme's tint. */
+  isThumbnail?: boolean;
 }
 
-export function CaptureImage({ imageUri, height, resizeMode }: CaptureImageProps) {
+export function CaptureImage({ imageUri, height, isThumbnail }: CaptureImageProps) {
   const { colors } = useTheme();
   return (
     <Frame $height={height} $hasImage={Boolean(imageUri)}>
@@ -21,11 +23,12 @@ export function CaptureImage({ imageUri, height, resizeMode }: CaptureImageProps
       {imageUri ? (
         <Image
           source={{ uri: imageUri }}
-          resizeMode={resizeMode}
+          resizeMode={isThumbnail ? 'cover' : 'contain'}
           resizeMethod="resize"
           style={StyleSheet.absoluteFill}
         />
       ) : null}
+      {isThumbnail && imageUri ? <ThemeTint /> : null}
     </Frame>
   );
 }

@@ -24,11 +24,7 @@ export function CaptureSheet({ item, uploaderName, ...sheetProps }: CaptureSheet
       {item.imageUri === null && (
         <Banner message="The image didn’t load. Check your connection and open it again." />
       )}
-      <CaptureImage
-        imageUri={item.imageUri}
-        height={height * IMAGE_SHARE_OF_WINDOW}
-        resizeMode="contain"
-      />
+      <CaptureImage imageUri={item.imageUri} height={height * IMAGE_SHARE_OF_WINDOW} />
     </Sheet>
   );
 }

@@ -97,13 +97,13 @@ test('every frame is preloaded', async () => {
 
 test('a frame that fails to load is reported until Retry succeeds', async () => {
   const prefetch = await renderRadar(() => Promise.reject(new Error('status 503')));
-  expect(screen.getByText('This frame did not load')).toBeOnTheScreen();
+  expect(screen.getByText('This frame didn’t load')).toBeOnTheScreen();
   prefetch.mockResolvedValue(true);
 
   fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
   await advanceTime(50);
 
-  expect(screen.queryByText('This frame did not load')).toBeNull();
+  expect(screen.queryByText('This frame didn’t load')).toBeNull();
 });
 
 test.each([

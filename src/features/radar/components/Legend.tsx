@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 import styled from 'styled-components/native';
 import type { RadarLegendStop } from '../../../api/generated';
+import { ThemeTint } from '../../../components/ThemeTint';
 import { Row, Text } from '../../../components/ui';
 import { useServices } from '../../../services';
-import { ThemeTint } from './ThemeTint';
 
 export function Legend({ stops }: { stops: RadarLegendStop[] }) {
   const { LinearGradient } = useServices();

@@ -17,7 +17,7 @@ export function MapHeader({ tool, children }: PropsWithChildren<{ tool: Tool }>)
       <SkyStatusBar />
       <View>
         <LinearGradient
-          colors={[withOpacity(water, 0.95), withOpacity(water, 0.7), withOpacity(water, 0)]}
+          colors={[water, withOpacity(water, 0.96), withOpacity(water, 0)]}
           locations={[0, 0.6, 1]}
           style={styles.scrim}
         />

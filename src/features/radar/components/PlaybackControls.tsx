@@ -28,15 +28,15 @@ export function PlaybackControls({ playback, frames, timezone, now }: PlaybackCo
 
   return (
     <>
-      <Row gap="sm">
-        <Column flex>
+      <Column>
+        <Row gap="sm" justify="space-between">
           <Text variant="title">{time}</Text>
-          <Text variant="small" color="textMuted" numberOfLines={1}>
-            {[offset, formatZoneLabel(frame.time)].filter(Boolean).join(' · ')}
-          </Text>
-        </Column>
-        <Badge {...badge} />
-      </Row>
+          <Badge {...badge} />
+        </Row>
+        <Text variant="small" color="textMuted" numberOfLines={1}>
+          {[offset, formatZoneLabel(frame.time)].filter(Boolean).join(' · ')}
+        </Text>
+      </Column>
       <Row gap="lg">
         <IconButton
           variant="solid"

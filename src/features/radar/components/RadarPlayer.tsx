@@ -2,6 +2,7 @@ import { useMemo, useRef, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ThemeProvider } from 'styled-components/native';
 import type { Place, RadarFrame, RadarReport } from '../../../api/generated';
+import { ThemeTint } from '../../../components/ThemeTint';
 import { Attribution, Banner, Column, Text } from '../../../components/ui';
 import {
   getInitialCamera,
@@ -22,7 +23,6 @@ import { CameraControls } from './CameraControls';
 import { Legend } from './Legend';
 import { MapHeader } from './MapHeader';
 import { PlaybackControls } from './PlaybackControls';
-import { ThemeTint } from './ThemeTint';
 
 const BASE_MAP_CREDIT = { text: 'Map: Natural Earth, GeoNames' };
 const FRAME_OPACITY = 0.78;
@@ -87,7 +87,7 @@ export function RadarPlayer({ tool, place, report, now }: RadarPlayerProps) {
           {frameTiles.isError && (
             <Banner
               tone="warning"
-              title="This frame did not load"
+              title="This frame didn’t load"
               message="Rain may be missing from the map."
               action={{ label: 'Retry', onPress: () => frameTiles.refetch() }}
             />

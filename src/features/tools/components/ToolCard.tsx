@@ -30,7 +30,7 @@ export function ToolCard({
   return (
     <Container
       padded={false}
-      aria-label={`${title}${isLocked ? ', Pro' : ''}. ${summary}`}
+      aria-label={`${title}. ${summary}${isLocked ? '. Pro' : ''}`}
       onPress={onPress}
     >
       <Picture aria-hidden>
@@ -44,11 +44,6 @@ export function ToolCard({
         >
           <Artwork />
         </Svg>
-        {isLocked && (
-          <BadgePosition>
-            <Badge label="Pro" tone="primary" icon={Lock} />
-          </BadgePosition>
-        )}
       </Picture>
       <Caption>
         <Text variant="heading">{title}</Text>
@@ -56,6 +51,11 @@ export function ToolCard({
           {summary}
         </Text>
       </Caption>
+      {isLocked && (
+        <BadgePosition>
+          <Badge label="Pro" tone="primary" icon={Lock} />
+        </BadgePosition>
+      )}
     </Container>
   );
 }

@@ -1,7 +1,7 @@
 import { useCalendarSync } from '../features/calendar';
 import { useNotificationSync } from '../features/notifications';
 import { usePlanSync } from '../features/paywall';
-import { useCountdownUpkeep } from '../features/scout';
+import { useCountdownLifecycle } from '../features/scout';
 import { useShootSync } from '../features/shoots';
 import { useUserRefresh } from '../hooks/useUserRefresh';
 
@@ -12,6 +12,6 @@ export function BackgroundTasks() {
   useShootSync();
   useNotificationSync();
   useCalendarSync();
-  useCountdownUpkeep();
+  useCountdownLifecycle();
   return null;
 }

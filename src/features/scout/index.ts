@@ -1,2 +1,2 @@
-export { useCountdownStore, useCountdownUpkeep } from './hooks/useCountdown';
+export { useCountdownStore, useCountdownLifecycle } from './hooks/useCountdown';
 export { SunScoutScreen } from './screens/SunScoutScreen';

@@ -3,7 +3,7 @@ import { renderHookWithProviders } from '../../../../dev/testing/renderWithProvi
 import { endSession } from '../../../api/session';
 import { formatTime, HOUR_MS } from '../../../domain/time';
 import type { CountdownOutcome } from '../../../services/countdown';
-import { useCountdown, useCountdownUpkeep } from '../hooks/useCountdown';
+import { useCountdown, useCountdownLifecycle } from '../hooks/useCountdown';
 
 const PHONE_CLOCK = { timezone: 'America/Phoenix', is24Hour: true };
 const sunrise = { title: 'Sunrise', detail: '13:24 UTC', time: Date.parse('2016-09-29T13:24Z') };
@@ -17,7 +17,7 @@ async function startBefore(hourCount: number, outcome: CountdownOutcome = 'start
   };
   const { result } = renderHookWithProviders(
     () => {
-      useCountdownUpkeep();
+      useCountdownLifecycle();
       return useCountdown();
     },
     { services: { countdown } },

@@ -56,7 +56,7 @@ export function useCountdown() {
 }
 
 /** Starts a distant countdown once it is near enough, and ends it after the event or at sign-out. */
-export function useCountdownUpkeep(): void {
+export function useCountdownLifecycle(): void {
   const { countdown } = useServices();
   const { target } = useCountdownStore();
   const isInForeground = useIsInForeground();

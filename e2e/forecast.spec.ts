@@ -14,7 +14,7 @@ function getHourRows(page: Page) {
 }
 
 function getFirstTemperature(page: Page) {
-  return getHourRows(page).first().getByText(/°$/);
+  return page.getByText(/°$/).first();
 }
 
 async function openHome(page: Page) {
@@ -110,7 +110,7 @@ test('a late bar in 30-day is low confidence', async ({ page }) => {
   await chart.click({ position: { x: 280, y: 150 } });
 
   await expect(chart).toHaveAttribute('aria-valuemax', '30');
-  await expect(chart).toHaveAttribute('aria-valuetext', /Low confidence$/);
+  await expect(chart).toHaveAttribute('aria-valuetext', /, Low confidence, /);
 });
 
 test('without a place, Forecast leads to the search', async ({ page }) => {

@@ -1,4 +1,4 @@
-/** The colours offered for categories. They are stored on the server, so no theme changes them. */
+/** The colours offered for categories. They are stored on the server, so all themes share them. */
 export const CATEGORY_COLORS = [
   { name: 'Rose', value: '#E0558A' },
   { name: 'Blue', value: '#3D63F5' },

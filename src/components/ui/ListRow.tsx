@@ -11,6 +11,8 @@ import { Touchable } from './Touchable';
 import type { IconComponent } from './types';
 import { useIsStacked } from './useIsStacked';
 
+const MAX_INLINE_VALUE_LENGTH = 24;
+
 const ACCESSORIES = {
   chevron: <Icon icon={ChevronRight} size={18} />,
   lock: <Icon icon={Lock} size={16} />,
@@ -48,7 +50,7 @@ export function ListRow({
   accessory = onPress && !destructive ? 'chevron' : 'none',
   ...accessibilityProps
 }: ListRowProps) {
-  const isStacked = useIsStacked();
+  const isStacked = useIsStacked() || (value?.length ?? 0) > MAX_INLINE_VALUE_LENGTH;
   const content = (
     <>
       {leading}

@@ -36,5 +36,6 @@ export { showToast, ToastHost } from './Toast';
 export { Touchable } from './Touchable';
 export type { Action, IconComponent } from './types';
 export { UnderlineTabs } from './UnderlineTabs';
+export { useFontScale } from './useFontScale';
 export { useIsStacked } from './useIsStacked';
 export { useWidthClass, type WidthClass } from './useWidthClass';

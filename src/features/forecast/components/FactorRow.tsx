@@ -1,7 +1,14 @@
-import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import { FACTOR_ICONS } from '../../../components/factorIcons';
-import { Column, getScoreTone, Icon, Row, Text, useIsStacked } from '../../../components/ui';
+import {
+  Column,
+  getScoreTone,
+  Icon,
+  Row,
+  Text,
+  useFontScale,
+  useIsStacked,
+} from '../../../components/ui';
 import { FACTOR_LABELS, type FactorExplanation } from '../../../domain/scoring';
 import { Meter } from './Meter';
 
@@ -14,7 +21,7 @@ export function FactorRow({
 }) {
   const { factor, reason, points, maxPoints } = explanation;
   const percent = maxPoints === 0 ? 0 : (100 * points) / maxPoints;
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const isStacked = useIsStacked();
   const meter = <Meter percent={percent} color={muted ? 'neutral' : getScoreTone(percent)} />;
 
@@ -47,5 +54,5 @@ export function FactorRow({
 }
 
 const Points = styled(Text)<{ $fontScale: number }>`
-  min-width: ${({ theme, $fontScale }) => 50 * Math.min($fontScale, theme.maxFontScales.small)}px;
+  min-width: ${({ $fontScale }) => 50 * $fontScale}px;
 `;

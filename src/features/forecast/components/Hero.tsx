@@ -42,7 +42,7 @@ export function Hero({ headline, onPlan, ...ringProps }: HeroProps) {
   );
 
   return (
-    <Container gap="sm" justify="center">
+    <Container gap="sm" justify="center" $endsWithText={isStacked && !window}>
       <Row gap={isCompact ? 'md' : 'lg'}>
         <ScoreRing size={isCompact ? 104 : 118} {...ringProps} />
         <Column flex>
@@ -65,9 +65,10 @@ export function Hero({ headline, onPlan, ...ringProps }: HeroProps) {
   );
 }
 
-const Container = styled(Column)`
+// The bottom padding keeps a last line of text off the bright horizon.
+const Container = styled(Column)<{ $endsWithText: boolean }>`
   min-height: 122px;
-  padding: 0 20px;
+  padding: 0 20px ${({ $endsWithText }) => ($endsWithText ? 40 : 0)}px;
 `;
 
 const PlanButton = styled(Button)`

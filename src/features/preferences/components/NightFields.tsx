@@ -11,8 +11,8 @@ export function NightFields({ values, onChange }: PreferenceFieldsProps) {
   return (
     <>
       <Text variant="small" color="textMuted">
-        At 10, a fully dark hour counts as perfect light. A moon brighter than your limit lowers
-        that while it is up.
+        At 10, a fully dark hour counts as perfect light. Scores drop while a moon brighter than
+        your limit is up.
       </Text>
       <LimitSlider
         label="Value of darkness"

@@ -6,8 +6,7 @@ import { TIME_BANDS, toggleTimeBand } from '../timeBands';
 import type { PreferenceFieldsProps } from './fieldsProps';
 
 export function TimeBandFields({ values: { timeBands }, onChange }: PreferenceFieldsProps) {
-  const { formatHour } = useFormatters('UTC');
-  const formatClockHour = (hour: number) => formatHour(hour * HOUR_MS);
+  const { formatTimeRange } = useFormatters('UTC');
 
   return (
     <>
@@ -22,7 +21,7 @@ export function TimeBandFields({ values: { timeBands }, onChange }: PreferenceFi
             <SwitchRow
               key={band}
               title={label}
-              subtitle={`${formatClockHour(startHour)} – ${formatClockHour(endHour)}`}
+              subtitle={formatTimeRange({ start: startHour * HOUR_MS, end: endHour * HOUR_MS })}
               value={timeBands.includes(band)}
               onValueChange={() => onChange({ timeBands: toggleTimeBand(timeBands, band) })}
             />

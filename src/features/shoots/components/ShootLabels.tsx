@@ -26,7 +26,7 @@ export function IconLine({ icon, text }: { icon: IconComponent; text: string }) 
   return (
     <Row gap="sm">
       <Icon icon={icon} size={14} />
-      <Text variant="small" color="textMuted" numberOfLines={2}>
+      <Text variant="small" color="textMuted">
         {joinPhrases(text)}
       </Text>
     </Row>

@@ -71,7 +71,9 @@ export function BetterOptions({ options, timezone, isOwnShoot, now, onMove }: Be
                 <Row flex={!isStacked} gap="md">
                   <ScoreBadge score={option.score} />
                   <Column flex>
-                    <Text variant="label">{title}</Text>
+                    <Text variant="label" numberOfLines={2}>
+                      {title}
+                    </Text>
                     <Text variant="caption" color="textMuted">
                       {joinPhrases(subtitle)}
                     </Text>

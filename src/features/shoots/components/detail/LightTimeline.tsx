@@ -10,6 +10,7 @@ import {
   StatTile,
   Text,
   TileGrid,
+  useFontScale,
   useWidthClass,
 } from '../../../../components/ui';
 import { buildLightTimeline, describeSunDay, toTimeRange } from '../../../../domain/shoots';
@@ -20,6 +21,7 @@ export function LightTimeline({ shoot }: { shoot: Shoot }) {
   const { location } = shoot;
   const { clock } = useFormatters(location.timezone);
   const { colors, illustration, lightPhases } = useTheme();
+  const fontScale = useFontScale();
   const EntryText = useWidthClass() === 'regular' ? Row : Column;
   const dotColors = { ...lightPhases, horizon: illustration.horizon, end: colors.track };
 
@@ -30,7 +32,9 @@ export function LightTimeline({ shoot }: { shoot: Shoot }) {
         {buildLightTimeline(location, toTimeRange(shoot)).map(({ time, kind, label, detail }) => (
           <EntryRow key={`${kind}-${time}`} accessible gap="md">
             <ColorDot $color={dotColors[kind]} $size={10} />
-            <EntryTime variant="label">{formatCompactTime(time, clock)}</EntryTime>
+            <EntryTime variant="label" $fontScale={fontScale}>
+              {formatCompactTime(time, clock)}
+            </EntryTime>
             <EntryText flex justify="space-between">
               <Text variant="small">{label}</Text>
               <Text variant="small" color="textMuted">
@@ -53,6 +57,6 @@ const EntryRow = styled(Row)`
   padding: ${({ theme }) => `${theme.spacing.md}px ${theme.spacing.lg}px`};
 `;
 
-const EntryTime = styled(Text)`
-  min-width: 42px;
+const EntryTime = styled(Text)<{ $fontScale: number }>`
+  min-width: ${({ $fontScale }) => 42 * $fontScale}px;
 `;

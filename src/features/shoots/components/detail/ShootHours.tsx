@@ -1,5 +1,13 @@
 import styled from 'styled-components/native';
-import { Column, ListGroup, Row, ScoreBadge, SectionTitle, Text } from '../../../../components/ui';
+import {
+  Column,
+  ListGroup,
+  Row,
+  ScoreBadge,
+  SectionTitle,
+  Text,
+  useWidthClass,
+} from '../../../../components/ui';
 import type { Factor, ScoredHour, WeatherHour } from '../../../../domain/scoring';
 import {
   formatPercent,
@@ -10,7 +18,7 @@ import {
 } from '../../../../domain/units';
 import { useFormatters } from '../../../../hooks/useFormatters';
 
-const TIME_COLUMN_FLEX = 1.5;
+const TIME_COLUMN_FLEX = 1.25;
 const MAX_FONT_SCALE = 1.15;
 
 interface WeatherColumn {
@@ -43,6 +51,7 @@ interface ShootHoursProps {
 export function ShootHours({ hours, timezone, showScores, isStale }: ShootHoursProps) {
   const { units, formatHour } = useFormatters(timezone);
   const columns = getColumns(units);
+  const variant = useWidthClass() === 'narrow' ? 'caption' : 'small';
   const valueColor = isStale ? 'textMuted' : 'text';
 
   return (
@@ -73,7 +82,9 @@ export function ShootHours({ hours, timezone, showScores, isStale }: ShootHoursP
               ...columns.map(({ heading, formatValue }) => `${formatValue(weather)} ${heading}`),
             ].join(', ')}
           >
-            <TimeCell variant="label">{formatHour(start)}</TimeCell>
+            <TimeCell variant={variant} weight="semibold">
+              {formatHour(start)}
+            </TimeCell>
             {showScores && (
               <Column flex align="center">
                 <ScoreBadge score={score} size="small" muted={isStale} />
@@ -84,7 +95,8 @@ export function ShootHours({ hours, timezone, showScores, isStale }: ShootHoursP
               return (
                 <Cell
                   key={factor}
-                  variant={hasWarning ? 'label' : 'small'}
+                  variant={variant}
+                  weight={hasWarning ? 'semibold' : 'regular'}
                   color={hasWarning ? 'danger' : valueColor}
                   align="right"
                 >

@@ -21,7 +21,7 @@ interface AuroraHeaderProps extends PropsWithChildren {
   headline: string;
   /** Sets the brightness of the drawn aurora. */
   chance?: AuroraChance;
-  /** Draws a daytime sky, for a night that never gets dark. */
+  /** Draws a twilight sky, for a night that never gets dark. */
   isBright?: boolean;
 }
 
@@ -34,7 +34,7 @@ export function AuroraHeader({
 }: AuroraHeaderProps) {
   const { place } = tool.state;
   return (
-    <HeaderSky sky={isBright ? 'day' : 'night'} ridgeHeight={6} sceneryScale={0.7}>
+    <HeaderSky sky={isBright ? 'blue' : 'night'} ridgeHeight={6} sceneryScale={0.7}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <Svg width="100%" height="100%" viewBox="-32 -6 192 136" preserveAspectRatio="none">
           <AuroraCurtain opacity={CURTAIN_OPACITIES[chance]} />

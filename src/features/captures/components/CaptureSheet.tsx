@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { Banner, Sheet, Text } from '../../../components/ui';
 import type { CaptureItem } from '../hooks/useCaptureItems';
 import { CaptureImage } from './CaptureImage';
 
-const IMAGE_SHARE_OF_WINDOW = 0.62;
+// The image leaves this much for the rest of the sheet, so that its watermark is in view.
+const CONTROLS_HEIGHT = 130;
+const HEADING_HEIGHT = 70;
 
 interface CaptureSheetProps {
   item: CaptureItem;
@@ -15,7 +18,9 @@ interface CaptureSheetProps {
 }
 
 export function CaptureSheet({ item, uploaderName, ...sheetProps }: CaptureSheetProps) {
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  const imageHeight = height - top - bottom - CONTROLS_HEIGHT - HEADING_HEIGHT * fontScale;
   return (
     <Sheet visible title={item.capture.locationName} {...sheetProps}>
       <Subtitle variant="small" color="textMuted">
@@ -24,7 +29,7 @@ export function CaptureSheet({ item, uploaderName, ...sheetProps }: CaptureSheet
       {item.imageUri === null && (
         <Banner message="The image didn’t load. Check your connection and open it again." />
       )}
-      <CaptureImage imageUri={item.imageUri} height={height * IMAGE_SHARE_OF_WINDOW} />
+      <CaptureImage imageUri={item.imageUri} height={imageHeight} />
     </Sheet>
   );
 }

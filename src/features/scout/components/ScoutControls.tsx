@@ -107,7 +107,8 @@ export function ScoutControls(props: ScoutControlsProps) {
 
 const SideButton = styled(HudButton)`
   flex: 1;
-  max-width: 36.5%;
+  max-width: 144px;
+  padding: 0 2px;
 `;
 
 const Shutter = styled(Touchable)`

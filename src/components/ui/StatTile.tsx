@@ -15,12 +15,16 @@ interface StatTileProps {
 
 export function StatTile({ label, value, detail, inset }: StatTileProps) {
   const isStacked = useIsStacked();
+  // A single word shrinks to fit, since wrapping would split it.
+  const fitProps = value.includes(' ')
+    ? undefined
+    : { numberOfLines: 1, adjustsFontSizeToFit: true };
   return (
     <Tile accessible $isInset={inset}>
       <Text variant="caption" color="textMuted">
         {label}
       </Text>
-      <Text variant={isStacked ? 'heading' : 'title'} weight="bold">
+      <Text variant={isStacked ? 'heading' : 'title'} weight="bold" {...fitProps}>
         {value}
       </Text>
       {detail ? (

@@ -129,13 +129,6 @@ export function SkyOverlay({ scene, viewpoint, showsTurnArrow }: SkyOverlayProps
           <BodyDisc marker={scene.marker} litSideAngle={frame.litSideAngle} />
         </Anchor>
       )}
-      {!frame.markerPoint && showsTurnArrow && (
-        <TurnArrow
-          name={BODY_LABELS[scene.marker.body]}
-          angle={frame.markerAngle}
-          size={viewpoint}
-        />
-      )}
       {frame.hours.map(({ item, point, poleAngle }) => (
         <Anchor key={item.time} point={getHourLabelPoint(point, poleAngle, viewpoint.width)}>
           <HourTag time={item.time} timezone={timezone} />
@@ -146,6 +139,13 @@ export function SkyOverlay({ scene, viewpoint, showsTurnArrow }: SkyOverlayProps
           <EventTag event={item} timezone={timezone} />
         </Anchor>
       ))}
+      {!frame.markerPoint && showsTurnArrow && (
+        <TurnArrow
+          name={BODY_LABELS[scene.marker.body]}
+          angle={frame.markerAngle}
+          size={viewpoint}
+        />
+      )}
     </View>
   );
 }

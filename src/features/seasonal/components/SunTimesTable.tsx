@@ -58,7 +58,7 @@ export function SunTimesTable({
               events.map(({ name, text }) => (
                 <Column key={name} flex>
                   <Text variant="small" align="right">
-                    {text}
+                    {text.replace(' (', '\n(')}
                   </Text>
                 </Column>
               ))

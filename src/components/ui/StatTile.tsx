@@ -24,9 +24,9 @@ export function StatTile({ label, value, detail, inset }: StatTileProps) {
       <Text variant="caption" color="textMuted">
         {label}
       </Text>
-      <Text variant={isStacked ? 'heading' : 'title'} weight="bold" {...fitProps}>
+      <Value variant={isStacked ? 'heading' : 'title'} weight="bold" {...fitProps}>
         {value}
-      </Text>
+      </Value>
       {detail ? (
         <Text variant="caption" color="textMuted">
           {detail}
@@ -50,4 +50,8 @@ const Tile = styled(Card)<{ $isInset?: boolean }>`
   gap: 2px;
   padding: ${({ theme }) => theme.spacing.md}px 14px;
   background-color: ${({ theme, $isInset }) => theme.colors[$isInset ? 'background' : 'surface']};
+`;
+
+const Value = styled(Text)`
+  font-variant: proportional-nums;
 `;

@@ -1,5 +1,6 @@
 export type { GeoLocation } from '../geo';
 export * from './lightPhases';
+export * from './milkyWay';
 export * from './moon';
 export * from './night';
 export * from './sun';

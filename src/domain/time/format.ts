@@ -42,7 +42,7 @@ function getClockParts(instant: Instant, { timezone, is24Hour }: ClockFormat) {
   return { digits, shortDigits: minute === 0 ? hourDigits : digits, suffix, minute };
 }
 
-function roundToMinute(instant: Instant): number {
+export function roundToMinute(instant: Instant): number {
   return Math.round(toMillis(instant) / MINUTE_MS) * MINUTE_MS;
 }
 

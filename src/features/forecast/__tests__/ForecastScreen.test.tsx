@@ -13,6 +13,8 @@ const TODAYS_BEST_WINDOW = {
   end: Date.parse('2027-10-12T19:00-07:00'),
 };
 
+const AUGUST_NEW_MOON = Date.parse('2027-08-02T15:00-07:00');
+
 const regionalSettings = {
   getTimeZone: () => 'America/Toronto',
   uses24HourClock: () => true,
@@ -53,6 +55,17 @@ describe('header', () => {
 
     expect(screen.getByText('None today: rain likely')).toBeOnTheScreen();
     expect(screen.getByText('Next window · Thu, Oct 14')).toBeOnTheScreen();
+  });
+
+  it('names the weekday of an astro window that starts after midnight', () => {
+    const mondayWithLateMoonset = Date.parse('2027-10-11T15:00-07:00');
+    renderHome({
+      profile: ASTRO_PROFILE,
+      now: mondayWithLateMoonset,
+      getWeather: () => ({ cloud: 0, precipProb: 0 }),
+    });
+
+    expect(screen.getByText(/^Tue 0\d:00/)).toBeOnTheScreen();
   });
 
   it('names the warning of the current hour instead of a rating', () => {
@@ -133,6 +146,26 @@ describe('Hourly', () => {
 
     expect(screen.getByText(/^Waxing gibbous, \d+% lit$/)).toBeOnTheScreen();
     expect(screen.getByText('Milky Way core')).toBeOnTheScreen();
+  });
+
+  it('names the next Milky Way night for astro', () => {
+    renderHome({
+      profile: ASTRO_PROFILE,
+      now: AUGUST_NEW_MOON,
+      getWeather: () => ({ cloud: 0, precipProb: 0 }),
+    });
+
+    expect(screen.getByText(/^Today · 2\d:\d\d.*Scores \d+$/s)).toBeOnTheScreen();
+  });
+
+  it('skips Milky Way nights that are forecast to be overcast', () => {
+    renderHome({
+      profile: ASTRO_PROFILE,
+      now: AUGUST_NEW_MOON,
+      getWeather: () => ({ cloud: 100 }),
+    });
+
+    expect(screen.getByText(/Aug 2\d.*No forecast for it yet$/s)).toBeOnTheScreen();
   });
 });
 

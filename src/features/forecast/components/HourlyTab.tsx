@@ -6,6 +6,7 @@ import type { LoadedForecast, PlanHandler } from '../types';
 import { isAstro } from '../utils/dayText';
 import { describeRain } from '../utils/hourText';
 import { HourTable } from './HourTable';
+import { MilkyWayBanner } from './MilkyWayBanner';
 import { NightCard } from './NightCard';
 
 const ROW_COUNT = 48;
@@ -39,7 +40,10 @@ export function HourlyTab({ forecast, now, noticeFootnote, onPlan, onOpenRadar }
         />
       )}
       {isAstro(scored) && today && (
-        <NightCard title="Tonight" location={scored.location} localDate={today.localDate} />
+        <>
+          <NightCard title="Tonight" location={scored.location} localDate={today.localDate} />
+          <MilkyWayBanner scored={scored} now={now} onPlan={onPlan} />
+        </>
       )}
       <HourTable
         forecast={forecast}

@@ -52,13 +52,20 @@ function describeNoWindow(day: DaySummary): string {
   return NO_WINDOW_LABELS[day.noWindowReason ?? 'noData'];
 }
 
+/** An astro window after midnight is listed under the evening's date, so it names its own weekday. */
+function formatWindow(day: DaySummary, window: ShootingWindow, clock: ClockFormat): string {
+  const startDate = getLocalDate(window.start, clock.timezone);
+  const times = formatTimeRange(window, clock);
+  return startDate === day.localDate ? times : `${formatDate(startDate, 'weekday')} ${times}`;
+}
+
 /** "4 – 7 PM · Vivid sunset" or "No window · Rain likely". */
 export function describeDay(day: DaySummary, clock: ClockFormat): string {
   const { bestWindow, peakHour } = day;
   if (bestWindow) {
     const hint = bestWindow.hours.flatMap(getHints).find(({ headline }) => headline);
     const highlight = hint?.headline ?? LIGHT_PHASE_LABELS[bestWindow.peakHour.phase];
-    return `${formatTimeRange(bestWindow, clock)} · ${highlight}`;
+    return `${formatWindow(day, bestWindow, clock)} · ${highlight}`;
   }
   if (day.isLowConfidence) {
     return describeNoWindow(day);
@@ -78,7 +85,7 @@ export function getDayHeadline(day: DaySummary, clock: ClockFormat): Headline {
   const window = day.bestWindow;
   if (window) {
     const detail = `Peaks at ${window.peakScore} ${PHASE_PHRASES[window.peakHour.phase]}`;
-    return { label: 'Best window', title: formatTimeRange(window, clock), detail, window };
+    return { label: 'Best window', title: formatWindow(day, window, clock), detail, window };
   }
   return day.isLowConfidence
     ? { label: 'Low confidence', title: 'Too far out', detail: 'No windows beyond day 15' }
@@ -108,6 +115,7 @@ export function getHomeHeadline(
   if (!nextDay) {
     return { label: 'Next window', title: 'None in sight', detail };
   }
-  const label = `Next window · ${formatDayName(scored, nextDay, now)}`;
+  const dayName = formatDayName(scored, nextDay, now);
+  const label = isAstro(scored) ? `Next · night of ${dayName}` : `Next window · ${dayName}`;
   return { ...getDayHeadline(nextDay, clock), label, detail };
 }

@@ -133,3 +133,40 @@ func TestAnotherUsersShootsAreNotReported(t *testing.T) {
 
 	assert.Equal(t, "You have no shoots coming up.", askQuestion(server.NewFreeUser(), "How are my shoots?").Text)
 }
+
+func TestMilkyWayQuestionWithoutADateFindsTheNextWindow(t *testing.T) {
+	server := newFineServer(t)
+	server.SetWeather(fakeweather.Override{Scenario: fakeweather.Clear})
+
+	reply := askQuestion(server.NewFreeUser(), "When is the next Milky Way night?")
+
+	assert.Regexp(t, `^At Baker Beach, the next Milky Way window is 10:3\d PM – 12:\d\d AM on Sat, Jun 26, .* scores it \d+\.$`, reply.Text)
+	assert.Len(t, reply.Windows, 1)
+}
+
+func TestNextMilkyWayWindowSkipsNightsWithRain(t *testing.T) {
+	server := newFineServer(t)
+	server.SetWeather(fakeweather.Override{Scenario: fakeweather.Rain})
+
+	assert.Contains(t, askQuestion(server.NewFreeUser(), "When is the next Milky Way night?").Text, "There's no forecast for it yet")
+}
+
+func TestNightWithoutTheMilkyWayNamesTheNextWindow(t *testing.T) {
+	reply := askQuestion(newFineServer(t).NewFreeUser(), "Is the Milky Way up on 20 December?")
+
+	assert.Contains(t, reply.Text, "isn't up in full darkness. The next Milky Way window is")
+}
+
+func TestWindQuestionAboutADroneCarriesAWindowCard(t *testing.T) {
+	reply := askQuestion(newFineServer(t).NewFreeUser(), "calmest time to fly my drone tomorrow")
+
+	expected := api.AssistantWindow{Place: bakerBeach, Start: pacificTime(16, 5), End: pacificTime(16, 7), PeakScore: 100, ShootType: new(api.ShootTypeDrone)}
+	assert.Equal(t, []api.AssistantWindow{expected}, reply.Windows)
+}
+
+func TestThisWeekOnASundayCoversSevenDays(t *testing.T) {
+	server := newFineServer(t)
+	server.Clock.Advance(5 * 24 * time.Hour)
+
+	assert.Contains(t, askQuestion(server.NewFreeUser(), "Will it rain this week?").Text, "Sat, Jun 26")
+}

@@ -130,7 +130,7 @@ func (a *Answer) computeFinding(sites []Site) (Finding, []Window) {
 	case question.Rain:
 		return measureRainfall(hours), nil
 	case question.Wind:
-		return a.measureWind(hours), nil
+		return a.measureWind(hours), a.listShootTypeWindows()
 	case question.Cloud:
 		return measureCloud(hours), nil
 	case question.Temperature:

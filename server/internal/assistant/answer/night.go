@@ -25,6 +25,8 @@ type Night struct {
 	Moonrise, Moonset time.Time
 	// Cloud is nil when the night is outside the forecast.
 	Cloud *Measurement
+	// NextMilkyWay is set when the question is about the Milky Way and MilkyWayCore is absent.
+	NextMilkyWay *MilkyWayWindow
 }
 
 // MoonDate is the next night on which the moon is fullest or newest.
@@ -102,6 +104,10 @@ func (a *Answer) describeNight() (Finding, []Window) {
 			return findMoonDate(a.Site, phase), nil
 		}
 	}
+	isAboutMilkyWay := a.Question.Mentions(question.SubjectMilkyWay)
+	if isAboutMilkyWay && len(a.Question.Period) == 0 {
+		return a.describeNextMilkyWay()
+	}
 
 	a.Period = a.listNights()
 	outlooks := make([]Outlook, len(a.Period))
@@ -121,6 +127,10 @@ func (a *Answer) describeNight() (Finding, []Window) {
 	night := computeNight(a.Site, outlooks[0].Slot.Date)
 	if hours := a.Site.ScoreHours(night.Darkness.Start, night.Darkness.End); len(hours) > 0 && !hours[0].IsLowConfidence {
 		night.Cloud = measure(CloudCover, hours)
+	}
+	if isAboutMilkyWay && night.MilkyWayCore.Duration() == 0 {
+		night.NextMilkyWay = new(findNextMilkyWayWindow(a.Site))
+		return night, nil
 	}
 	return night, listWindows(outlooks)
 }

@@ -139,6 +139,15 @@ func (a *Answer) measureWind(hours []scoring.Hour) Finding {
 	return Wind{Speed: *speed, Gust: measure(GustSpeed, hours), WarningIntervals: mergeMatchingHours(hours, isTooWindy)}
 }
 
+// listShootTypeWindows returns the period's best windows when the question names a shoot type,
+// as "when is it calm enough for the drone?" does.
+func (a *Answer) listShootTypeWindows() []Window {
+	if a.Question.ShootType == "" {
+		return nil
+	}
+	return listWindows(a.assessSlots(a.Site, a.Period))
+}
+
 func isFogLikely(hour scoring.Hour) bool {
 	w := hour.Weather
 	hasLowVisibility := w.Visibility != nil && *w.Visibility < fogVisibilityMetres

@@ -152,13 +152,16 @@ func resolveDistance(groups []string, today localdate.Date) []localdate.Date {
 	return []localdate.Date{today + localdate.Date(parseCount(groups[1])*daysPerUnit[groups[2]])}
 }
 
-// resolveWeek reads a week, which runs from Monday to Sunday, or its weekend.
+// resolveWeek reads a week, which runs from Monday to Sunday, or its weekend. On a Saturday or
+// Sunday, the current week means the next seven days.
 func resolveWeek(groups []string, today localdate.Date) []localdate.Date {
 	weekOffsets := map[string]localdate.Date{"last": -1, "next": 1, " after": 1, " after next": 2}
 	monday := findMonday(today) + 7*(weekOffsets[groups[1]]+weekOffsets[groups[3]])
 	first, sunday := monday, monday+6
 	if groups[2] == "weekend" {
 		first = sunday - 1
+	} else if today == sunday-1 || today == sunday {
+		return listDates(today, today+6)
 	}
 	if sunday >= today {
 		first = max(first, today)

@@ -66,6 +66,7 @@ var phraseRewrites = []rewrite{
 	{compilePattern(`(run|walk|talk) me to|fill me in|brief me`), "weather"},
 	{compilePattern(`marine layer`), "fog"},
 	{compilePattern(`night sky|photo stars`), "stars"},
+	{compilePattern(`milkyway (way )?night|(next|good) night (for|to see|to shoot) (the )?milkyway`), "milkyway"},
 	{compilePattern(`solar noon|(hour of|much) light|day length|how long is the day`), "daylight"},
 	{compilePattern(`(the|any|some|much|of|get|see|be|full|direct|harsh|no|more|most) sun`), "$1 sunlight_"},
 	{compilePattern(`sun`), "sunday"},

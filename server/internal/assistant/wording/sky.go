@@ -6,6 +6,7 @@ import (
 
 	"sunslate.app/server/internal/assistant/answer"
 	"sunslate.app/server/internal/assistant/question"
+	"sunslate.app/server/internal/localdate"
 )
 
 var lightNames = map[question.Subject]string{
@@ -101,9 +102,30 @@ func (w *writer) formatMilkyWay(night answer.Night) string {
 	return "the Milky Way core is up in full darkness " + w.formatRange(night.MilkyWayCore)
 }
 
+func (w *writer) formatNextMilkyWay(window answer.MilkyWayWindow) string {
+	if window.Duration() == 0 {
+		return "no night in the next year has the Milky Way core up for two hours of moonless darkness"
+	}
+	startDay := w.formatOnDay(localdate.Of(window.Start, w.zone))
+	return fmt.Sprintf("the next Milky Way window is %s %s, with the core up in moonless darkness", w.formatRange(window.Interval), startDay)
+}
+
+func (w *writer) writeNextMilkyWay(window answer.MilkyWayWindow) (first, second string) {
+	first = fmt.Sprintf("At %s, %s", w.Site.Place.Name, w.formatNextMilkyWay(window))
+	switch {
+	case window.Forecast.HasScore:
+		second = fmt.Sprintf("The forecast scores it %d", window.Forecast.Score)
+	case window.Duration() > 0:
+		second = "There's no forecast for it yet"
+	}
+	return first, second
+}
+
 func (w *writer) writeNight(night answer.Night) (first, second string) {
 	first, second = w.formatDarkness(night), w.formatMoon(night)
 	switch {
+	case night.NextMilkyWay != nil:
+		first, second = w.formatMilkyWay(night), w.formatNextMilkyWay(*night.NextMilkyWay)
 	case w.Question.Mentions(question.SubjectMilkyWay):
 		first, second = w.formatMilkyWay(night), first
 	case w.Question.Mentions(question.SubjectMoon):

@@ -95,6 +95,8 @@ func (w *writer) writeFinding() (first, second string) {
 		return w.writeLightTimes(finding)
 	case answer.Night:
 		return w.writeNight(finding)
+	case answer.MilkyWayWindow:
+		return w.writeNextMilkyWay(finding)
 	case answer.MoonDate:
 		return fmt.Sprintf("The next %s at %s is %s", finding.Phase, w.Site.Place.Name, w.formatNight(finding.Date)), ""
 	case answer.ShootList:

@@ -14,7 +14,7 @@ const SUGGESTIONS = [
   { icon: MapPin, question: 'Where should I go for sunset?' },
   { icon: Sunset, question: 'When is golden hour?' },
   { icon: CloudRain, question: 'Will it rain this weekend?' },
-  { icon: MoonStar, question: 'Is the Milky Way up tonight?' },
+  { icon: MoonStar, question: 'When is the next Milky Way night?' },
 ];
 
 interface IntroductionProps {

@@ -79,6 +79,7 @@ test('Pro preferences fall back on expiry and return with the next purchase', as
   await expect(page.getByText('Preferences saved.')).toBeVisible();
 
   await runAction(page, 'Expire subscription');
+  await pressButton(page, /^Preferences/);
   await pressButton(page, 'Time of day Any');
   expect(await getPlan()).toBe('free');
   await pressButton(page, 'Purchase');

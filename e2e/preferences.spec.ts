@@ -31,7 +31,6 @@ test('with only rain weighted, each score is 100 minus the rain probability', as
   await moveSlider(page, 'Rain', 'max');
   await pressButton(page, 'Save changes');
   await expect(page.getByText('Preferences saved.')).toBeVisible();
-  await pressButton(page, 'Back');
 
   // The list renders only the rows near the viewport.
   await page.setViewportSize({ width: 390, height: 4400 });
@@ -63,6 +62,7 @@ test('a save that fails offline can be repeated after reconnecting', async ({ pa
   await pressButton(page, 'Save changes');
 
   await expect(page.getByText('Preferences saved.')).toBeVisible();
+  await pressButton(page, 'Preferences');
   await expect(page.getByRole('slider', { name: 'Wind' })).toHaveAttribute('aria-valuenow', '10');
 });
 

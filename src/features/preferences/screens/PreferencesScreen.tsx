@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { getErrorMessage } from '../../../api/errors';
 import type { Preferences, ShootType, UserPreferences } from '../../../api/generated';
 import { DiscardChangesGuard } from '../../../components/DiscardChangesGuard';
@@ -40,6 +40,7 @@ function PreferencesEditor({ saved, navigation }: PreferencesEditorProps) {
   const { requirePro, runWithPaywall } = usePaywall();
   const { mutateAsync: updatePreferences } = useUpdatePreferences();
   const [edits, setEdits] = useState(NO_EDITS);
+  const [savedEdits, setSavedEdits] = useState<PreferenceEdits>();
   const [expandedSection, setExpandedSection] = useState<FineTuningSection>();
 
   const draft = buildDraft(saved, edits, isPro);
@@ -47,11 +48,18 @@ function PreferencesEditor({ saved, navigation }: PreferencesEditorProps) {
 
   const submission = useSubmission(async () => {
     if (await runWithPaywall(() => updatePreferences(buildUpdate(saved, draft, isPro)))) {
-      // Edits made during the request stay as unsaved changes.
-      setEdits(latestEdits => (latestEdits === edits ? NO_EDITS : latestEdits));
+      setSavedEdits(edits);
       showToast({ message: 'Preferences saved.', tone: 'success' });
     }
   });
+
+  // Edits made during the request keep the screen open, as unsaved changes.
+  const isSaved = savedEdits === edits;
+  useEffect(() => {
+    if (isSaved) {
+      navigation.goBack();
+    }
+  }, [isSaved, navigation]);
 
   function changeValues(changes: Partial<Preferences>) {
     setEdits(current => ({ ...current, changes: { ...current.changes, ...changes } }));
@@ -85,7 +93,7 @@ function PreferencesEditor({ saved, navigation }: PreferencesEditorProps) {
         onOpenThemes={() => navigation.navigate('Appearance')}
         onBack={navigation.goBack}
       />
-      <DiscardChangesGuard hasChanges={draft.isDirty} />
+      <DiscardChangesGuard hasChanges={draft.isDirty && !isSaved} />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import {
   createBoard,
   joinBoard,
@@ -23,6 +24,11 @@ async function seedSharedBoard() {
   await joinBoard({ inviteCode: board.inviteCode! }, member.requestOptions);
   await seedShoot(owner, { boardId: board.id });
   return { owner, member, board };
+}
+
+async function openBoard(page: Page) {
+  await getButton(page, 'Shared Boards').click();
+  await getButton(page, /^Studio crew/).click();
 }
 
 test('a new board is joined through its invitation, and its shoots appear live', async ({
@@ -77,8 +83,7 @@ test('two members see each other’s edits until one is removed', async ({ page,
   await expect(getVisibleText(page, /^Changed by Maya Lindqvist/)).toBeVisible();
 
   async function chooseMemberOption(name: RegExp) {
-    await getButton(ownerPage, 'Shared Boards').click();
-    await getButton(ownerPage, /^Studio crew/).click();
+    await openBoard(ownerPage);
     await getButton(ownerPage, /Jonas Okafor/).click();
     await ownerPage.getByRole('radio', { name }).click();
   }
@@ -109,6 +114,27 @@ test('the board filter separates personal shoots from a board’s', async ({ pag
   await expect(getButton(page, /session/)).toHaveText([/Portfolio session/]);
 });
 
+test('a board’s page leads to its shoots', async ({ page }) => {
+  const { owner } = await seedSharedBoard();
+  await seedShoot(owner, { title: 'Portfolio session' });
+  await openMyShoots(page, owner);
+  await openBoard(page);
+
+  await getButton(page, 'View shoots').click();
+
+  await expect(getButton(page, /session/)).toHaveText([/Engagement session/]);
+});
+
+test('a shoot planned from a board’s page is on that board', async ({ page }) => {
+  const { owner } = await seedSharedBoard();
+  await openMyShoots(page, owner);
+  await openBoard(page);
+
+  await getButton(page, 'Plan a shoot').click();
+
+  await expect(getButton(page, /^Board/)).toContainText('Studio crew');
+});
+
 test('a member who leaves passes their shoots to the owner', async ({ page }) => {
   const { owner, member, board } = await seedSharedBoard();
   await setBoardMemberRole(
@@ -119,8 +145,7 @@ test('a member who leaves passes their shoots to the owner', async ({ page }) =>
   );
   const { id } = await seedShoot(member, { boardId: board.id });
   await openMyShoots(page, member);
-  await getButton(page, 'Shared Boards').click();
-  await getButton(page, /^Studio crew/).click();
+  await openBoard(page);
 
   await getButton(page, 'Leave board').click();
   await expect(getVisibleText(page, /your own shoots on it pass to Maya Lindqvist/)).toBeVisible();
@@ -135,8 +160,7 @@ test('a member who leaves passes their shoots to the owner', async ({ page }) =>
 test('the owner renames and deletes a board, and keeps its shoots', async ({ page }) => {
   const { owner } = await seedSharedBoard();
   await openMyShoots(page, owner);
-  await getButton(page, 'Shared Boards').click();
-  await getButton(page, /^Studio crew/).click();
+  await openBoard(page);
 
   await getButton(page, 'Rename board').click();
   await getField(page, 'Board name').fill('Second unit');

@@ -4,7 +4,8 @@ import type { Place, ShootType } from '../api/generated';
 
 export type MainTabParamList = {
   Forecast: undefined;
-  MyShoots: undefined;
+  /** `boardId` selects that board's filter. */
+  MyShoots: { boardId: string } | undefined;
   SunScout: undefined;
   Tools: undefined;
   Settings: undefined;

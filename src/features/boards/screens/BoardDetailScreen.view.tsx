@@ -1,3 +1,5 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Eye from 'lucide-react-native/icons/eye';
 import Pencil from 'lucide-react-native/icons/pencil';
 import UserX from 'lucide-react-native/icons/user-x';
@@ -9,6 +11,7 @@ import {
   Column,
   EmptyState,
   ListGroup,
+  ListRow,
   Screen,
   ScreenHeader,
   SectionTitle,
@@ -25,12 +28,12 @@ const ROLE_BANNERS = {
   editor: {
     icon: Pencil,
     title: 'You are an editor',
-    message: 'Choose this board when you plan a shoot to share it.',
+    message: 'You can add shoots to this board and edit any of them.',
   },
   viewer: {
     icon: Eye,
     title: 'You are a viewer',
-    message: 'This board’s shoots are in My Shoots. Its owner can let you edit them.',
+    message: 'You can see this board’s shoots. Its owner can let you edit them.',
   },
 };
 
@@ -40,6 +43,8 @@ interface BoardDetailViewProps extends LoadState, BoardActionHandlers {
   userId: string;
   onSetRole: (userId: string, role: BoardMemberUpdateRole) => void;
   onRemoveMember: (userId: string) => Promise<void>;
+  onSeeShoots: () => void;
+  onPlanShoot: () => void;
   onBack: () => void;
 }
 
@@ -70,6 +75,12 @@ function BoardContent(props: BoardDetailViewProps) {
       </Column>
       {board.inviteCode && <InviteCard boardName={board.name} inviteCode={board.inviteCode} />}
       {board.role !== 'owner' && <Banner {...ROLE_BANNERS[board.role]} />}
+      <ListGroup>
+        <ListRow icon={CalendarDays} title="View shoots" onPress={props.onSeeShoots} />
+        {board.role !== 'viewer' && (
+          <ListRow icon={CalendarPlus} title="Plan a shoot" onPress={props.onPlanShoot} />
+        )}
+      </ListGroup>
       <SectionTitle title="Members" />
       <ListGroup>
         {board.members.map(member => (

@@ -15,7 +15,7 @@ async function renderScreen(shoots: Shoot[]) {
   const requests = mockServer(({ route }) =>
     route === 'GET /shoots' ? { body: shoots } : 'networkError',
   );
-  renderWithProviders(<MyShootsScreen />);
+  renderWithProviders(<MyShootsScreen route={{ key: 'MyShoots', name: 'MyShoots' }} />);
   // The first advance loads the list, and the second settles the queries of its cards.
   await advanceTime(100);
   await advanceTime(100);

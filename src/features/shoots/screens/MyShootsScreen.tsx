@@ -1,8 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useNavigation, type RouteProp } from '@react-navigation/native';
+import { useEffect, useMemo, useState } from 'react';
 import { useLoadState } from '../../../hooks/useLoadState';
 import { useNow } from '../../../hooks/useNow';
 import { useSubmission } from '../../../hooks/useSubmission';
+import type { MainTabParamList } from '../../../types/routes';
 import { useBoards } from '../../boards';
 import { useCategories } from '../../categories';
 import { ScoredShootCard } from '../components/list/ScoredShootCard';
@@ -17,7 +18,7 @@ import {
 } from '../shootColumns';
 import { MyShootsView } from './MyShootsScreen.view';
 
-export function MyShootsScreen() {
+export function MyShootsScreen({ route }: { route: RouteProp<MainTabParamList, 'MyShoots'> }) {
   const navigation = useNavigation();
   const now = useNow();
   const { shoots, isLoaded, error, refetch } = useShoots();
@@ -28,6 +29,13 @@ export function MyShootsScreen() {
   const loadState = useLoadState({ error, refetch: refresh.submit });
   const [selectedColumn, setSelectedColumn] = useState<ColumnName>();
   const [selectedFilter, setSelectedFilter] = useState<ShootFilter>({});
+
+  useEffect(() => {
+    if (route.params) {
+      setSelectedFilter({ boardId: route.params.boardId });
+      setSelectedColumn(undefined);
+    }
+  }, [route.params]);
 
   const categories = useMemo(
     () => listFilterCategories(ownCategories, shoots),

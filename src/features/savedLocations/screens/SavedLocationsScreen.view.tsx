@@ -101,7 +101,7 @@ function Locations(props: SavedLocationsViewProps) {
       <Text variant="caption" color="textMuted" align="center">
         {mode === 'list'
           ? 'Best scores for the rest of today.'
-          : 'A filled score is that location’s best window.\nTap any score for its hours.'}
+          : 'A filled score is that location’s best day.\nTap any score for its hours.'}
       </Text>
       <Attribution sources={props.attributions} />
     </Footer>

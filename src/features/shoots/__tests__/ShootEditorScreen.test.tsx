@@ -72,6 +72,21 @@ test('"Use best window" takes the times of that day’s best window', async () =
   expect(getQueue()).toMatchObject([{ fields: toScheduleFields(saturday!.bestWindow!) }]);
 });
 
+test('"Use best window" is not offered once the shoot is in it', async () => {
+  await renderEditor();
+
+  pressButton('Use best window');
+  await flushUpdates();
+
+  expect(screen.queryByText('Use best window')).toBeNull();
+});
+
+test('a user without boards is not asked for one', async () => {
+  await renderEditor();
+
+  expect(screen.queryByText('Board')).toBeNull();
+});
+
 test('choosing a location in another zone keeps the clock times', async () => {
   const { result } = renderHookWithProviders(() =>
     useShootForm(getPrefilledValues(prefill, FORECAST_NOW)),

@@ -69,7 +69,7 @@ export function ShootEditorView({
         control={control}
         name="title"
         label="Title"
-        placeholder="Family portraits"
+        placeholder="Who or what is it for?"
         returnKeyType="done"
       />
       <CategoryField
@@ -106,17 +106,19 @@ export function ShootEditorView({
             ...Object.values(SHOOT_TYPE_OPTIONS),
           ]}
         />
-        <OptionField
-          control={control}
-          name="boardId"
-          title="Board"
-          icon={Users}
-          readOnly={!isOwnShoot}
-          options={[
-            { value: null, label: 'Personal', description: 'Only you see this shoot' },
-            ...boards.map(({ id, name }) => ({ value: id, label: name })),
-          ]}
-        />
+        {(boards.length > 0 || shoot?.boardId) && (
+          <OptionField
+            control={control}
+            name="boardId"
+            title="Board"
+            icon={Users}
+            readOnly={!isOwnShoot}
+            options={[
+              { value: null, label: 'Personal', description: 'Only you see this shoot' },
+              ...boards.map(({ id, name }) => ({ value: id, label: name })),
+            ]}
+          />
+        )}
       </ListGroup>
       <FormTextField
         control={control}

@@ -60,6 +60,8 @@ export function DayScoresCard({ forecast, range, now, onSelectRange }: DayScores
   }
 
   const { bestWindow, noWindowReason } = day;
+  const bestRange = bestWindow && getPrefillRange(bestWindow, now);
+  const isBestRange = bestRange?.start === range.start && bestRange.end === range.end;
   const { score, warnings } = scoreRange(scored.hours, range);
   const warningLabels = warnings.map(warning => WARNING_LABELS[warning]);
   const windowSummary = bestWindow
@@ -81,11 +83,8 @@ export function DayScoresCard({ forecast, range, now, onSelectRange }: DayScores
               {joinPhrases(windowSummary)}
             </Text>
           </Column>
-          {bestWindow && (
-            <InlineButton
-              label="Use best window"
-              onPress={() => onSelectRange(getPrefillRange(bestWindow, now))}
-            />
+          {bestRange && !isBestRange && (
+            <InlineButton label="Use best window" onPress={() => onSelectRange(bestRange)} />
           )}
         </AdaptiveRow>
         <ScoreBars

@@ -1,6 +1,7 @@
 import type { Attribution, Place } from '../../api/generated';
 import type { ScoredForecast } from '../../domain/scoring';
 import type { TimeRange } from '../../domain/time';
+import type { ShootPrefill } from '../../types/routes';
 
 export type ForecastTab = 'Hourly' | 'Week' | 'Month';
 
@@ -11,8 +12,11 @@ export interface LoadedForecast {
   isStale: boolean;
 }
 
-/** Opens the shoot editor, prefilled with `range`. */
-export type PlanHandler = (range: TimeRange) => void;
+/** Opens the shoot editor, prefilled with `range` and `details`. */
+export type PlanHandler = (
+  range: TimeRange,
+  details?: Pick<ShootPrefill, 'title' | 'shootType'>,
+) => void;
 
 /** The state of one place's forecast, and the actions on it. */
 export interface PlaceForecast {

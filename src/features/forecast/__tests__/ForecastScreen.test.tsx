@@ -158,6 +158,17 @@ describe('Hourly', () => {
     expect(screen.getByText(/^Today · 2\d:\d\d.*Scores \d+$/s)).toBeOnTheScreen();
   });
 
+  it('plans a Milky Way night as an astro shoot', () => {
+    const { onPlan } = renderHome({ profile: ASTRO_PROFILE });
+
+    fireEvent.press(screen.getByText('Plan'));
+
+    expect(onPlan).toHaveBeenCalledWith(expect.anything(), {
+      title: 'Milky Way',
+      shootType: 'astro',
+    });
+  });
+
   it('skips Milky Way nights that are forecast to be overcast', () => {
     renderHome({
       profile: ASTRO_PROFILE,

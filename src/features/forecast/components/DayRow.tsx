@@ -17,7 +17,7 @@ import {
 import type { DaySummary, ScoredHour } from '../../../domain/scoring';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { DayListProps } from '../types';
-import { describeDay, formatDayName, summarizeDay } from '../utils/dayText';
+import { describeDay, formatDayName, formatWindow, summarizeDay } from '../utils/dayText';
 import { getWeatherIcon } from '../utils/weatherAppearance';
 
 interface DayRowProps extends DayListProps {
@@ -41,7 +41,7 @@ export function DayRow({
   onOpenDay,
   onPlan,
 }: DayRowProps) {
-  const { clock, formatTimeRange } = useFormatters(scored.location.timezone);
+  const { clock } = useFormatters(scored.location.timezone);
   const isStacked = useIsStacked();
   const { bestWindow, peakHour, score } = day;
   const name = formatDayName(scored, day, now, showSparkline ? 'weekdayDay' : 'medium');
@@ -88,7 +88,7 @@ export function DayRow({
         <PlanButton
           icon={CalendarPlus}
           color="primary"
-          label={`Plan ${name}, ${formatTimeRange(bestWindow)}`}
+          label={`Plan ${name}, ${formatWindow(day, bestWindow, clock)}`}
           onPress={() => onPlan(bestWindow)}
         />
       )}

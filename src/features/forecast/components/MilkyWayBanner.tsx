@@ -38,7 +38,10 @@ export function MilkyWayBanner({ scored: { location, hours }, now, onPlan }: Mil
       icon={Sparkles}
       title="Next Milky Way night"
       message={`${date} · ${formatTimeRange(window)}\n${outlook}`}
-      action={{ label: 'Plan', onPress: () => onPlan(window) }}
+      action={{
+        label: 'Plan',
+        onPress: () => onPlan(window, { title: 'Milky Way', shootType: 'astro' }),
+      }}
     />
   );
 }

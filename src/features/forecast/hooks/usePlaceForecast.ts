@@ -2,11 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { getErrorMessage } from '../../../api/errors';
 import type { Place } from '../../../api/generated';
-import type { TimeRange } from '../../../domain/time';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useNow } from '../../../hooks/useNow';
 import { useScoredForecast } from '../../../hooks/useScoredForecast';
-import type { PlaceForecast } from '../types';
+import type { PlaceForecast, PlanHandler } from '../types';
 
 const EXPIRED_MESSAGE = 'The last forecast for this place has run out.';
 
@@ -16,11 +15,11 @@ export function usePlaceForecast(place: Place): PlaceForecast {
   const isOnline = useIsOnline();
   const { scored, forecast, isStale, error, refetch } = useScoredForecast(place);
 
-  const planShoot = useCallback(
-    (range: TimeRange) => {
+  const planShoot = useCallback<PlanHandler>(
+    (range, details) => {
       const start = new Date(range.start).toISOString();
       const end = new Date(range.end).toISOString();
-      navigation.navigate('ShootEditor', { prefill: { place, start, end } });
+      navigation.navigate('ShootEditor', { prefill: { place, start, end, ...details } });
     },
     [navigation, place],
   );

@@ -53,7 +53,7 @@ function describeNoWindow(day: DaySummary): string {
 }
 
 /** An astro window after midnight is listed under the evening's date, so it names its own weekday. */
-function formatWindow(day: DaySummary, window: ShootingWindow, clock: ClockFormat): string {
+export function formatWindow(day: DaySummary, window: ShootingWindow, clock: ClockFormat): string {
   const startDate = getLocalDate(window.start, clock.timezone);
   const times = formatTimeRange(window, clock);
   return startDate === day.localDate ? times : `${formatDate(startDate, 'weekday')} ${times}`;

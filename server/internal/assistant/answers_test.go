@@ -170,3 +170,11 @@ func TestThisWeekOnASundayCoversSevenDays(t *testing.T) {
 
 	assert.Contains(t, askQuestion(server.NewFreeUser(), "Will it rain this week?").Text, "Sat, Jun 26")
 }
+
+func TestGustsAboveTheWindLimitWithoutAWarningAreExplained(t *testing.T) {
+	server := newFineServer(t)
+	// This scenario has gusts of 8 m/s, and the portrait limit is 7 m/s.
+	server.SetWeather(fakeweather.Override{Scenario: fakeweather.Rain})
+
+	assert.Contains(t, askQuestion(server.NewFreeUser(), "Is it too windy for portraits tomorrow?").Text, "allows for somewhat stronger gusts")
+}

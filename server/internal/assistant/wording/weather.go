@@ -139,7 +139,11 @@ func (w *writer) writeWind(wind answer.Wind) (first, second string) {
 	}
 	limit := fmt.Sprintf("your %slimit of %s", w.formatShootType(), w.formatValue(answer.WindSpeed, w.Site.Profile.MaxWind))
 	if len(wind.WarningIntervals) == 0 {
-		return first, "That raises no warning against " + limit
+		second = "That raises no warning against " + limit
+		if wind.Gust != nil && wind.Gust.High.Value > w.Site.Profile.MaxWind {
+			second += ", which allows for somewhat stronger gusts"
+		}
+		return first, second
 	}
 	return first, fmt.Sprintf("It's too windy or gusty for %s: %s", limit, w.formatIntervals(wind.WarningIntervals))
 }

@@ -40,7 +40,7 @@ func splitLine(line []vertex) []section {
 		lastIndex, radiusKm := 0, 0.0
 		for lastIndex < len(line)-1 && radiusKm < targetRadiusKm {
 			lastIndex++
-			radiusKm = max(radiusKm, spatial.ToKilometres(origin.Distance(line[lastIndex].toSpherePoint())))
+			radiusKm = max(radiusKm, geo.ToKilometres(origin.Distance(line[lastIndex].toSpherePoint())))
 		}
 		sections = append(sections, section{vertices: line[:lastIndex+1], radiusKm: radiusKm})
 		line = line[lastIndex:]
@@ -51,7 +51,7 @@ func splitLine(line []vertex) []section {
 // FindNearest returns the coast point nearest to point, if one is nearer than maxDistanceKm.
 func FindNearest(point geo.Point, maxDistanceKm float64) (nearest spatial.Match[geo.Point], isFound bool) {
 	sections, maxRadiusKm := loadSections()
-	target := spatial.ToSpherePoint(point)
+	target := geo.ToSpherePoint(point)
 	nearest.DistanceKm = maxDistanceKm
 	for _, match := range sections.ListWithin(point, maxDistanceKm+maxRadiusKm) {
 		if match.DistanceKm-match.Item.radiusKm < nearest.DistanceKm {
@@ -66,7 +66,7 @@ func findNearer(target s2.Point, line []vertex, nearest spatial.Match[geo.Point]
 	start := line[0].toSpherePoint()
 	for _, next := range line[1:] {
 		end := next.toSpherePoint()
-		if distanceKm := spatial.ToKilometres(s2.DistanceFromSegment(target, start, end)); distanceKm < nearest.DistanceKm {
+		if distanceKm := geo.ToKilometres(s2.DistanceFromSegment(target, start, end)); distanceKm < nearest.DistanceKm {
 			position := s2.LatLngFromPoint(s2.Project(target, start, end))
 			nearest.Item = geo.Point{Lat: position.Lat.Degrees(), Lon: position.Lng.Degrees()}
 			nearest.DistanceKm = distanceKm

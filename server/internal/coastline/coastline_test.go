@@ -36,13 +36,13 @@ func toSphereLines(lines [][]vertex) [][]s2.Point {
 }
 
 func scanForDistanceKm(lines [][]s2.Point, point geo.Point) float64 {
-	target, nearest := spatial.ToSpherePoint(point), s1.InfChordAngle()
+	target, nearest := geo.ToSpherePoint(point), s1.InfChordAngle()
 	for _, line := range lines {
 		for index := 1; index < len(line); index++ {
 			nearest, _ = s2.UpdateMinDistance(target, line[index-1], line[index], nearest)
 		}
 	}
-	return spatial.ToKilometres(nearest.Angle())
+	return geo.ToKilometres(nearest.Angle())
 }
 
 func TestLookupAgreesWithALinearScan(t *testing.T) {

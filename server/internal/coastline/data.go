@@ -10,7 +10,6 @@ import (
 	"github.com/golang/geo/s2"
 
 	"sunslate.app/server/internal/geo"
-	"sunslate.app/server/internal/spatial"
 )
 
 const unitsPerDegree = 100
@@ -30,7 +29,7 @@ func (v vertex) toPoint() geo.Point {
 }
 
 func (v vertex) toSpherePoint() s2.Point {
-	return spatial.ToSpherePoint(v.toPoint())
+	return geo.ToSpherePoint(v.toPoint())
 }
 
 // decodeLines panics when the embedded file is corrupt, which is a defect of the build.

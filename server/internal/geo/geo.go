@@ -4,9 +4,6 @@ package geo
 import (
 	"math"
 	"strconv"
-
-	"github.com/paulmach/orb"
-	orbgeo "github.com/paulmach/orb/geo"
 )
 
 // cellsPerDegree makes a cell 0.02° wide, about 2 km, which is finer than the weather models.
@@ -31,11 +28,6 @@ func (p Point) Cell() Cell {
 		column = -column
 	}
 	return Cell{row: int(math.Round(p.Lat * cellsPerDegree)), column: column}
-}
-
-// DistanceKm returns the great-circle distance from p to other.
-func (p Point) DistanceKm(other Point) float64 {
-	return orbgeo.DistanceHaversine(orb.Point{p.Lon, p.Lat}, orb.Point{other.Lon, other.Lat}) / 1000
 }
 
 // Center returns the position at which providers are asked about the cell, so that they never

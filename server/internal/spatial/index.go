@@ -11,8 +11,6 @@ import (
 	"sunslate.app/server/internal/geo"
 )
 
-const earthRadiusKm = 6371
-
 // Index is an immutable set of items with positions.
 type Index[Item any] struct {
 	// entries are sorted by cellID, so those within any S2 cell are adjacent.
@@ -35,7 +33,7 @@ type Match[Item any] struct {
 func NewIndex[Item any](items []Item, getPoint func(Item) geo.Point) *Index[Item] {
 	entries := make([]entry[Item], len(items))
 	for index, item := range items {
-		position := ToSpherePoint(getPoint(item))
+		position := geo.ToSpherePoint(getPoint(item))
 		entries[index] = entry[Item]{cellID: s2.CellFromPoint(position).ID(), position: position, item: item}
 	}
 	slices.SortFunc(entries, func(a, b entry[Item]) int { return cmp.Compare(a.cellID, b.cellID) })
@@ -44,13 +42,13 @@ func NewIndex[Item any](items []Item, getPoint func(Item) geo.Point) *Index[Item
 
 // ListWithin returns the items within radiusKm of point, nearest first.
 func (i *Index[Item]) ListWithin(point geo.Point, radiusKm float64) []Match[Item] {
-	center := ToSpherePoint(point)
-	circle := s2.CapFromCenterAngle(center, s1.Angle(radiusKm/earthRadiusKm))
+	center := geo.ToSpherePoint(point)
+	circle := s2.CapFromCenterAngle(center, s1.Angle(radiusKm/geo.EarthRadiusKm))
 	var matches []Match[Item]
 	for _, cell := range circle.CellUnionBound() {
 		for _, candidate := range i.entries[i.findOffset(cell.RangeMin()):i.findOffset(cell.RangeMax().Next())] {
 			if circle.ContainsPoint(candidate.position) {
-				matches = append(matches, Match[Item]{Item: candidate.item, DistanceKm: ToKilometres(center.Distance(candidate.position))})
+				matches = append(matches, Match[Item]{Item: candidate.item, DistanceKm: geo.ToKilometres(center.Distance(candidate.position))})
 			}
 		}
 	}
@@ -69,14 +67,4 @@ func (i *Index[Item]) findOffset(cellID s2.CellID) int {
 // SortByDistance puts the nearest match first.
 func SortByDistance[Item any](matches []Match[Item]) {
 	slices.SortFunc(matches, func(a, b Match[Item]) int { return cmp.Compare(a.DistanceKm, b.DistanceKm) })
-}
-
-// ToSpherePoint returns point on the unit sphere.
-func ToSpherePoint(point geo.Point) s2.Point {
-	return s2.PointFromLatLng(s2.LatLngFromDegrees(point.Lat, point.Lon))
-}
-
-// ToKilometres returns the length of a great-circle arc on the Earth.
-func ToKilometres(arc s1.Angle) float64 {
-	return arc.Radians() * earthRadiusKm
 }

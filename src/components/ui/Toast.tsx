@@ -13,8 +13,8 @@ import type { Action, IconComponent } from './types';
 
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 7000;
-/** Clears the tab bars and a pinned footer. */
-const BOTTOM_OFFSET = 120;
+/** Clears the tab bars, a pinned footer and SunScout's shutter. */
+const BOTTOM_OFFSET = 144;
 
 const ICONS: Partial<Record<Tone, IconComponent>> = {
   success: CircleCheck,

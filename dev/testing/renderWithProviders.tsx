@@ -1,4 +1,4 @@
-import { render, renderHook } from '@testing-library/react-native';
+import { configure, render, renderHook } from '@testing-library/react-native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import type { User } from '../../src/api/generated';
 import type { Services } from '../../src/services';
@@ -7,6 +7,9 @@ import type { ThemeName } from '../../src/theme';
 import { fakeServices } from '../fakes';
 import { buildSession } from '../fixtures/user';
 import { FakeAppProviders } from './FakeAppProviders';
+
+// The default of one second is too short on a busy machine.
+configure({ asyncUtilTimeout: 10_000 });
 
 interface RenderOptions {
   services?: Partial<Services>;

@@ -14,7 +14,7 @@ import {
   openMyShoots,
   renameShoot,
   seedShoot,
-} from './shootHelpers';
+} from './support/shoots';
 import { createAccount, expect, getActivityTexts, openLink, setControl, test } from './support';
 
 async function seedSharedBoard() {

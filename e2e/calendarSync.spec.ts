@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { createCategory, deleteShoot, updateShoot, type ShootEdit } from '../src/api/generated';
-import { getButton, getVisibleText, seedShoot } from './shootHelpers';
+import { getButton, getVisibleText, seedShoot } from './support/shoots';
 import {
   createAccount,
   expect,

@@ -1,5 +1,5 @@
 import { createCategory, listCategories } from '../src/api/generated';
-import { getButton, getField, openEditor, openMyShoots, seedShoot } from './shootHelpers';
+import { getButton, getField, openEditor, openMyShoots, seedShoot } from './support/shoots';
 import { createAccount, expect, test, type TestAccount } from './support';
 
 function seedCategory(account: TestAccount, name: string) {

@@ -24,7 +24,7 @@ async function openHome(page: Page) {
   await expect(getHourRows(page)).toHaveCount(48);
 }
 
-async function restartAfter(page: Page, hourCount: number) {
+async function restartAppAfterHours(page: Page, hourCount: number) {
   await page.clock.setSystemTime(Date.now() + hourCount * HOUR_MS);
   await page.reload();
 }
@@ -41,11 +41,14 @@ test('Hourly scores 48 hours and highlights every run that reaches 70', async ({
     })),
   );
 
-  const reaches70 = (index: number) => (rows[index]?.score ?? 0) >= 70;
+  const hasWindowScore = (index: number) => (rows[index]?.score ?? 0) >= 70;
   // The last row is left out because its window may depend on the 49th hour.
   const expectedHighlights = rows
     .slice(0, -1)
-    .map((_, index) => reaches70(index) && (reaches70(index - 1) || reaches70(index + 1)));
+    .map(
+      (_, index) =>
+        hasWindowScore(index) && (hasWindowScore(index - 1) || hasWindowScore(index + 1)),
+    );
   expect(rows.filter(({ score }) => score > 100)).toEqual([]);
   expect(expectedHighlights).toContain(true);
   expect(rows.slice(0, -1).map(row => row.backgroundColor !== SURFACE_COLOR)).toEqual(
@@ -135,7 +138,7 @@ test('offline, a restart restores the forecast', async ({ page }) => {
   await openHome(page);
   await setControl(page, 'Network', 'offline');
 
-  await restartAfter(page, 2.1);
+  await restartAppAfterHours(page, 2.1);
 
   await expect(page.getByText('Updated 2 h ago')).toBeVisible();
   await expect(getHourRows(page)).toHaveCount(48);
@@ -146,7 +149,7 @@ test('offline, a forecast older than six hours is grey', async ({ page }) => {
   await openHome(page);
   await setControl(page, 'Network', 'offline');
 
-  await restartAfter(page, 8.1);
+  await restartAppAfterHours(page, 8.1);
 
   await expect(page.getByText('Updated 8 h ago')).toBeVisible();
   await expect(getFirstTemperature(page)).toHaveCSS('color', MUTED_TEXT_COLOR);
@@ -156,7 +159,7 @@ test('after a request timeout, the cached forecast stays with its age', async ({
   await openHome(page);
   await page.route('**/forecast?*', () => {});
 
-  await restartAfter(page, 1.1);
+  await restartAppAfterHours(page, 1.1);
 
   await expect(page.getByText('Couldn’t refresh')).toBeVisible({ timeout: 40_000 });
   await expect(page.getByText('Updated 1 h ago')).toBeVisible();

@@ -8,7 +8,7 @@ import {
   refreshScores,
   seedShoot,
   SMITH_ROCK,
-} from './shootHelpers';
+} from './support/shoots';
 import {
   createAccount,
   expect,
@@ -31,7 +31,7 @@ function pollActivities(page: Page, kind: string) {
 }
 
 /** Launches the app with a shoot 3 days ahead in fine weather. */
-async function launchWithFineShoot(page: Page, location: Place) {
+async function launchAppWithScoredShoot(page: Page, location: Place) {
   const account = await createAccount();
   await setWeather({ scenario: 'fine', near: location });
   const shoot = await seedShoot(account, { location });
@@ -40,21 +40,21 @@ async function launchWithFineShoot(page: Page, location: Place) {
   await Promise.all([page.waitForResponse(/\/notices\?after=/), launchApp(page, { account })]);
   await pollActivities(page, 'Notification scheduled').toHaveLength(2);
 
-  async function forecastRain() {
+  async function setRainForecast() {
     await setWeather({ scenario: 'rain', near: location, from: shoot.start, to: shoot.end });
     await refreshScores();
   }
-  return { forecastRain, getLastScore };
+  return { setRainForecast, getLastScore };
 }
 
 test('a score drop of 20 notifies once, updates lastScore, and a tap opens the shoot', async ({
   page,
 }) => {
   const location = { ...SMITH_ROCK, name: 'Alvord Desert', lat: 42.5349, lon: -118.4561 };
-  const { forecastRain, getLastScore } = await launchWithFineShoot(page, location);
+  const { setRainForecast, getLastScore } = await launchAppWithScoredShoot(page, location);
   const scoreBefore = Number(await getLastScore());
 
-  await forecastRain();
+  await setRainForecast();
   await pollActivities(page, 'Notification').toHaveLength(1);
   await refreshScores();
   await runAction(page, 'Run a background fetch');
@@ -72,11 +72,11 @@ test('a score drop of 20 notifies once, updates lastScore, and a tap opens the s
 
 test('a change while the app is closed arrives on the next launch only', async ({ page }) => {
   const location = { ...SMITH_ROCK, name: 'Wallowa Lake', lat: 45.3107, lon: -117.2102 };
-  const { forecastRain } = await launchWithFineShoot(page, location);
+  const { setRainForecast } = await launchAppWithScoredShoot(page, location);
   const appUrl = page.url();
   await page.goto(new URL('phone.css', appUrl).href);
 
-  await forecastRain();
+  await setRainForecast();
   await page.goto(appUrl);
   await pollActivities(page, 'Notification').toHaveLength(1);
 

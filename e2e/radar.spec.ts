@@ -5,7 +5,7 @@ import { createAccount, expect, launchApp, openTab, setControl, test } from './s
 const redRocks = { name: 'Red Rocks', lat: 39.67, lon: -105.21, timezone: 'America/Denver' };
 const svalbard = { name: 'Svalbard', lat: 78.22, lon: 15.63, timezone: 'Arctic/Longyearbyen' };
 
-async function launchAtTools(page: Page, place: Place, plan: 'free' | 'pro' = 'pro') {
+async function openToolsTab(page: Page, place: Place, plan: 'free' | 'pro' = 'pro') {
   const account = await createAccount({ plan });
   await createLocation(place, account.requestOptions);
   await launchApp(page, { account });
@@ -24,7 +24,7 @@ async function dragPointer(page: Page, from: { x: number; y: number }, distanceX
 }
 
 test('frames load through the server and play into the forecast', async ({ page }) => {
-  await launchAtTools(page, redRocks);
+  await openToolsTab(page, redRocks);
   const tileResponse = page.waitForResponse(/\/radar\/tiles\//);
   await openRadar(page);
   expect((await tileResponse).headers()['content-type']).toBe('image/png');
@@ -37,7 +37,7 @@ test('frames load through the server and play into the forecast', async ({ page 
 });
 
 test('the scrubber drags to the end of the 4-hour forecast', async ({ page }) => {
-  await launchAtTools(page, redRocks);
+  await openToolsTab(page, redRocks);
   await openRadar(page);
   const scrubber = page.getByRole('slider', { name: 'Radar time' });
   await expect(scrubber).toHaveText(/−2 h.*Now.*\+4 h/);
@@ -49,7 +49,7 @@ test('the scrubber drags to the end of the 4-hour forecast', async ({ page }) =>
 });
 
 test('the map pans, zooms and recentres', async ({ page }) => {
-  await launchAtTools(page, redRocks);
+  await openToolsTab(page, redRocks);
   await openRadar(page);
   const getLabelBox = async () => (await page.getByText('Colorado Springs').boundingBox())!;
   const initialBox = await getLabelBox();
@@ -65,7 +65,7 @@ test('the map pans, zooms and recentres', async ({ page }) => {
 });
 
 test('a place outside coverage says so', async ({ page }) => {
-  await launchAtTools(page, svalbard);
+  await openToolsTab(page, svalbard);
 
   await openRadar(page);
 
@@ -74,7 +74,7 @@ test('a place outside coverage says so', async ({ page }) => {
 
 for (const plan of ['pro', 'free'] as const) {
   test(`Radar shows "Offline" to a ${plan} user without a connection`, async ({ page }) => {
-    await launchAtTools(page, redRocks, plan);
+    await openToolsTab(page, redRocks, plan);
     await setControl(page, 'Network', 'offline');
 
     await openRadar(page);

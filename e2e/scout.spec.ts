@@ -8,7 +8,7 @@ import {
   openMyShoots,
   seedShoot,
   SMITH_ROCK,
-} from './shootHelpers';
+} from './support/shoots';
 import { createAccount, expect, getActivityTexts, launchApp, openTab, test } from './support';
 
 async function openSunScout(page: Page, options: Parameters<typeof launchApp>[1]) {

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { createCategory, type Place } from '../src/api/generated';
-import { getButton, getLocalHour, refreshScores, seedShoot } from './shootHelpers';
+import { getButton, getLocalHour, refreshScores, seedShoot } from './support/shoots';
 import { expect, launchApp, test } from './support';
 import { createAccountWithLocations } from './support/locations';
 

@@ -7,7 +7,7 @@ import {
   refreshScores,
   seedShoot,
   SMITH_ROCK,
-} from './shootHelpers';
+} from './support/shoots';
 import {
   createAccount,
   expect,

@@ -10,7 +10,7 @@ import {
   pickTime,
   seedShoot,
   SMITH_ROCK,
-} from './shootHelpers';
+} from './support/shoots';
 import { createAccount, expect, launchApp, setWeather, test, type TestAccount } from './support';
 
 let account: TestAccount;

@@ -1,4 +1,4 @@
-import { getButton, getLocalHour, openMyShoots, seedShoot } from './shootHelpers';
+import { getButton, getLocalHour, openMyShoots, seedShoot } from './support/shoots';
 import { createAccount, expect, test } from './support';
 
 const SHOOT_COUNT = 100;

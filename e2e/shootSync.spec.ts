@@ -13,7 +13,7 @@ import {
   type QueuedEdit,
   type ShootOperation,
 } from '../src/features/shoots/sync/editQueue';
-import { SMITH_ROCK } from './shootHelpers';
+import { SMITH_ROCK } from './support/shoots';
 import { createAccount, expect, test } from './support';
 
 const DEVICE_COUNT = 3;

@@ -8,7 +8,7 @@ import {
   renameShoot,
   seedShoot,
   SMITH_ROCK,
-} from './shootHelpers';
+} from './support/shoots';
 import { createAccount, expect, openTab, setControl, test } from './support';
 
 test('edits made offline survive a restart and sync on reconnection', async ({ page }) => {

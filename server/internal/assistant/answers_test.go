@@ -19,17 +19,17 @@ func newPhotographer(t *testing.T) *apptest.User {
 	t.Helper()
 	server := newFineServer(t)
 	near := &geo.Point{Lat: bakerBeach.Lat, Lon: bakerBeach.Lon}
-	server.SetWeather(fakeweather.Override{Scenario: fakeweather.Rain, Near: near, From: pacificTime(18, 0), To: pacificTime(19, 0)})
-	server.SetWeather(fakeweather.Override{Scenario: fakeweather.Wind, Near: near, From: pacificTime(19, 8), To: pacificTime(19, 11)})
-	server.SetWeather(fakeweather.Override{Scenario: fakeweather.Fog, Near: near, From: pacificTime(21, 4), To: pacificTime(21, 9)})
+	server.SetWeather(fakeweather.Override{Scenario: fakeweather.Rain, Near: near, From: newPacificTime(18, 0), To: newPacificTime(19, 0)})
+	server.SetWeather(fakeweather.Override{Scenario: fakeweather.Wind, Near: near, From: newPacificTime(19, 8), To: newPacificTime(19, 11)})
+	server.SetWeather(fakeweather.Override{Scenario: fakeweather.Fog, Near: near, From: newPacificTime(21, 4), To: newPacificTime(21, 9)})
 
 	user := server.NewProUser()
 	user.Patch("/me", api.UserUpdate{Units: new(api.UnitsMetric)}).RequireStatus(http.StatusOK)
 	for _, place := range []api.Place{bakerBeach, pigeonPoint} {
 		user.Post("/locations", place).RequireStatus(http.StatusCreated)
 	}
-	user.CreateShoot(apptest.Object{"title": "Lookbook"}, apptest.NewSchedule(pacificTime(18, 14)))
-	user.CreateShoot(apptest.Object{"title": "Okafor wedding"}, apptest.NewSchedule(pacificTime(60, 16)))
+	user.CreateShoot(apptest.Object{"title": "Lookbook"}, apptest.NewSchedule(newPacificTime(18, 14)))
+	user.CreateShoot(apptest.Object{"title": "Okafor wedding"}, apptest.NewSchedule(newPacificTime(60, 16)))
 	return user
 }
 
@@ -85,7 +85,7 @@ func TestUnknownPlaceIsNotPassedOffAsTheCurrentOne(t *testing.T) {
 func TestBestTimeCarriesAWindowCard(t *testing.T) {
 	reply := askQuestion(newFineServer(t).NewFreeUser(), "best time for video tomorrow")
 
-	expected := api.AssistantWindow{Place: bakerBeach, Start: pacificTime(16, 5), End: pacificTime(16, 7), PeakScore: 100, ShootType: new(api.ShootTypeVideo)}
+	expected := api.AssistantWindow{Place: bakerBeach, Start: newPacificTime(16, 5), End: newPacificTime(16, 7), PeakScore: 100, ShootType: new(api.ShootTypeVideo)}
 	assert.Equal(t, []api.AssistantWindow{expected}, reply.Windows)
 }
 
@@ -160,7 +160,7 @@ func TestNightWithoutTheMilkyWayNamesTheNextWindow(t *testing.T) {
 func TestWindQuestionAboutADroneCarriesAWindowCard(t *testing.T) {
 	reply := askQuestion(newFineServer(t).NewFreeUser(), "calmest time to fly my drone tomorrow")
 
-	expected := api.AssistantWindow{Place: bakerBeach, Start: pacificTime(16, 5), End: pacificTime(16, 7), PeakScore: 100, ShootType: new(api.ShootTypeDrone)}
+	expected := api.AssistantWindow{Place: bakerBeach, Start: newPacificTime(16, 5), End: newPacificTime(16, 7), PeakScore: 100, ShootType: new(api.ShootTypeDrone)}
 	assert.Equal(t, []api.AssistantWindow{expected}, reply.Windows)
 }
 

@@ -108,7 +108,7 @@ func buildReply(input answer.Input, style wording.Style, attributions []provider
 	reply := api.AssistantReply{
 		Text:         wording.Write(result, style),
 		Intent:       api.AssistantIntent(input.Question.Intent),
-		Suggestions:  wording.Suggest(result),
+		Suggestions:  wording.SuggestQuestions(result),
 		Windows:      []api.AssistantWindow{},
 		Shoots:       []api.AssistantShoot{},
 		Attributions: []api.Attribution{},

@@ -13,7 +13,7 @@ import (
 	"sunslate.app/server/internal/apptest"
 )
 
-func useFreeMessages(user *apptest.User) (lastReply api.AssistantReply) {
+func exhaustFreeQuota(user *apptest.User) (lastReply api.AssistantReply) {
 	for range 5 {
 		lastReply = askQuestion(user, "When is sunset?")
 	}
@@ -22,7 +22,7 @@ func useFreeMessages(user *apptest.User) (lastReply api.AssistantReply) {
 
 func TestFreeUsersSixthMessageIsRefused(t *testing.T) {
 	user := newFineServer(t).NewFreeUser()
-	useFreeMessages(user)
+	exhaustFreeQuota(user)
 
 	user.Post(messagesPath, newMessage("When is sunset?")).RequireError(http.StatusForbidden, "plan_limit")
 }
@@ -42,14 +42,14 @@ func TestLimitResetsAtTheStatedTime(t *testing.T) {
 	server := newFineServer(t)
 	user := server.NewFreeUser()
 
-	server.Clock.Set(useFreeMessages(user).Usage.ResetsAt)
+	server.Clock.Set(exhaustFreeQuota(user).Usage.ResetsAt)
 
 	assert.Equal(t, 1, askQuestion(user, "When is sunset?").Usage.MessageCount)
 }
 
 func TestAnotherTimeZoneGrantsNoExtraDay(t *testing.T) {
 	user := newFineServer(t).NewFreeUser()
-	useFreeMessages(user)
+	exhaustFreeQuota(user)
 
 	auckland := api.AssistantMessage{Text: "When is sunset?", Lat: -36.85, Lon: 174.76}
 	user.Post(messagesPath, auckland).RequireError(http.StatusForbidden, "plan_limit")

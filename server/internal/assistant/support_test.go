@@ -19,7 +19,7 @@ var (
 	pigeonPoint = api.Place{Name: "Pigeon Point", Lat: 37.18, Lon: -122.39, Timezone: bakerBeach.Timezone}
 )
 
-func pacificTime(dayOfJune, hour int) time.Time {
+func newPacificTime(dayOfJune, hour int) time.Time {
 	return time.Date(2027, time.June, dayOfJune, hour+7, 0, 0, 0, time.UTC)
 }
 

@@ -12,7 +12,7 @@ import (
 	"sunslate.app/server/internal/apptest"
 )
 
-var callerRoles = [...]string{"owner", "editor", "viewer", "removed", "stranger"}
+var callerRoles = [...]string{"owner", "editor", "viewer", "removed", "nonMember"}
 
 type routeCase struct {
 	route string
@@ -54,7 +54,7 @@ func newCaller(server *apptest.Server, board apptest.Board, role string) *apptes
 	switch role {
 	case "owner":
 		return board.Owner
-	case "stranger":
+	case "nonMember":
 		return server.NewFreeUser()
 	case "removed":
 		member := board.AddMember(api.BoardRoleEditor)
@@ -108,7 +108,7 @@ func TestRouteCasesCoverEveryBoardAndShootOperation(t *testing.T) {
 
 func TestOnlyMembersListABoardAndItsShoots(t *testing.T) {
 	server := apptest.New(t)
-	for role, expectedCount := range map[string]int{"owner": 1, "editor": 1, "viewer": 1, "removed": 0, "stranger": 0} {
+	for role, expectedCount := range map[string]int{"owner": 1, "editor": 1, "viewer": 1, "removed": 0, "nonMember": 0} {
 		board := server.NewBoard()
 		board.Owner.CreateShoot(object{"boardId": board.ID})
 

@@ -33,12 +33,12 @@ type Options[V any] struct {
 	// MaxAge is how long after its fetch a value is served while the provider fails. It is at
 	// least TTL.
 	MaxAge time.Duration
-	// MaxWait is how long after the start of a load its callers give up. Default 8 s.
+	// MaxWait is how long after the start of a load its callers time out. Default 8 s.
 	MaxWait time.Duration
 
 	// ValidateUpdate, if set, can refuse to replace previous by next, which counts as a failure.
 	ValidateUpdate func(previous, next V) error
-	// GetRefreshTime, if set, replaces TTL for a value that knows when it becomes outdated.
+	// GetRefreshTime, if set, replaces TTL for a value whose content determines its expiry.
 	GetRefreshTime func(V) time.Time
 	// GetExpiryTime, if set, replaces MaxAge for a value that is derived from older data.
 	GetExpiryTime func(V) time.Time

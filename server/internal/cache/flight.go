@@ -30,7 +30,7 @@ func (s *Store) joinFlight(id recordID, load func(context.Context) record) *flig
 		return current
 	}
 	if s.isClosed {
-		// Nobody waits for a flight with the zero start time.
+		// No caller waits for a flight with the zero start time.
 		return &flight{}
 	}
 	ctx, cancel := context.WithTimeout(context.Background(), loadTimeout)

@@ -43,7 +43,7 @@ type recordID struct {
 	Key     string `gorm:"primaryKey"`
 }
 
-// record is what the memory layer knows about a key: a value, a recent failure, or both.
+// record is the memory layer's state for a key: a value, a recent failure, or both.
 type record struct {
 	value     any
 	sizeBytes int

@@ -72,9 +72,9 @@ func TestDeletingACategoryLeavesItsShootsUncategorised(t *testing.T) {
 
 func TestAnotherUsersCategoryIsNotFound(t *testing.T) {
 	server := apptest.New(t)
-	category, stranger := server.NewFreeUser().CreateCategory("Family"), server.NewFreeUser()
+	category, otherUser := server.NewFreeUser().CreateCategory("Family"), server.NewFreeUser()
 
-	stranger.Patch(getPath(category), apptest.Object{"name": "Mine"}).RequireStatus(http.StatusNotFound)
-	stranger.Delete(getPath(category)).RequireStatus(http.StatusNotFound)
-	assert.Empty(t, listCategories(stranger))
+	otherUser.Patch(getPath(category), apptest.Object{"name": "Mine"}).RequireStatus(http.StatusNotFound)
+	otherUser.Delete(getPath(category)).RequireStatus(http.StatusNotFound)
+	assert.Empty(t, listCategories(otherUser))
 }

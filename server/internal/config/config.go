@@ -32,7 +32,7 @@ type Config struct {
 func Load(environment map[string]string) (Config, error) {
 	config, err := env.ParseAsWithOptions[Config](env.Options{Environment: environment})
 	if err != nil {
-		return Config{}, nameUnparsableVariable(environment, err)
+		return Config{}, describeParseError(environment, err)
 	}
 	trimEntries(config.TrustedProxies)
 	trimEntries(config.GoogleClientIDs)

@@ -26,9 +26,9 @@ func (c Config) validate() error {
 	return nil
 }
 
-// nameUnparsableVariable finds the variable behind loadErr by parsing each one alone, because an
+// describeParseError finds the variable behind loadErr by parsing each one alone, because an
 // env.ParseError names only the struct field.
-func nameUnparsableVariable(environment map[string]string, loadErr error) error {
+func describeParseError(environment map[string]string, loadErr error) error {
 	for name, value := range environment {
 		_, err := env.ParseAsWithOptions[Config](env.Options{Environment: map[string]string{name: value}})
 		if parseErr, ok := errors.AsType[env.ParseError](err); ok {

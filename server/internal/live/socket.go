@@ -51,7 +51,7 @@ func (h handler) OpenLiveSocket(ctx context.Context, _ liveapi.OpenLiveSocketReq
 		return nil, errNotWebSocket
 	}
 	closeCode := h.serveSocket(ctx, socket)
-	// The peer may already be gone, in which case there is nobody to report these errors to.
+	// These errors are ignored because the peer may already have disconnected.
 	_ = socket.WriteControl(websocket.CloseMessage, websocket.FormatCloseMessage(closeCode, ""), time.Now().Add(writeTimeout))
 	_ = socket.Close()
 	return nil, nil

@@ -153,7 +153,7 @@ func (c *Client) send(ctx context.Context, request Request) ([]byte, error) {
 		return nil, errors.Unwrap(err)
 	}
 	defer func() { _ = response.Body.Close() }()
-	c.breaker.honorRetryAfter(response)
+	c.breaker.applyRetryAfter(response)
 
 	body, err := io.ReadAll(io.LimitReader(response.Body, c.maxBodyBytes+1))
 	switch {

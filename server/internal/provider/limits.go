@@ -59,11 +59,11 @@ func (b *circuitBreaker) recordResult(err error) {
 	}
 	b.failureCount++
 	if b.failureCount >= maxConsecutiveFailures {
-		b.openFor(pauseAfterFailures)
+		b.openCircuit(pauseAfterFailures)
 	}
 }
 
-func (b *circuitBreaker) honorRetryAfter(response *http.Response) {
+func (b *circuitBreaker) applyRetryAfter(response *http.Response) {
 	var pause time.Duration
 	header := response.Header.Get("Retry-After")
 	if seconds, err := strconv.ParseInt(header, 10, 32); err == nil {
@@ -75,11 +75,11 @@ func (b *circuitBreaker) honorRetryAfter(response *http.Response) {
 	}
 	b.mutex.Lock()
 	defer b.mutex.Unlock()
-	b.openFor(min(pause, maxRetryAfter))
+	b.openCircuit(min(pause, maxRetryAfter))
 }
 
-// openFor never shortens a pause. The caller holds the mutex.
-func (b *circuitBreaker) openFor(pause time.Duration) {
+// openCircuit never shortens a pause. The caller holds the mutex.
+func (b *circuitBreaker) openCircuit(pause time.Duration) {
 	if until := time.Now().Add(pause); until.After(b.openUntil) {
 		b.openUntil = until
 	}

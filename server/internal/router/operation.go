@@ -19,7 +19,7 @@ const (
 
 var errUnknownRoute = apperror.NotFound("This address does not exist.")
 
-// operation is what the middleware needs to know about one OpenAPI operation.
+// operation holds the settings that the middleware reads from one OpenAPI operation.
 type operation struct {
 	route *routers.Route
 	// isPublic is set by an explicit `security: []`.

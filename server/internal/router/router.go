@@ -22,7 +22,7 @@ type Options struct {
 	Authenticator Authenticator
 	// AddressLimiter limits the operations marked x-rate-limited, per client address.
 	AddressLimiter *ratelimit.Limiter
-	// TrustedProxies lists the addresses or CIDR ranges whose X-Forwarded-For header is believed.
+	// TrustedProxies lists the addresses or CIDR ranges whose X-Forwarded-For header is trusted.
 	TrustedProxies []string
 }
 

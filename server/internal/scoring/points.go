@@ -22,8 +22,8 @@ func apportionPoints(shares []float64, total int) []int {
 		total -= points[index]
 	}
 	// Remainders are rounded so that floating-point error does not break a tie.
-	remainder := func(index int) float64 { return math.Round(math.Mod(shares[index], 1) * 1e6) }
-	slices.SortStableFunc(indexes, func(a, b int) int { return cmp.Compare(remainder(b), remainder(a)) })
+	getRemainder := func(index int) float64 { return math.Round(math.Mod(shares[index], 1) * 1e6) }
+	slices.SortStableFunc(indexes, func(a, b int) int { return cmp.Compare(getRemainder(b), getRemainder(a)) })
 	for _, index := range indexes[:total] {
 		points[index]++
 	}

@@ -80,7 +80,7 @@ func forEachVector(t *testing.T, check func(*testing.T, vector, scoring.Scorer))
 	}
 }
 
-func optionalScore(score int, hasScore bool) *int {
+func toOptionalScore(score int, hasScore bool) *int {
 	if !hasScore {
 		return nil
 	}
@@ -135,7 +135,7 @@ func TestHoursMatchTheApp(t *testing.T) {
 		var warnings []string
 		for _, hour := range scorer.ScoreHours(v.Input.FirstHour, v.Input.FirstHour.AddDate(0, 1, 0)) {
 			phases = append(phases, hour.Phase[0])
-			scores = append(scores, optionalScore(hour.Score, hour.HasScore))
+			scores = append(scores, toOptionalScore(hour.Score, hour.HasScore))
 			warnings = append(warnings, formatWarnings(hour.Warnings))
 		}
 		assert.Equal(t, v.Expected.Phases, string(phases))
@@ -169,7 +169,7 @@ func TestRangesMatchTheApp(t *testing.T) {
 		var results []rangeResult
 		for _, interval := range v.Input.Ranges {
 			result := scorer.ScoreRange(interval.Start, interval.End)
-			results = append(results, rangeResult{optionalScore(result.Score, result.HasScore), formatWarnings(result.Warnings)})
+			results = append(results, rangeResult{toOptionalScore(result.Score, result.HasScore), formatWarnings(result.Warnings)})
 		}
 		assert.Equal(t, v.Expected.Ranges, results)
 	})

@@ -61,7 +61,7 @@ func (v version) isAfter(other version) bool {
 	) > 0
 }
 
-// syncState is what a merge needs to know about earlier edits.
+// syncState is the metadata of earlier edits that a merge reads.
 type syncState struct {
 	// Versions has no entry for a field that still has its initial value.
 	Versions map[string]version `json:"versions,omitempty"`

@@ -27,17 +27,17 @@ func buildPoint(month time.Month, day, hour, minute int, height float64, pointTy
 
 // newRecordedServer replays the agencies' recordings of September 2026.
 func newRecordedServer(t *testing.T) *tideServer {
-	replay := func(name string) http.Handler { return providertest.RespondWithSample(t, name) }
+	replaySample := func(name string) http.Handler { return providertest.RespondWithSample(t, name) }
 	server := newTideServer(t)
 	server.Clock.Set(time.Date(2026, time.September, 26, 20, 0, 0, 0, time.UTC))
-	server.upstream.SetHandler(noaaStationsPath, replay("noaa_coops/stations.json"))
-	server.upstream.SetHandler(noaaPredictionsPath, routeByQuery("station", "8444351", replay("noaa_coops/hilo_subordinate_8444351.json"),
-		routeByQuery("interval", "hilo", replay("noaa_coops/hilo_reference_8443970.json"), replay("noaa_coops/curve_15_minutes_8443970.json"))))
-	server.upstream.SetHandler(dfoStationsPath, replay("dfo_iwls/stations.json"))
+	server.upstream.SetHandler(noaaStationsPath, replaySample("noaa_coops/stations.json"))
+	server.upstream.SetHandler(noaaPredictionsPath, routeByQuery("station", "8444351", replaySample("noaa_coops/hilo_subordinate_8444351.json"),
+		routeByQuery("interval", "hilo", replaySample("noaa_coops/hilo_reference_8443970.json"), replaySample("noaa_coops/curve_15_minutes_8443970.json"))))
+	server.upstream.SetHandler(dfoStationsPath, replaySample("dfo_iwls/stations.json"))
 	server.upstream.SetHandler(dfoStationsPath+"/5cebf1df3d0f4a073c4bbcbb/data",
-		routeByQuery("time-series-code", "wlp-hilo", replay("dfo_iwls/hilo_halifax.json"), replay("dfo_iwls/curve_halifax.json")))
-	server.upstream.SetHandler(kartverketPath, routeByQuery("tide_request", "stationlist", replay("kartverket/stations.xml"),
-		routeByQuery("datatype", "tab", replay("kartverket/hilo_bergen.xml"), replay("kartverket/curve_bergen.xml"))))
+		routeByQuery("time-series-code", "wlp-hilo", replaySample("dfo_iwls/hilo_halifax.json"), replaySample("dfo_iwls/curve_halifax.json")))
+	server.upstream.SetHandler(kartverketPath, routeByQuery("tide_request", "stationlist", replaySample("kartverket/stations.xml"),
+		routeByQuery("datatype", "tab", replaySample("kartverket/hilo_bergen.xml"), replaySample("kartverket/curve_bergen.xml"))))
 	return server
 }
 

@@ -15,7 +15,7 @@ import (
 
 const (
 	maxCoastDistanceKm = 100
-	// reportTimeout bounds all the provider calls of one report; the app gives up after 10 s.
+	// reportTimeout bounds all the provider calls of one report; the app times out after 10 s.
 	reportTimeout = 9 * time.Second
 	// predictionsMaxAge is the age up to which cached predictions still cover a report.
 	predictionsMaxAge = 36 * time.Hour

@@ -24,14 +24,14 @@ export function ScrubArea({
   ...accessibilityProps
 }: ScrubAreaProps) {
   const [width, setWidth] = useState(0);
-  const scrubTo = ({ x }: { x: number }) => onScrub(x / width);
+  const reportScrubPosition = ({ x }: { x: number }) => onScrub(x / width);
   const gesture = Gesture.Race(
     Gesture.Pan()
       .runOnJS(true)
       .activeOffsetX([-SCRUB_THRESHOLD, SCRUB_THRESHOLD])
-      .onUpdate(scrubTo)
-      .onEnd(scrubTo),
-    Gesture.Tap().runOnJS(true).onEnd(scrubTo),
+      .onUpdate(reportScrubPosition)
+      .onEnd(reportScrubPosition),
+    Gesture.Tap().runOnJS(true).onEnd(reportScrubPosition),
   );
 
   return (

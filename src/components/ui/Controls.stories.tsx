@@ -4,6 +4,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import CloudRain from 'lucide-react-native/icons/cloud-rain';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
+import { noop } from '../../../dev/fixtures/noop';
 import {
   Badge,
   Banner,
@@ -32,7 +33,6 @@ import { BrandMark } from '../BrandMark';
 
 export default { title: 'Components/Controls' } satisfies Meta;
 
-const noop = () => {};
 const OPTIONS = [
   { value: 'upcoming', label: 'Upcoming' },
   { value: 'today', label: 'Today' },

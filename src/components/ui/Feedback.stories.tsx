@@ -1,5 +1,6 @@
 import type { Meta, StoryObj } from '@storybook/react-native';
 import { useEffect } from 'react';
+import { noop } from '../../../dev/fixtures/noop';
 import {
   Dialog,
   ErrorState,
@@ -22,8 +23,6 @@ export default {
     ),
   ],
 } satisfies Meta;
-
-const noop = () => {};
 
 function DeletionToast() {
   useEffect(() => {

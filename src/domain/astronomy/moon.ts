@@ -1,7 +1,7 @@
 import { Body } from 'astronomy-engine';
 import * as suncalc from 'suncalc';
 
-import { normalizeDegrees, type Coordinates, type GeoLocation } from '../geo';
+import type { Coordinates, GeoLocation } from '../geo';
 import { getDayRange, type Instant } from '../time';
 import { HORIZON_ALTITUDE, REFRACTION_BELOW_HORIZON } from './horizon';
 import { findHorizonEvents } from './riseSet';
@@ -51,11 +51,4 @@ export function getMoonPhase(instant: Instant): MoonPhase {
       ? PRINCIPAL_PHASES[Math.round(quarters)]
       : INTERMEDIATE_PHASES[Math.floor(quarters)];
   return { illumination: fraction * 100, isWaxing: waxing, name: name ?? 'New moon' };
-}
-
-/** Returns where the lit side points as the observer sees it, in degrees clockwise from straight up. */
-export function getMoonLitSideAngle({ lat, lon }: Coordinates, instant: Instant): number {
-  const date = new Date(instant);
-  const { parallacticAngle } = suncalc.getMoonPosition(date, lat, lon);
-  return normalizeDegrees(parallacticAngle - suncalc.getMoonIllumination(date).angle);
 }

@@ -18,7 +18,7 @@ const FULL_WEIGHT_ANGLE = toRadians(8);
 const FLAT_ALTITUDE = -60;
 
 /** Turns the phone about the vertical, adding `degrees` to every azimuth. */
-export function turnAttitude({ x, y, z, w }: Attitude, degrees: number): Attitude {
+export function rotateAttitude({ x, y, z, w }: Attitude, degrees: number): Attitude {
   const cos = Math.cos(toRadians(-degrees / 2));
   const sin = Math.sin(toRadians(-degrees / 2));
   return { x: cos * x - sin * y, y: cos * y + sin * x, z: cos * z + sin * w, w: cos * w - sin * z };
@@ -26,7 +26,7 @@ export function turnAttitude({ x, y, z, w }: Attitude, degrees: number): Attitud
 
 /** Converts from Core Motion's world frame: x north, y west, z up. */
 export function convertCoreMotionAttitude(quaternion: Attitude): Attitude {
-  return turnAttitude(quaternion, -90);
+  return rotateAttitude(quaternion, -90);
 }
 
 /** Reads the axes from the columns of the rotation matrix. The camera looks along −z. */
@@ -55,8 +55,14 @@ export function smoothAttitude(previous: Attitude, reading: Attitude): Attitude 
   const weight = Math.min(1, MIN_SMOOTHING_WEIGHT + angle / FULL_WEIGHT_ANGLE);
   // q and −q are the same rotation, and sensors switch between them.
   const signedWeight = cosine < 0 ? -weight : weight;
-  const blend = (key: keyof Attitude) => previous[key] * (1 - weight) + reading[key] * signedWeight;
-  const [x, y, z, w] = [blend('x'), blend('y'), blend('z'), blend('w')];
+  const interpolateComponent = (key: keyof Attitude) =>
+    previous[key] * (1 - weight) + reading[key] * signedWeight;
+  const [x, y, z, w] = [
+    interpolateComponent('x'),
+    interpolateComponent('y'),
+    interpolateComponent('z'),
+    interpolateComponent('w'),
+  ];
   const length = Math.hypot(x, y, z, w);
   return { x: x / length, y: y / length, z: z / length, w: w / length };
 }

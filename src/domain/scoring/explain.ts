@@ -22,11 +22,11 @@ export type FactorExplanation = FactorPoints & { reason: string };
 
 /** Rounds `shares` to integers that add up to `total`, by the largest remainder method. */
 function apportionPoints(shares: number[], total: number): number[] {
-  const leftover = total - shares.reduce((sum, share) => sum + Math.floor(share), 0);
+  const unassignedPoints = total - shares.reduce((sum, share) => sum + Math.floor(share), 0);
   const roundedUpIndexes = shares
     .map((share, index) => ({ index, remainder: Math.round((share % 1) * 1e6) }))
     .sort((a, b) => b.remainder - a.remainder || a.index - b.index)
-    .slice(0, leftover)
+    .slice(0, unassignedPoints)
     .map(({ index }) => index);
   return shares.map(
     (share, index) => Math.floor(share) + (roundedUpIndexes.includes(index) ? 1 : 0),

@@ -59,7 +59,7 @@ function estimateDew({ weather, phase }: TimelineHour): Hint | null {
 }
 
 /** Mid and high cloud catch the colour; low cloud blocks the light that would reach them. */
-function estimateColour({ weather, phase, localHour }: TimelineHour): Hint | null {
+function estimateSkyColor({ weather, phase, localHour }: TimelineHour): Hint | null {
   const { cloudLow, cloudMid, cloudHigh } = weather;
   if (
     phase === 'day' ||
@@ -87,5 +87,7 @@ function estimateColour({ weather, phase, localHour }: TimelineHour): Hint | nul
 }
 
 export function getHints(hour: TimelineHour): Hint[] {
-  return [estimateColour(hour), estimateFog(hour), estimateDew(hour)].filter(hint => hint !== null);
+  return [estimateSkyColor(hour), estimateFog(hour), estimateDew(hour)].filter(
+    hint => hint !== null,
+  );
 }

@@ -18,15 +18,15 @@ const COMPASS_POINTS = Array.from({ length: 8 }, (_, index) => ({
   direction: toDirection({ altitude: 0, azimuth: index * 45 }),
 }));
 
-/** Returns SVG path data through `directions`, with a gap wherever `project` returns null. */
+/** Returns SVG path data through `directions`, with a gap wherever `projectToPoint` returns null. */
 export function traceLine(
   directions: Vector[],
-  project: (direction: Vector) => Point | null,
+  projectToPoint: (direction: Vector) => Point | null,
 ): string {
   let pathData = '';
   let command = 'M';
   for (const direction of directions) {
-    const point = project(direction);
+    const point = projectToPoint(direction);
     if (point) {
       pathData += `${command}${point.x.toFixed(1)} ${point.y.toFixed(1)}`;
     }
@@ -44,23 +44,23 @@ function isInViewport({ x, y }: Point, { width, height }: Viewpoint): boolean {
  * astronomy. Angles are in degrees clockwise from the top of the screen.
  */
 export function projectFrame(path: SkyPath, marker: SkyMarker, viewpoint: Viewpoint) {
-  const project = (direction: Vector) => projectDirection(viewpoint, direction);
+  const projectToPoint = (direction: Vector) => projectDirection(viewpoint, direction);
 
   function projectItems<Item extends { direction: Vector }>(items: Item[]) {
     return items.flatMap(item => {
-      const point = project(item.direction);
+      const point = projectToPoint(item.direction);
       return point && isInViewport(point, viewpoint)
         ? { item, point, poleAngle: getScreenAngle(viewpoint, item.direction, path.pole) }
         : [];
     });
   }
 
-  const markerPoint = project(marker.direction);
+  const markerPoint = projectToPoint(marker.direction);
   return {
-    horizonPathData: traceLine(HORIZON, project),
+    horizonPathData: traceLine(HORIZON, projectToPoint),
     segments: path.segments.map(({ style, directions }) => ({
       style,
-      pathData: traceLine(directions, project),
+      pathData: traceLine(directions, projectToPoint),
     })),
     compassPoints: projectItems(COMPASS_POINTS),
     hours: projectItems(path.hours),

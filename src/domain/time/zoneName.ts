@@ -14,7 +14,7 @@ const OLDER_ZONE_NAMES: Record<string, string> = {
 };
 
 /**
- * Returns the name under which this phone knows `timezone`, or 'UTC' when it has none.
+ * Returns the name of `timezone` in this phone's time zone database, or 'UTC' when it has none.
  * Hermes uses the system's zone database, which can be years older than the server's.
  */
 export const resolveZoneName = memoize(

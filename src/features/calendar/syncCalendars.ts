@@ -28,7 +28,7 @@ async function reportProblem({ push }: CalendarServices, userId: string, problem
 }
 
 /** A subscription can renew while the app is closed, so an expiry is confirmed with the server. */
-async function checkPro(): Promise<boolean> {
+async function verifyActivePro(): Promise<boolean> {
   if (hasActivePro(useSessionStore.getState().session?.user)) {
     return true;
   }
@@ -54,7 +54,7 @@ async function exportShoots(
   filter: CalendarFeedFilter,
 ): Promise<SyncProblem | undefined> {
   const { deviceCalendar } = services;
-  if (!(await checkPro())) {
+  if (!(await verifyActivePro())) {
     return 'proEnded';
   }
   if ((await deviceCalendar.getPermission()) !== 'granted') {

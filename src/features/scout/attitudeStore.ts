@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand';
-import { smoothAttitude, turnAttitude, type Attitude } from '../../domain/projection';
+import { smoothAttitude, rotateAttitude, type Attitude } from '../../domain/projection';
 import type { Motion } from '../../services/motion';
 
 interface AttitudeState {
@@ -19,7 +19,7 @@ export function createAttitudeStore(reading: Attitude | null = null): AttitudeSt
 
 /** Returns the attitude relative to true north. */
 export function getTrueAttitude({ reading, declination, correction }: AttitudeState) {
-  return reading && turnAttitude(reading, declination + correction);
+  return reading && rotateAttitude(reading, declination + correction);
 }
 
 export function addCorrection(store: AttitudeStore, degrees: number): void {

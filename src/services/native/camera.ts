@@ -21,7 +21,7 @@ function createLens(device: CameraDevice, magnification: number, zoom: number): 
 
 /** Android reaches its ultra-wide lens by a zoom below 1, and iOS lists it as another device. */
 function findWideLens(main: CameraDevice, ultraWide?: CameraDevice): Lens | undefined {
-  // Android reports 0 when it does not know the range.
+  // Android reports 0 when the range is unknown.
   if (main.minZoom > 0 && main.minZoom < 1) {
     return createLens(main, Math.round(main.minZoom * 10) / 10, main.minZoom);
   }

@@ -11,10 +11,14 @@ function parseChannels(hexColor: string) {
 
 /** Relative luminance as WCAG 2 defines it. */
 function getLuminance(hexColor: string) {
-  const linearize = (value: number) =>
+  const linearizeChannel = (value: number) =>
     value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4;
   const { red, green, blue } = parseChannels(hexColor);
-  return 0.2126 * linearize(red) + 0.7152 * linearize(green) + 0.0722 * linearize(blue);
+  return (
+    0.2126 * linearizeChannel(red) +
+    0.7152 * linearizeChannel(green) +
+    0.0722 * linearizeChannel(blue)
+  );
 }
 
 function getContrast(foreground: string, background: string) {
@@ -22,17 +26,17 @@ function getContrast(foreground: string, background: string) {
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
-function combine(foregrounds: ColorName[], backgrounds: ColorName[]) {
+function buildColorPairs(foregrounds: ColorName[], backgrounds: ColorName[]) {
   return foregrounds.flatMap(foreground =>
     backgrounds.map(background => ({ foreground, background })),
   );
 }
 
 const TEXT_PAIRS = [
-  ...combine(['text', 'textMuted', ...TONES], ['background', 'surface', 'windowTint']),
-  ...TONES.flatMap(tone => combine([tone, 'text', 'textMuted'], [`${tone}Tint`])),
-  ...combine(['onSolid'], ['text', ...TONES]),
-  ...combine(['onSkyInverse'], ['onSky', 'onSkyGolden']),
+  ...buildColorPairs(['text', 'textMuted', ...TONES], ['background', 'surface', 'windowTint']),
+  ...TONES.flatMap(tone => buildColorPairs([tone, 'text', 'textMuted'], [`${tone}Tint`])),
+  ...buildColorPairs(['onSolid'], ['text', ...TONES]),
+  ...buildColorPairs(['onSkyInverse'], ['onSky', 'onSkyGolden']),
 ];
 
 function findPairsBelow(minContrast: number, colors: Record<ColorName, string>) {

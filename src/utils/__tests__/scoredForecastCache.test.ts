@@ -10,26 +10,26 @@ import { getScoredForecast } from '../scoredForecastCache';
 
 const forecast = buildForecast();
 
-function scoreAt(now: number, profile = LANDSCAPE_PROFILE) {
+function scoreForecastAt(now: number, profile = LANDSCAPE_PROFILE) {
   return getScoredForecast({ ...FORECAST_PLACE }, forecast, { ...profile }, now);
 }
 
 it('reuses the result within an hour', () => {
-  expect(scoreAt(FORECAST_NOW + MINUTE_MS)).toBe(scoreAt(FORECAST_NOW));
+  expect(scoreForecastAt(FORECAST_NOW + MINUTE_MS)).toBe(scoreForecastAt(FORECAST_NOW));
 });
 
 it('keeps the result while another shoot type is scored', () => {
-  const landscape = scoreAt(FORECAST_NOW);
+  const landscape = scoreForecastAt(FORECAST_NOW);
 
-  scoreAt(FORECAST_NOW, ASTRO_PROFILE);
+  scoreForecastAt(FORECAST_NOW, ASTRO_PROFILE);
 
-  expect(scoreAt(FORECAST_NOW)).toBe(landscape);
+  expect(scoreForecastAt(FORECAST_NOW)).toBe(landscape);
 });
 
 it('rescores when the hour changes', () => {
-  const { currentHour } = scoreAt(FORECAST_NOW);
+  const { currentHour } = scoreForecastAt(FORECAST_NOW);
 
-  expect(scoreAt(FORECAST_NOW + HOUR_MS).currentHour?.start).toBe(currentHour?.end);
+  expect(scoreForecastAt(FORECAST_NOW + HOUR_MS).currentHour?.start).toBe(currentHour?.end);
 });
 
 it('rescores at half past when the rows start at half past', () => {
@@ -46,9 +46,11 @@ it('rescores at half past when the rows start at half past', () => {
 });
 
 it('rescores when a weight changes', () => {
-  scoreAt(FORECAST_NOW);
+  scoreForecastAt(FORECAST_NOW);
   const weights = { light: 10, cloud: 0, rain: 0, wind: 0, temp: 0 };
   const preferences = { ...LANDSCAPE_PROFILE.preferences, weights };
 
-  expect(scoreAt(FORECAST_NOW, { ...LANDSCAPE_PROFILE, preferences }).currentHour?.score).toBe(50);
+  expect(
+    scoreForecastAt(FORECAST_NOW, { ...LANDSCAPE_PROFILE, preferences }).currentHour?.score,
+  ).toBe(50);
 });

@@ -72,7 +72,7 @@ func Compute(input Input) Answer {
 		a.Finding, a.Windows = reportShoots(input)
 	default:
 		if input.ShootCount == 1 {
-			a.focusOnShoot(input.Shoots[0])
+			a.applyShootDefaults(input.Shoots[0])
 		}
 		if len(a.Period) == 0 {
 			a.Period = a.getDefaultPeriod()
@@ -134,7 +134,7 @@ func (a *Answer) computeFinding(sites []Site) (Finding, []Window) {
 	case question.Cloud:
 		return measureCloud(hours), nil
 	case question.Temperature:
-		return measureOrRefuse(Temperature, hours), nil
+		return measureQuantityOrRefuse(Temperature, hours), nil
 	case question.ExplainScore:
 		return a.explainScore(), nil
 	default:

@@ -32,13 +32,13 @@ func (a *Answer) ListAnchors() []question.Subject {
 		anchors = append(anchors, question.SubjectSunset)
 	}
 	if anchors == nil && q.Mentions(question.SubjectGoldenHour, question.SubjectBlueHour, question.SubjectTwilight) {
-		return selectHalves(a.Period, question.SubjectSunrise, question.SubjectSunset)
+		return selectHalfDays(a.Period, question.SubjectSunrise, question.SubjectSunset)
 	}
 	return anchors
 }
 
-// selectHalves returns morning, evening or both, according to the hours of period.
-func selectHalves[T any](period question.Period, morning, evening T) []T {
+// selectHalfDays returns morning, evening or both, according to the hours of period.
+func selectHalfDays[T any](period question.Period, morning, evening T) []T {
 	switch {
 	case len(period) > 0 && period[0].From >= 12*time.Hour:
 		return []T{evening}

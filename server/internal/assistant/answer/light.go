@@ -69,7 +69,7 @@ func listLightSubjects(q question.Question) []question.Subject {
 		return !isEvent && lightPhases[subject] == ""
 	})
 	if len(subjects) == 0 && q.Mentions(question.SubjectTwilight) {
-		return selectHalves(q.Period, question.SubjectDawn, question.SubjectDusk)
+		return selectHalfDays(q.Period, question.SubjectDawn, question.SubjectDusk)
 	}
 	return subjects
 }
@@ -80,7 +80,7 @@ func describeLightDay(site Site, slot question.Slot, subjects []question.Subject
 	for _, subject := range subjects {
 		intervals := findLightTime(site, slot.Date, subject)
 		if len(intervals) == 2 {
-			intervals = selectHalves(question.Period{slot}, intervals[0], intervals[1])
+			intervals = selectHalfDays(question.Period{slot}, intervals[0], intervals[1])
 		}
 		day.Times = append(day.Times, LightTime{subject, intervals})
 	}

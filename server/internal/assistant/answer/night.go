@@ -126,7 +126,7 @@ func (a *Answer) describeNight() (Finding, []Window) {
 
 	night := computeNight(a.Site, outlooks[0].Slot.Date)
 	if hours := a.Site.ScoreHours(night.Darkness.Start, night.Darkness.End); len(hours) > 0 && !hours[0].IsLowConfidence {
-		night.Cloud = measure(CloudCover, hours)
+		night.Cloud = measureQuantity(CloudCover, hours)
 	}
 	if isAboutMilkyWay && night.MilkyWayCore.Duration() == 0 {
 		night.NextMilkyWay = new(findNextMilkyWayWindow(a.Site))

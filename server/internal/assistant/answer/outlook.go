@@ -145,7 +145,7 @@ func (a *Answer) rankByWeather(quantity Quantity, sites []Site, periods []questi
 	var entries []Extreme
 	for _, site := range sites {
 		for _, period := range periods {
-			measurement := measure(quantity, a.collectHours(site, period))
+			measurement := measureQuantity(quantity, a.collectHours(site, period))
 			if measurement == nil {
 				continue
 			}

@@ -85,8 +85,8 @@ func (s Shoot) getSlot() question.Slot {
 	return question.NewSlot(s.Start.In(s.Site.Zone), s.End.Sub(s.Start), "")
 }
 
-// focusOnShoot fills in the place and time of a question such as "why does the wedding score 60?".
-func (a *Answer) focusOnShoot(shoot Shoot) {
+// applyShootDefaults fills in the place and time of a question such as "why does the wedding score 60?".
+func (a *Answer) applyShootDefaults(shoot Shoot) {
 	if len(a.Question.PlaceIDs) == 0 {
 		a.Site = shoot.Site
 	}

@@ -83,8 +83,8 @@ func (q Quantity) read(hour weather.Hour) *float64 {
 	}[q]
 }
 
-// measure returns nil when no hour has a value for quantity.
-func measure(quantity Quantity, hours []scoring.Hour) *Measurement {
+// measureQuantity returns nil when no hour has a value for quantity.
+func measureQuantity(quantity Quantity, hours []scoring.Hour) *Measurement {
 	result, count := Measurement{Quantity: quantity}, 0
 	for _, hour := range hours {
 		value := quantity.read(hour.Weather)
@@ -107,15 +107,15 @@ func measure(quantity Quantity, hours []scoring.Hour) *Measurement {
 	return &result
 }
 
-func measureOrRefuse(quantity Quantity, hours []scoring.Hour) Finding {
-	if measurement := measure(quantity, hours); measurement != nil {
+func measureQuantityOrRefuse(quantity Quantity, hours []scoring.Hour) Finding {
+	if measurement := measureQuantity(quantity, hours); measurement != nil {
 		return *measurement
 	}
 	return MissingData
 }
 
 func measureRainfall(hours []scoring.Hour) Finding {
-	chance := measure(RainChance, hours)
+	chance := measureQuantity(RainChance, hours)
 	if chance == nil {
 		return MissingData
 	}
@@ -131,12 +131,12 @@ func measureRainfall(hours []scoring.Hour) Finding {
 }
 
 func (a *Answer) measureWind(hours []scoring.Hour) Finding {
-	speed := measure(WindSpeed, hours)
+	speed := measureQuantity(WindSpeed, hours)
 	if speed == nil {
 		return MissingData
 	}
 	isTooWindy := func(hour scoring.Hour) bool { return scoring.IsTooWindy(hour.Weather, a.Site.Profile.MaxWind) }
-	return Wind{Speed: *speed, Gust: measure(GustSpeed, hours), WarningIntervals: mergeMatchingHours(hours, isTooWindy)}
+	return Wind{Speed: *speed, Gust: measureQuantity(GustSpeed, hours), WarningIntervals: mergeMatchingHours(hours, isTooWindy)}
 }
 
 // listShootTypeWindows returns the period's best windows when the question names a shoot type,
@@ -163,7 +163,7 @@ func isFogPossible(hour scoring.Hour) bool {
 }
 
 func measureCloud(hours []scoring.Hour) Finding {
-	cover := measure(CloudCover, hours)
+	cover := measureQuantity(CloudCover, hours)
 	if cover == nil {
 		return MissingData
 	}
@@ -174,7 +174,7 @@ func measureCloud(hours []scoring.Hour) Finding {
 func measureConditions(hours []scoring.Hour) []Measurement {
 	var measurements []Measurement
 	for _, quantity := range []Quantity{Temperature, CloudCover, WindSpeed, RainChance} {
-		if measurement := measure(quantity, hours); measurement != nil {
+		if measurement := measureQuantity(quantity, hours); measurement != nil {
 			measurements = append(measurements, *measurement)
 		}
 	}
@@ -185,9 +185,9 @@ func (a *Answer) summarizeConditions(hours []scoring.Hour) (Finding, []Window) {
 	measurements := measureConditions(hours)
 	switch {
 	case a.Question.Mentions(question.SubjectHumidity):
-		return measureOrRefuse(Humidity, hours), nil
+		return measureQuantityOrRefuse(Humidity, hours), nil
 	case a.Question.Mentions(question.SubjectUV):
-		return measureOrRefuse(UVIndex, hours), nil
+		return measureQuantityOrRefuse(UVIndex, hours), nil
 	case len(measurements) == 0:
 		return MissingData, nil
 	default:

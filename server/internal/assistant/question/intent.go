@@ -83,7 +83,7 @@ var evidenceTable = []evidence{
 	{Conditions, 4, compilePattern(`weather|score`)},
 }
 
-// generalQuestion asks how things are without naming a topic.
+// generalQuestion matches a request for an overview that names no topic.
 var generalQuestion = compilePattern(`good|bad|look|looks|looking|like|shaping|expect|outside|out|happening|situation|update|report|shoot|photo|light|how (is|are|will|days?_|time_|place_|it|things)`)
 
 // detailWord names a time, a place or a shoot type, which is all that an elliptical message has.

@@ -15,7 +15,7 @@ func matchesWord(typed, nameWord string) bool {
 	if typed == nameWord || typed == nameWord+"s" || typed+"s" == nameWord {
 		return true
 	}
-	_, isTypo := measureTypo(typed, nameWord)
+	_, isTypo := computeTypoCost(typed, nameWord)
 	return isTypo && !isKnown(typed)
 }
 

@@ -5,7 +5,7 @@ import (
 	"strings"
 )
 
-// Subject is a thing that a question names, which narrows the answer within its intent.
+// Subject is a topic that a question names, which narrows the answer within its intent.
 type Subject string
 
 // The subjects. Each value is the keyword that names it.

@@ -82,7 +82,7 @@ type scanner struct {
 	taken  []mention
 }
 
-func (s *scanner) take(pattern *regexp.Regexp, token string) []mention {
+func (s *scanner) extractMentions(pattern *regexp.Regexp, token string) []mention {
 	var mentions []mention
 	groups := pattern.FindAllStringSubmatch(s.unread, -1)
 	for index, bounds := range pattern.FindAllStringIndex(s.unread, -1) {
@@ -106,20 +106,20 @@ func (s *scanner) buildRemainder() string {
 func scanTimes(sentence string) timeMentions {
 	sentence = applyRewrites(sentence, timeRewrites)
 	phrases := scanner{unread: sentence}
-	times := timeMentions{delays: phrases.take(delayPattern, timeToken), durations: phrases.take(durationPattern, timeToken)}
+	times := timeMentions{delays: phrases.extractMentions(delayPattern, timeToken), durations: phrases.extractMentions(durationPattern, timeToken)}
 	for _, rule := range dateRules {
-		for _, phrase := range phrases.take(rule.pattern, rule.token) {
+		for _, phrase := range phrases.extractMentions(rule.pattern, rule.token) {
 			times.dates = append(times.dates, dateMention{mention: phrase, rule: rule})
 		}
 	}
 	for _, rule := range clockRules {
-		for _, phrase := range phrases.take(rule.pattern, timeToken) {
+		for _, phrase := range phrases.extractMentions(rule.pattern, timeToken) {
 			times.clocks = append(times.clocks, clockMention{phrase, rule})
 		}
 	}
-	times.parts = phrases.take(dayPartPattern, timeToken)
-	times.now = phrases.take(nowPattern, timeToken)
-	times.later = phrases.take(laterPattern, timeToken)
+	times.parts = phrases.extractMentions(dayPartPattern, timeToken)
+	times.now = phrases.extractMentions(nowPattern, timeToken)
+	times.later = phrases.extractMentions(laterPattern, timeToken)
 	times.remainder = phrases.buildRemainder()
 
 	slices.SortFunc(times.clocks, func(a, b clockMention) int { return a.start - b.start })

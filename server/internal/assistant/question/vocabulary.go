@@ -82,9 +82,9 @@ func isTransposition(a, b string) bool {
 	return false
 }
 
-// measureTypo returns a cost that is lower for likelier typos, and false when typed is too far
+// computeTypoCost returns a cost that is lower for likelier typos, and false when typed is too far
 // from intended. Short words tolerate less, because most of their neighbours are other words.
-func measureTypo(typed, intended string) (cost int, isTypo bool) {
+func computeTypoCost(typed, intended string) (cost int, isTypo bool) {
 	if len(typed) >= 3 && isTransposition(typed, intended) {
 		return 0, true
 	}
@@ -113,7 +113,7 @@ func correctSpelling(word string) string {
 	}
 	best, bestCost := word, math.MaxInt
 	for _, target := range correctionTargets {
-		if cost, isTypo := measureTypo(word, target); isTypo && cost < bestCost {
+		if cost, isTypo := computeTypoCost(word, target); isTypo && cost < bestCost {
 			best, bestCost = target, cost
 		}
 	}

@@ -113,7 +113,7 @@ func (w *writer) writeRanking(ranking answer.Ranking) (first, second string) {
 
 	best := ranking.Outlooks[0]
 	if len(ranking.Outlooks) == 1 {
-		return fmt.Sprintf("%s, %s %s", capitalize(w.formatWhen()), best.Place.Name, w.formatOutlook(best)),
+		return fmt.Sprintf("%s, %s %s", capitalizeFirstLetter(w.formatWhen()), best.Place.Name, w.formatOutlook(best)),
 			fmt.Sprintf("I have no other %s to compare it with", noun)
 	}
 	// Two days are both named anyway.
@@ -121,7 +121,7 @@ func (w *writer) writeRanking(ranking answer.Ranking) (first, second string) {
 		scope = "at " + w.Site.Place.Name
 	}
 	next := ranking.Outlooks[1]
-	return fmt.Sprintf("%s, the best %s%s is %s, which %s", capitalize(scope), w.formatShootType(), noun, formatName(best), w.formatOutlook(best)),
+	return fmt.Sprintf("%s, the best %s%s is %s, which %s", capitalizeFirstLetter(scope), w.formatShootType(), noun, formatName(best), w.formatOutlook(best)),
 		fmt.Sprintf("Next is %s, which %s", formatName(next), w.formatOutlook(next))
 }
 
@@ -169,5 +169,5 @@ func (w *writer) writeExplanation(explanation answer.Explanation) (first, second
 	if countLostPoints(weakest) == 0 {
 		return first, ""
 	}
-	return first, fmt.Sprintf("%s costs the most, because %s", capitalize(formatFactor(weakest.Factor)), w.formatLossReason(weakest.Factor, hour))
+	return first, fmt.Sprintf("%s costs the most, because %s", capitalizeFirstLetter(formatFactor(weakest.Factor)), w.formatLossReason(weakest.Factor, hour))
 }

@@ -28,7 +28,7 @@ func (w *writer) formatShoot(report answer.ShootReport) string {
 func (w *writer) writeShootDetail(report answer.ShootReport) string {
 	switch {
 	case len(report.Light.Times) > 0:
-		return capitalize(w.withShootZone(report.Shoot).formatLightDay(report.Light))
+		return capitalizeFirstLetter(w.withShootZone(report.Shoot).formatLightDay(report.Light))
 	case len(report.Measurements) > 0:
 		return "Expect " + w.formatSummary(report.Measurements)
 	default:

@@ -54,7 +54,7 @@ func (w *writer) formatLightDay(day answer.LightDay) string {
 func (w *writer) writeLightTimes(times answer.LightTimes) (first, second string) {
 	first = fmt.Sprintf("At %s %s, %s", w.Site.Place.Name, w.formatOnDay(times.Days[0].Date), w.formatLightDay(times.Days[0]))
 	if len(times.Days) > 1 {
-		second = capitalize(w.formatOnDay(times.Days[1].Date)) + ", " + w.formatLightDay(times.Days[1])
+		second = capitalizeFirstLetter(w.formatOnDay(times.Days[1].Date)) + ", " + w.formatLightDay(times.Days[1])
 	}
 	return first, second
 }
@@ -133,7 +133,7 @@ func (w *writer) writeNight(night answer.Night) (first, second string) {
 	}
 	if len(w.Period) > 1 {
 		first = fmt.Sprintf("stars look best %s, when %s", w.formatNight(night.Date), first)
-		return fmt.Sprintf("At %s %s, %s", w.Site.Place.Name, w.formatDates(w.Period), first), capitalize(second)
+		return fmt.Sprintf("At %s %s, %s", w.Site.Place.Name, w.formatDates(w.Period), first), capitalizeFirstLetter(second)
 	}
-	return capitalize(w.formatScope()) + ", " + first, capitalize(second)
+	return capitalizeFirstLetter(w.formatScope()) + ", " + first, capitalizeFirstLetter(second)
 }

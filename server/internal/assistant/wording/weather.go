@@ -108,7 +108,7 @@ func (w *writer) formatReading(quantity answer.Quantity, reading answer.Reading)
 }
 
 func (w *writer) writeMeasurement(m answer.Measurement) string {
-	subject := capitalize(quantityNames[m.Quantity]) + " " + w.formatScope()
+	subject := capitalizeFirstLetter(quantityNames[m.Quantity]) + " " + w.formatScope()
 	if low := w.formatValue(m.Quantity, m.Low.Value); low == w.formatValue(m.Quantity, m.High.Value) {
 		return subject + " is " + low
 	}
@@ -162,7 +162,7 @@ func (w *writer) writeFog(cloud answer.Cloud) string {
 }
 
 func (w *writer) writeConditions(conditions answer.Conditions) (first, second string) {
-	first = fmt.Sprintf("%s, expect %s", capitalize(w.formatScope()), w.formatSummary(conditions.Measurements))
+	first = fmt.Sprintf("%s, expect %s", capitalizeFirstLetter(w.formatScope()), w.formatSummary(conditions.Measurements))
 	switch outlook := conditions.Outlook; {
 	case outlook.Window != nil:
 		return first, fmt.Sprintf("The best %swindow is %s", w.formatShootType(), w.formatWindow(*outlook.Window))
@@ -188,7 +188,7 @@ func (w *writer) writeWeatherRanking(ranking answer.WeatherRanking) string {
 		scope, each = w.formatWhen(), "at each place"
 		lowest, highest = "at "+ranking.Lowest.Place.Name, "at "+ranking.Highest.Place.Name
 	}
-	subject := capitalize(scope) + ", " + quantityNames[ranking.Quantity]
+	subject := capitalizeFirstLetter(scope) + ", " + quantityNames[ranking.Quantity]
 	if formatValue(ranking.Lowest) == formatValue(ranking.Highest) {
 		return fmt.Sprintf("%s is %s %s", subject, formatValue(ranking.Lowest), each)
 	}

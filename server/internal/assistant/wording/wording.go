@@ -51,8 +51,8 @@ func Write(a answer.Answer, style Style) string {
 	return text + "."
 }
 
-// Suggest returns questions to offer in place of one that could not be answered.
-func Suggest(a answer.Answer) []string {
+// SuggestQuestions returns questions to offer in place of one that could not be answered.
+func SuggestQuestions(a answer.Answer) []string {
 	switch a.Finding.(type) {
 	case answer.Refusal, answer.LongRange:
 		return []string{"When should I shoot tomorrow?", "Which day is best this week?", "When is golden hour?"}
@@ -161,7 +161,7 @@ func joinWords[Word ~string](words []Word) string {
 	return text.String()
 }
 
-// capitalize takes text that this package wrote, which starts with an ASCII character.
-func capitalize(text string) string {
+// capitalizeFirstLetter takes text that this package wrote, which starts with an ASCII character.
+func capitalizeFirstLetter(text string) string {
 	return strings.ToUpper(text[:1]) + text[1:]
 }

@@ -1,4 +1,4 @@
-// Package photon is the client of the Photon geocoder, which knows the landmarks and streets of
+// Package photon is the client of the Photon geocoder, which indexes the landmarks and streets of
 // OpenStreetMap but no time zones.
 package photon
 

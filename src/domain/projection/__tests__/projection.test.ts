@@ -9,7 +9,7 @@ import {
   projectDirection,
   smoothAttitude,
   toDirection,
-  turnAttitude,
+  rotateAttitude,
   type Attitude,
 } from '..';
 
@@ -19,7 +19,7 @@ const CENTRE = { x: 195, y: 346.2 };
 /** 520 × tan 10°. Offsets are compared within 0.5 points, which is 0.06°. */
 const TEN_DEGREES = 91.69;
 
-function rotateAbout([x, y, z]: [number, number, number], degrees: number): Attitude {
+function buildAxisRotation([x, y, z]: [number, number, number], degrees: number): Attitude {
   const halfAngle = (degrees * Math.PI) / 360;
   const scale = Math.sin(halfAngle) / Math.hypot(x, y, z);
   return { x: x * scale, y: y * scale, z: z * scale, w: Math.cos(halfAngle) };
@@ -27,20 +27,20 @@ function rotateAbout([x, y, z]: [number, number, number], degrees: number): Atti
 
 // Each pose is the rotation of a cube that takes the phone's axes to the platform's world axes.
 const ANDROID_POSES = {
-  north: rotateAbout([1, 0, 0], 90),
-  east: rotateAbout([1, -1, -1], 120),
-  south: rotateAbout([0, 1, 1], 180),
-  west: rotateAbout([1, 1, 1], 120),
-  upWithTopSouth: rotateAbout([1, 0, 0], 180),
-  northWithTopEast: rotateAbout([1, 1, -1], 120),
+  north: buildAxisRotation([1, 0, 0], 90),
+  east: buildAxisRotation([1, -1, -1], 120),
+  south: buildAxisRotation([0, 1, 1], 180),
+  west: buildAxisRotation([1, 1, 1], 120),
+  upWithTopSouth: buildAxisRotation([1, 0, 0], 180),
+  northWithTopEast: buildAxisRotation([1, 1, -1], 120),
 };
 const IOS_POSES: typeof ANDROID_POSES = {
-  north: rotateAbout([1, -1, -1], 120),
-  east: rotateAbout([0, 1, 1], 180),
-  south: rotateAbout([1, 1, 1], 120),
-  west: rotateAbout([1, 0, 0], 90),
-  upWithTopSouth: rotateAbout([1, -1, 0], 180),
-  northWithTopEast: rotateAbout([1, 0, -1], 180),
+  north: buildAxisRotation([1, -1, -1], 120),
+  east: buildAxisRotation([0, 1, 1], 180),
+  south: buildAxisRotation([1, 1, 1], 120),
+  west: buildAxisRotation([1, 0, 0], 90),
+  upWithTopSouth: buildAxisRotation([1, -1, 0], 180),
+  northWithTopEast: buildAxisRotation([1, 0, -1], 180),
 };
 
 function projectOffset(attitude: Attitude, azimuth: number, altitude: number, focalLength = 26) {
@@ -102,7 +102,7 @@ describe.each([
   test('facing magnetic north in Sydney, the midwinter noon sun is up and to the left', () => {
     // The declination is 12.8° east, and the sun is due north at 90° − 33.87° − 23.44° = 32.69°.
     const declination = getDeclination({ lat: -33.87, lon: 151.21 }, '2025-06-21T02:00:00Z');
-    const attitude = turnAttitude(convert(poses.north), declination);
+    const attitude = rotateAttitude(convert(poses.north), declination);
 
     // −520 × tan 12.8°, and 520 × tan 32.69° ÷ cos 12.8°.
     expect(projectOffset(attitude, 0, 32.69)).toEqual(matchOffset(-118.14, 342.21));
@@ -144,13 +144,13 @@ test('a drag across north moves the sky to the end of the drag', () => {
   const correction = getDragCorrection(viewpoint, CENTRE, { ...CENTRE, x: CENTRE.x - TEN_DEGREES });
 
   expect(correction).toBeCloseTo(10, 1);
-  expect(projectOffset(turnAttitude(ANDROID_POSES.north, correction), 0, 0)).toEqual(
+  expect(projectOffset(rotateAttitude(ANDROID_POSES.north, correction), 0, 0)).toEqual(
     matchOffset(-TEN_DEGREES, 0),
   );
 });
 
 test('the heading of a phone lying flat is that of its top edge', () => {
-  expect(getHeading(getCameraAxes(rotateAbout([0, 0, 1], -90)))).toBeCloseTo(90, 1);
+  expect(getHeading(getCameraAxes(buildAxisRotation([0, 0, 1], -90)))).toBeCloseTo(90, 1);
 });
 
 describe('smoothAttitude', () => {
@@ -159,16 +159,16 @@ describe('smoothAttitude', () => {
     getHeading(getCameraAxes(smoothAttitude(east, reading)));
 
   test('passes a fifth of a 0.5° jitter', () => {
-    expect(smoothHeading(turnAttitude(east, 0.5))).toBeCloseTo(90.1, 1);
+    expect(smoothHeading(rotateAttitude(east, 0.5))).toBeCloseTo(90.1, 1);
   });
 
   test('follows a fast pan without lag', () => {
-    expect(smoothHeading(turnAttitude(east, 20))).toBeCloseTo(110, 1);
+    expect(smoothHeading(rotateAttitude(east, 20))).toBeCloseTo(110, 1);
   });
 
   test('treats a negated quaternion as the same rotation', () => {
-    expect(smoothHeading(turnAttitude(east, 363))).toBeCloseTo(
-      smoothHeading(turnAttitude(east, 3)),
+    expect(smoothHeading(rotateAttitude(east, 363))).toBeCloseTo(
+      smoothHeading(rotateAttitude(east, 3)),
     );
   });
 });

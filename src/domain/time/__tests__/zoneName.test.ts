@@ -15,7 +15,7 @@ beforeAll(() => {
 
 afterAll(() => jest.restoreAllMocks());
 
-describe('a zone that the phone knows by an older name', () => {
+describe('a zone that the phone lists under an older name', () => {
   test.each([
     ['Asia/Kolkata', '17:30'],
     ['Europe/Kyiv', '15:00'],
@@ -32,7 +32,7 @@ describe('a zone that the phone knows by an older name', () => {
   });
 });
 
-describe('a zone that the phone does not know', () => {
+describe('a zone that the phone does not list', () => {
   const timezone = 'America/Future_City';
 
   test('shows times in UTC', () => {

@@ -2,6 +2,7 @@ import type { Meta, StoryObj } from '@storybook/react-native';
 import { buildExchange, buildReply, weekendReply } from '../../../../dev/fixtures/assistant';
 import { FORECAST_NOW, FORECAST_PLACE } from '../../../../dev/fixtures/forecast';
 import { LONG_TEXT } from '../../../../dev/fixtures/longText';
+import { noop } from '../../../../dev/fixtures/noop';
 import { DAY_MS } from '../../../domain/time';
 import { AssistantView } from './AssistantScreen.view';
 
@@ -19,15 +20,15 @@ const meta: Meta<typeof AssistantView> = {
     draft: '',
     now: FORECAST_NOW,
     isOnline: true,
-    onChangeDraft() {},
-    onAsk() {},
-    onRetry() {},
-    onPlan() {},
-    onOpenShoot() {},
-    onChoosePlace() {},
-    onClear() {},
-    onUpgrade() {},
-    onBack() {},
+    onChangeDraft: noop,
+    onAsk: noop,
+    onRetry: noop,
+    onPlan: noop,
+    onOpenShoot: noop,
+    onChoosePlace: noop,
+    onClear: noop,
+    onUpgrade: noop,
+    onBack: noop,
   },
 };
 export default meta;

@@ -7,6 +7,7 @@ import {
   TROMSO,
 } from '../../../../dev/fixtures/aurora';
 import { buildForecast, FORECAST_PLACE } from '../../../../dev/fixtures/forecast';
+import { noop } from '../../../../dev/fixtures/noop';
 import { buildTool } from '../../../../dev/fixtures/tools';
 import type { Place } from '../../../api/generated';
 import { HOUR_MS } from '../../../domain/time';
@@ -30,7 +31,7 @@ function buildArgs(
 const meta = {
   title: 'Tools/Aurora',
   component: AuroraView,
-  args: { ...buildArgs(TROMSO), isWeatherLoading: false, onPlan: () => {} },
+  args: { ...buildArgs(TROMSO), isWeatherLoading: false, onPlan: noop },
 } satisfies Meta<typeof AuroraView>;
 
 export default meta;

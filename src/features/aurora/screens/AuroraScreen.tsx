@@ -17,7 +17,7 @@ export function AuroraScreen({ navigation }: ScreenProps<'Aurora'>) {
   const { status, place } = tool.state;
   const weather = useForecast(place);
 
-  function refreshAll() {
+  function refreshForecasts() {
     tool.onRefresh();
     if (place) {
       void weather.refetch();
@@ -40,7 +40,7 @@ export function AuroraScreen({ navigation }: ScreenProps<'Aurora'>) {
     <>
       {(status === 'loading' || status === 'loaded') && <SkyStatusBar />}
       <AuroraView
-        tool={{ ...tool, onRefresh: refreshAll }}
+        tool={{ ...tool, onRefresh: refreshForecasts }}
         now={now}
         weather={weather.data}
         isWeatherLoading={weather.isLoading && !weather.isFetched}

@@ -1,7 +1,8 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fakeServices } from '../../../../dev/fakes';
 import { buildSession } from '../../../../dev/fixtures/user';
 import { mockServer } from '../../../../dev/testing/mockServer';
+import { pressButton } from '../../../../dev/testing/pressButton';
 import { renderStack, TestStack } from '../../../../dev/testing/renderStack';
 import type { Services } from '../../../services';
 import { CreateAccountScreen, SignInScreen } from '..';
@@ -13,10 +14,6 @@ function renderSignIn(services?: Partial<Services>) {
 function enterCredentials() {
   fireEvent.changeText(screen.getByLabelText('Email'), 'maya@example.com');
   fireEvent.changeText(screen.getByLabelText('Password'), 'golden-hour');
-}
-
-function pressButton(name: string) {
-  return userEvent.press(screen.getByRole('button', { name }));
 }
 
 test('an empty form shows an error for each field and sends nothing', async () => {

@@ -1,4 +1,5 @@
 import type { Meta, StoryObj } from '@storybook/react-native';
+import { noop } from '../../../../dev/fixtures/noop';
 import { buildInvalidSubmission, idleSubmission } from '../../../../dev/fixtures/submission';
 import { ChangePasswordView } from './ChangePasswordScreen.view';
 
@@ -7,7 +8,7 @@ const meta = {
   component: ChangePasswordView,
   args: {
     submission: idleSubmission,
-    onBack: () => {},
+    onBack: noop,
   },
 } satisfies Meta<typeof ChangePasswordView>;
 

@@ -1,4 +1,5 @@
 import type { Meta, StoryObj } from '@storybook/react-native';
+import { noop } from '../../../../dev/fixtures/noop';
 import {
   buildInvalidSubmission,
   idleSubmission,
@@ -13,7 +14,7 @@ const meta = {
   args: {
     submission: idleSubmission,
     googleSubmission: idleSubmission,
-    onBack: () => {},
+    onBack: noop,
   },
 } satisfies Meta<typeof CreateAccountView>;
 

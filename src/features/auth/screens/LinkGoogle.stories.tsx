@@ -1,5 +1,6 @@
 import type { Meta, StoryObj } from '@storybook/react-native';
 import { LONG_TEXT } from '../../../../dev/fixtures/longText';
+import { noop } from '../../../../dev/fixtures/noop';
 import { buildInvalidSubmission, idleSubmission } from '../../../../dev/fixtures/submission';
 import { LinkGoogleView } from './LinkGoogleScreen.view';
 
@@ -9,8 +10,8 @@ const meta = {
   args: {
     email: 'maya@example.com',
     submission: idleSubmission,
-    onForgotPassword: () => {},
-    onBack: () => {},
+    onForgotPassword: noop,
+    onBack: noop,
   },
 } satisfies Meta<typeof LinkGoogleView>;
 

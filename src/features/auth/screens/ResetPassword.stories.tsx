@@ -1,5 +1,6 @@
 import type { Meta, StoryObj } from '@storybook/react-native';
 import { LONG_TEXT } from '../../../../dev/fixtures/longText';
+import { noop } from '../../../../dev/fixtures/noop';
 import { buildInvalidSubmission, idleSubmission } from '../../../../dev/fixtures/submission';
 import { ResetPasswordView } from './ResetPasswordScreen.view';
 
@@ -7,7 +8,7 @@ const flow = {
   codeRecipient: 'maya@example.com',
   requestSubmission: idleSubmission,
   codeSubmission: idleSubmission,
-  restart: () => {},
+  restart: noop,
 };
 
 const meta = {
@@ -18,7 +19,7 @@ const meta = {
     initialEmail: 'maya@example.com',
     isEmailEditable: true,
     flow,
-    onBack: () => {},
+    onBack: noop,
   },
 } satisfies Meta<typeof ResetPasswordView>;
 

@@ -1,4 +1,5 @@
 import type { Meta, StoryObj } from '@storybook/react-native';
+import { noop } from '../../../../dev/fixtures/noop';
 import {
   buildInvalidSubmission,
   idleSubmission,
@@ -13,8 +14,8 @@ const meta = {
   args: {
     submission: idleSubmission,
     googleSubmission: idleSubmission,
-    onForgotPassword: () => {},
-    onCreateAccount: () => {},
+    onForgotPassword: noop,
+    onCreateAccount: noop,
   },
 } satisfies Meta<typeof SignInView>;
 

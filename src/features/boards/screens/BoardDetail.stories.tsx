@@ -1,4 +1,5 @@
 import type { Meta, StoryObj } from '@storybook/react-native';
+import { noop } from '../../../../dev/fixtures/noop';
 import { longNameBoard, ownedBoard, viewedBoard } from '../../../../dev/fixtures/shoots';
 import { BoardDetailView } from './BoardDetailScreen.view';
 
@@ -10,7 +11,7 @@ const meta: Meta<typeof BoardDetailView> = {
     userId: ownedBoard.ownerId,
     isLoaded: true,
     isOnline: true,
-    onBack() {},
+    onBack: noop,
   },
 };
 export default meta;

@@ -1,11 +1,12 @@
 import type { Meta, StoryObj } from '@storybook/react-native';
+import { noop } from '../../../../dev/fixtures/noop';
 import { longNameBoard, ownedBoard, viewedBoard } from '../../../../dev/fixtures/shoots';
 import { BoardsView } from './BoardsScreen.view';
 
 const meta: Meta<typeof BoardsView> = {
   title: 'Boards/List',
   component: BoardsView,
-  args: { boards: [ownedBoard, viewedBoard], isPro: true, isOnline: true, onBack() {} },
+  args: { boards: [ownedBoard, viewedBoard], isPro: true, isOnline: true, onBack: noop },
 };
 export default meta;
 

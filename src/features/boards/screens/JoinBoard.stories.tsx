@@ -1,4 +1,5 @@
 import type { Meta, StoryObj } from '@storybook/react-native';
+import { noop } from '../../../../dev/fixtures/noop';
 import { JoinBoardView } from './JoinBoardScreen.view';
 
 const submission = { isPending: false, async submit() {} };
@@ -6,7 +7,7 @@ const submission = { isPending: false, async submit() {} };
 const meta: Meta<typeof JoinBoardView> = {
   title: 'Boards/Join',
   component: JoinBoardView,
-  args: { initialCode: '', isOnline: true, submission, onBack() {} },
+  args: { initialCode: '', isOnline: true, submission, onBack: noop },
 };
 export default meta;
 

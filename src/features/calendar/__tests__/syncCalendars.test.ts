@@ -27,7 +27,7 @@ function listEvents() {
   return deviceCalendar.listEvents('home', { start: 0, end: Infinity });
 }
 
-function endPro() {
+function expirePro() {
   const freeUser = buildUser();
   setSessionUser(freeUser);
   mockServer(() => ({ body: freeUser }));
@@ -221,7 +221,7 @@ describe('problems', () => {
   test('the end of Pro freezes the events and notifies the user once', async () => {
     const schedule = jest.spyOn(push, 'schedule');
     await syncShoots([wetShoot]);
-    endPro();
+    expirePro();
 
     await syncShoots([clearShoot]);
     await syncShoots([clearShoot]);

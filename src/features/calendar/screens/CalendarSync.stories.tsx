@@ -1,6 +1,7 @@
 import type { Meta, StoryObj } from '@storybook/react-native';
 import { sampleCalendars } from '../../../../dev/fakes/deviceCalendar';
 import { LONG_TEXT } from '../../../../dev/fixtures/longText';
+import { noop } from '../../../../dev/fixtures/noop';
 import { categories, longNameCategory } from '../../../../dev/fixtures/shoots';
 import { idleSubmission, offlineSubmission } from '../../../../dev/fixtures/submission';
 import type { DeviceCalendarsProps } from '../components/DeviceCalendars';
@@ -11,21 +12,21 @@ const device: DeviceCalendarsProps = {
   permission: 'granted',
   calendars: sampleCalendars,
   selectedIds: ['bookings'],
-  onToggle() {},
-  onRequestPermission() {},
-  onOpenSettings() {},
+  onToggle: noop,
+  onRequestPermission: noop,
+  onOpenSettings: noop,
 };
 
 const subscription: FeedSubscriptionProps = {
   providers: ['apple', 'google'],
   creation: idleSubmission,
-  onSubscribe() {},
-  onCopy() {},
+  onSubscribe: noop,
+  onCopy: noop,
   async onRevoke() {},
 };
 const activeSubscription = { ...subscription, feedUrl: 'https://example.com/feeds/K7/shoots.ics' };
 
-const loadState = { isOnline: true, onRetry() {} };
+const loadState = { isOnline: true, onRetry: noop };
 
 const meta: Meta<typeof CalendarSyncView> = {
   title: 'Calendar/Sync',
@@ -37,7 +38,7 @@ const meta: Meta<typeof CalendarSyncView> = {
     categories: [],
     filter: { excludedCategoryIds: ['aerial'], includeUncategorised: true },
     loadState,
-    onBack() {},
+    onBack: noop,
   },
 };
 export default meta;

@@ -1,9 +1,10 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { fakeViewCapture } from '../../../../dev/fakes/viewCapture';
 import { buildCapture } from '../../../../dev/fixtures/captures';
 import { buildShoot } from '../../../../dev/fixtures/shoots';
 import { buildSession, buildUser } from '../../../../dev/fixtures/user';
 import { mockServer } from '../../../../dev/testing/mockServer';
+import { pressButton } from '../../../../dev/testing/pressButton';
 import { renderWithProviders } from '../../../../dev/testing/renderWithProviders';
 import { endSession, startSession } from '../../../api/session';
 import { CaptureLibrary, recordCapture, ShootCaptures } from '..';
@@ -18,9 +19,6 @@ const IMAGE_URI = 'data:image/jpeg;base64,/9j/';
 const userId = buildUser().id;
 const capture = buildCapture();
 const schedule = { start: '2099-01-01T10:00:00Z', end: '2099-01-01T12:00:00Z' };
-
-const pressButton = async (name: string | RegExp) =>
-  userEvent.press(await screen.findByRole('button', { name }));
 
 async function openStoredCapture(shoots = [buildShoot(schedule)]) {
   const viewCapture = { ...fakeViewCapture, createFormPart: async () => new Blob() };

@@ -1,5 +1,6 @@
 import type { Meta, StoryObj } from '@storybook/react-native';
 import { captureItems } from '../../../../dev/fixtures/captures';
+import { noop } from '../../../../dev/fixtures/noop';
 import { clearShoot, wetShoot } from '../../../../dev/fixtures/shoots';
 import { Button, Screen } from '../../../components/ui';
 import { CaptureListSheet } from './CaptureListSheet';
@@ -20,13 +21,13 @@ export default meta;
 
 type Story = StoryObj<typeof ShootCapturesView>;
 
-const handlers = { onSelect() {}, onClose() {} };
+const handlers = { onSelect: noop, onClose: noop };
 const listProps = {
   ...handlers,
   title: 'Captures',
-  emptyAction: { label: 'Open SunScout', onPress() {} },
+  emptyAction: { label: 'Open SunScout', onPress: noop },
 };
-const pickerProps = { ...handlers, shoots: [wetShoot, clearShoot], onPlanShoot() {} };
+const pickerProps = { ...handlers, shoots: [wetShoot, clearShoot], onPlanShoot: noop };
 
 export const OnShoot: Story = {};
 export const OnShootWithoutImages: Story = {

@@ -79,7 +79,7 @@ function AttachedCaptureSheet({ shootId, entry, onClose }: SheetProps & { entry:
 interface ShootCapturesProps {
   shootId: string;
   canEdit: boolean;
-  /** False while the shoot has queued edits, when the server may not know it yet. */
+  /** False while the shoot has queued edits, when it may not exist on the server yet. */
   isSynced: boolean;
 }
 

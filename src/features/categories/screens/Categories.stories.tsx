@@ -1,4 +1,5 @@
 import type { Meta, StoryObj } from '@storybook/react-native';
+import { noop } from '../../../../dev/fixtures/noop';
 import { categories, couplesCategory, longNameCategory } from '../../../../dev/fixtures/shoots';
 import { CategorySheet } from '../components/CategorySheet';
 import { CategoriesView } from './CategoriesScreen.view';
@@ -6,7 +7,7 @@ import { CategoriesView } from './CategoriesScreen.view';
 const meta: Meta<typeof CategoriesView> = {
   title: 'Shoots/Categories',
   component: CategoriesView,
-  args: { categories, categoryLimit: 5, isOnline: true, onRetry() {}, onBack() {} },
+  args: { categories, categoryLimit: 5, isOnline: true, onRetry: noop, onBack: noop },
 };
 export default meta;
 

@@ -1,4 +1,5 @@
 import type { Meta, StoryObj } from '@storybook/react-native';
+import { noop } from '../../../../dev/fixtures/noop';
 import { buildPlaceForecast } from '../../../../dev/fixtures/placeForecast';
 import { HourSheet } from './HourSheet';
 
@@ -8,7 +9,7 @@ const { upcomingHours } = forecast.scored;
 const meta = {
   title: 'Forecast/Hour',
   component: HourSheet,
-  args: { forecast, today: '2027-10-12', onPlan, onClose: () => {} },
+  args: { forecast, today: '2027-10-12', onPlan, onClose: noop },
 } satisfies Meta<typeof HourSheet>;
 
 export default meta;

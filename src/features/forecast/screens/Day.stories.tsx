@@ -1,6 +1,7 @@
 import type { Meta, StoryObj } from '@storybook/react-native';
 import { ASTRO_PROFILE, FORECAST_PLACE } from '../../../../dev/fixtures/forecast';
 import { LONG_TEXT } from '../../../../dev/fixtures/longText';
+import { noop } from '../../../../dev/fixtures/noop';
 import { buildPlaceForecast } from '../../../../dev/fixtures/placeForecast';
 import { DayView } from './DayScreen.view';
 
@@ -10,8 +11,8 @@ const meta = {
   args: {
     state: buildPlaceForecast(),
     localDate: '2027-10-12',
-    onChangeDate: () => {},
-    onBack: () => {},
+    onChangeDate: noop,
+    onBack: noop,
   },
 } satisfies Meta<typeof DayView>;
 

@@ -1,5 +1,6 @@
 import type { Meta, StoryObj } from '@storybook/react-native';
 import { ASTRO_PROFILE, FORECAST_NOW } from '../../../../dev/fixtures/forecast';
+import { noop } from '../../../../dev/fixtures/noop';
 import { buildPlaceForecast, HIGH_SURF_NOTICES } from '../../../../dev/fixtures/placeForecast';
 import { Column } from '../../../components/ui';
 import { HOUR_MS } from '../../../domain/time';
@@ -7,7 +8,6 @@ import { FORECAST_TABS, ForecastTabBar } from '../components/ForecastTabBar';
 import { NoPlaceView } from '../components/NoPlaceView';
 import { ForecastView } from './ForecastScreen.view';
 
-const noop = () => {};
 const state = buildPlaceForecast();
 const emptyState = { ...state, forecast: undefined };
 const astroState = buildPlaceForecast({

@@ -1,6 +1,7 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FORECAST_PLACE } from '../../../../dev/fixtures/forecast';
 import { bakerBeach } from '../../../../dev/fixtures/locations';
+import { advanceTimers } from '../../../../dev/testing/advanceTimers';
 import { mockServer, type MockResponse } from '../../../../dev/testing/mockServer';
 import { renderWithProviders } from '../../../../dev/testing/renderWithProviders';
 import type { Location } from '../../../api/generated';
@@ -17,8 +18,6 @@ interface SetupOptions {
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
-
-const advanceTimers = (durationMs = 1000) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 async function renderSearch({
   canSave,
@@ -47,14 +46,14 @@ async function renderSearch({
   renderWithProviders(<PlaceSearch canSave={canSave} onSelectPlace={onSelectPlace} />, {
     services,
   });
-  await advanceTimers();
+  await advanceTimers(1000);
   return {
     onSelectPlace,
     getRequests: (route: string) => requests.filter(request => request.route === route),
   };
 }
 
-async function enterText(text: string, pauseMs?: number) {
+async function enterText(text: string, pauseMs = 1000) {
   fireEvent.changeText(screen.getByLabelText('Search for a place'), text);
   await advanceTimers(pauseMs);
 }
@@ -157,7 +156,7 @@ test('ignores a position that arrives after the search has closed', async () => 
   fireEvent.press(screen.getByText('Use current position'));
 
   screen.unmount();
-  await advanceTimers();
+  await advanceTimers(1000);
 
   expect(onSelectPlace).not.toHaveBeenCalled();
 });

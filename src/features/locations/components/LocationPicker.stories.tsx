@@ -1,9 +1,8 @@
 import type { Meta, StoryObj } from '@storybook/react-native';
 import { bakerBeach, savedLocations } from '../../../../dev/fixtures/locations';
 import { LONG_TEXT } from '../../../../dev/fixtures/longText';
+import { noop } from '../../../../dev/fixtures/noop';
 import { LocationPickerSheetView } from './LocationPickerSheet.view';
-
-const doNothing = () => {};
 
 const meta = {
   title: 'Locations/Picker',
@@ -12,13 +11,13 @@ const meta = {
     place: bakerBeach,
     locations: savedLocations.slice(0, 3),
     isLoading: false,
-    position: { isLocating: false, onLocate: doNothing, onOpenSettings: doNothing },
-    onSelectLocation: doNothing,
-    onSave: doNothing,
-    onSearch: doNothing,
-    onManage: doNothing,
-    onRetry: doNothing,
-    onClose: doNothing,
+    position: { isLocating: false, onLocate: noop, onOpenSettings: noop },
+    onSelectLocation: noop,
+    onSave: noop,
+    onSearch: noop,
+    onManage: noop,
+    onRetry: noop,
+    onClose: noop,
   },
 } satisfies Meta<typeof LocationPickerSheetView>;
 

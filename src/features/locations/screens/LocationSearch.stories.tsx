@@ -1,11 +1,11 @@
 import type { Meta, StoryObj } from '@storybook/react-native';
 import { bakerBeach } from '../../../../dev/fixtures/locations';
 import { LONG_TEXT } from '../../../../dev/fixtures/longText';
+import { noop } from '../../../../dev/fixtures/noop';
 import { PlaceSearchView } from '../components/PlaceSearch.view';
 import { LocationSearchView } from './LocationSearchScreen.view';
 
-const doNothing = () => {};
-const position = { isLocating: false, onLocate: doNothing, onOpenSettings: doNothing };
+const position = { isLocating: false, onLocate: noop, onOpenSettings: noop };
 const attributions = [{ text: 'Place names from GeoNames', url: 'https://www.geonames.org' }];
 const country = 'United States';
 const results = [
@@ -40,7 +40,7 @@ const meta = {
   title: 'Locations/Search',
   component: PlaceSearchView,
   render: args => (
-    <LocationSearchView onBack={doNothing}>
+    <LocationSearchView onBack={noop}>
       <PlaceSearchView {...args} />
     </LocationSearchView>
   ),
@@ -49,10 +49,10 @@ const meta = {
     state: { status: 'idle' },
     position,
     savedLocations: [bakerBeach],
-    onChangeText: doNothing,
-    onRetry: doNothing,
-    onSelect: doNothing,
-    onSave: doNothing,
+    onChangeText: noop,
+    onRetry: noop,
+    onSelect: noop,
+    onSave: noop,
   },
 } satisfies Meta<typeof PlaceSearchView>;
 

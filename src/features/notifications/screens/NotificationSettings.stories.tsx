@@ -1,4 +1,5 @@
 import type { Meta, StoryObj } from '@storybook/react-native';
+import { noop } from '../../../../dev/fixtures/noop';
 import { NotificationSettingsView } from './NotificationSettingsScreen.view';
 
 const meta: Meta<typeof NotificationSettingsView> = {
@@ -8,8 +9,8 @@ const meta: Meta<typeof NotificationSettingsView> = {
     settings: { preShoot: true, scoreChange: true },
     permission: 'granted',
     isOnline: true,
-    onRetry() {},
-    onBack() {},
+    onRetry: noop,
+    onBack: noop,
   },
 };
 export default meta;

@@ -1,4 +1,5 @@
 import type { Meta, StoryObj } from '@storybook/react-native';
+import { noop } from '../../../../dev/fixtures/noop';
 import { idleSubmission, offlineSubmission } from '../../../../dev/fixtures/submission';
 import { OnboardingView } from './OnboardingScreen.view';
 
@@ -10,11 +11,11 @@ const meta = {
     shootType: 'landscape',
     isLocating: false,
     submission: idleSubmission,
-    onChangeStep: () => {},
-    onSelectShootType: () => {},
-    onLocate: () => {},
-    onSelectPlace: () => {},
-    onBack: () => {},
+    onChangeStep: noop,
+    onSelectShootType: noop,
+    onLocate: noop,
+    onSelectPlace: noop,
+    onBack: noop,
   },
 } satisfies Meta<typeof OnboardingView>;
 

@@ -4,6 +4,7 @@ import { fakeBilling } from '../../../../dev/fakes/billing';
 import { FORECAST_PLACE } from '../../../../dev/fixtures/forecast';
 import { buildUser } from '../../../../dev/fixtures/user';
 import { mockServer, type MockResponse } from '../../../../dev/testing/mockServer';
+import { pressButton } from '../../../../dev/testing/pressButton';
 import { renderStack, TestStack } from '../../../../dev/testing/renderStack';
 import { createLocation, type User } from '../../../api/generated';
 import { Button } from '../../../components/ui';
@@ -61,10 +62,6 @@ async function triggerPaywall({
     { user: storedUser, services: { billing: { ...fakeBilling, ...billing } } },
   );
   await pressButton('Save');
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('says what was refused', async () => {

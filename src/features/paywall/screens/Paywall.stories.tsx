@@ -1,5 +1,6 @@
 import type { Meta, StoryObj } from '@storybook/react-native';
 import { fakeProducts } from '../../../../dev/fakes/billing';
+import { noop } from '../../../../dev/fixtures/noop';
 import { buildUser } from '../../../../dev/fixtures/user';
 import { PaywallView } from './PaywallScreen.view';
 
@@ -14,9 +15,9 @@ const meta = {
     },
     offer: { status: 'ready', products: fakeProducts },
     checkout: { status: 'idle' },
-    onPurchase: () => {},
-    onRestore: () => {},
-    onClose: () => {},
+    onPurchase: noop,
+    onRestore: noop,
+    onClose: noop,
   },
 } satisfies Meta<typeof PaywallView>;
 
@@ -39,7 +40,7 @@ export const ActivationFailed: Story = { args: { checkout: { status: 'activation
 
 export const NothingToRestore: Story = { args: { checkout: { status: 'nothingToRestore' } } };
 
-export const PricesFailed: Story = { args: { offer: { status: 'failed', retry: () => {} } } };
+export const PricesFailed: Story = { args: { offer: { status: 'failed', retry: noop } } };
 
 export const Unavailable: Story = { args: { offer: { status: 'unavailable' } } };
 

@@ -1,6 +1,7 @@
 import type { Meta, StoryObj } from '@storybook/react-native';
 import { buildScoredForecast, FORECAST_PLACE } from '../../../../dev/fixtures/forecast';
 import { LONG_TEXT } from '../../../../dev/fixtures/longText';
+import { noop } from '../../../../dev/fixtures/noop';
 import { buildUserPreferences } from '../../../../dev/fixtures/preferences';
 import { idleSubmission, offlineSubmission } from '../../../../dev/fixtures/submission';
 import { formatHour } from '../../../domain/time';
@@ -24,12 +25,12 @@ const meta = {
     submission: idleSubmission,
     units: 'imperial',
     isPro: true,
-    onChange: () => {},
-    onChangeShootType: () => {},
-    onReset: () => {},
-    onToggleSection: () => {},
-    onOpenThemes: () => {},
-    onBack: () => {},
+    onChange: noop,
+    onChangeShootType: noop,
+    onReset: noop,
+    onToggleSection: noop,
+    onOpenThemes: noop,
+    onBack: noop,
   },
 } satisfies Meta<typeof PreferencesView>;
 
@@ -63,14 +64,14 @@ export const SaveFailed: Story = {
 };
 
 export const Loading: Story = {
-  render: ({ onBack }) => <PreferencesFallbackView onRetry={() => {}} onBack={onBack} />,
+  render: ({ onBack }) => <PreferencesFallbackView onRetry={noop} onBack={onBack} />,
 };
 
 export const LoadFailed: Story = {
   render: ({ onBack }) => (
     <PreferencesFallbackView
       errorMessage="No connection. Check your signal and try again."
-      onRetry={() => {}}
+      onRetry={noop}
       onBack={onBack}
     />
   ),

@@ -7,6 +7,7 @@ import {
 } from '../../../../dev/fixtures/forecast';
 import { bakerBeach, buildLocation, savedLocations } from '../../../../dev/fixtures/locations';
 import { LONG_TEXT } from '../../../../dev/fixtures/longText';
+import { noop } from '../../../../dev/fixtures/noop';
 import { HOUR_MS } from '../../../domain/time';
 import { buildRows } from '../comparison';
 import { DeleteLocationDialog } from '../components/DeleteLocationDialog';
@@ -14,8 +15,6 @@ import { LocationMenu } from '../components/LocationMenu';
 import { RenameLocationDialog } from '../components/RenameLocationDialog';
 import type { LightFilter } from '../dayCells';
 import { SavedLocationsView } from './SavedLocationsScreen.view';
-
-const doNothing = () => {};
 
 function buildSampleRows({
   locations = savedLocations,
@@ -51,7 +50,7 @@ const worldRows = buildSampleRows({
 const staleRows = buildSampleRows({ fetchedAt: FORECAST_NOW - 8 * HOUR_MS });
 const errorMessage = 'The server took too long to answer. Try again.';
 
-function keepFirstForecasts(forecastCount: number, hasFailed: boolean) {
+function limitLoadedForecasts(forecastCount: number, hasFailed: boolean) {
   return rows.map((row, index) =>
     index < forecastCount ? row : { location: row.location, hasFailed },
   );
@@ -71,16 +70,16 @@ const meta = {
     isLoading: false,
     isOnline: true,
     isRefreshing: false,
-    onChangeMode: doNothing,
-    onChangeFilter: doNothing,
-    onOpen: doNothing,
-    onOpenMenu: doNothing,
-    onAction: doNothing,
-    onMove: doNothing,
-    onOpenDay: doNothing,
-    onRefresh: doNothing,
-    onAdd: doNothing,
-    onBack: doNothing,
+    onChangeMode: noop,
+    onChangeFilter: noop,
+    onOpen: noop,
+    onOpenMenu: noop,
+    onAction: noop,
+    onMove: noop,
+    onOpenDay: noop,
+    onRefresh: noop,
+    onAdd: noop,
+    onBack: noop,
   },
 } satisfies Meta<typeof SavedLocationsView>;
 
@@ -90,7 +89,7 @@ type Story = StoryObj<typeof meta>;
 export const List: Story = {};
 export const ListAcrossZones: Story = { args: { rows: worldRows, locationLimit: 3 } };
 export const ListPartlyFailed: Story = {
-  args: { rows: keepFirstForecasts(4, true), errorMessage },
+  args: { rows: limitLoadedForecasts(4, true), errorMessage },
 };
 export const Empty: Story = { args: { rows: [] } };
 export const Loading: Story = { args: { rows: [], isLoading: true } };
@@ -100,10 +99,10 @@ export const Offline: Story = { args: { rows: [], errorMessage, isOnline: false 
 export const Compare: Story = { args: { mode: 'compare' } };
 export const CompareAcrossZones: Story = { args: { mode: 'compare', rows: worldRows.slice(1) } };
 export const CompareArriving: Story = {
-  args: { mode: 'compare', rows: keepFirstForecasts(2, false) },
+  args: { mode: 'compare', rows: limitLoadedForecasts(2, false) },
 };
 export const ComparePartlyFailed: Story = {
-  args: { mode: 'compare', rows: keepFirstForecasts(2, true), errorMessage },
+  args: { mode: 'compare', rows: limitLoadedForecasts(2, true), errorMessage },
 };
 export const CompareStale: Story = { args: { mode: 'compare', rows: staleRows, isOnline: false } };
 
@@ -121,25 +120,22 @@ export const Menu: Story = {
       title={LONG_TEXT.placeName}
       index={1}
       locationCount={3}
-      onSelect={doNothing}
-      onClose={doNothing}
+      onSelect={noop}
+      onClose={noop}
     />
   ),
 };
 
 export const Rename: Story = {
-  render: () => <RenameLocationDialog location={bakerBeach} onClose={doNothing} />,
+  render: () => <RenameLocationDialog location={bakerBeach} onClose={noop} />,
 };
 
 export const Delete: Story = {
-  render: () => <DeleteLocationDialog location={bakerBeach} onClose={doNothing} />,
+  render: () => <DeleteLocationDialog location={bakerBeach} onClose={noop} />,
 };
 
 export const DeleteLongName: Story = {
   render: () => (
-    <DeleteLocationDialog
-      location={{ ...bakerBeach, name: LONG_TEXT.placeName }}
-      onClose={doNothing}
-    />
+    <DeleteLocationDialog location={{ ...bakerBeach, name: LONG_TEXT.placeName }} onClose={noop} />
   ),
 };

@@ -9,6 +9,7 @@ import { buildAttitude } from '../../../../dev/fixtures/attitude';
 import { FORECAST_NOW } from '../../../../dev/fixtures/forecast';
 import { buildLocation } from '../../../../dev/fixtures/locations';
 import { buildUser } from '../../../../dev/fixtures/user';
+import { pressButton } from '../../../../dev/testing/pressButton';
 import { renderStack, TestStack } from '../../../../dev/testing/renderStack';
 import { queryClient } from '../../../api/queryClient';
 import { ToastHost } from '../../../components/ui';
@@ -29,8 +30,6 @@ const viewCapture = {
   captureToDataUri: async () => 'data:image/jpeg;base64,/9j/',
 };
 
-const pressButton = async (name: string | RegExp) =>
-  userEvent.press(await screen.findByRole('button', { name }));
 const listCaptures = () => selectCaptures(useCaptureStore.getState(), buildUser().id);
 
 /** Every request fails, so each test also shows that the screen works offline. */
@@ -75,15 +74,15 @@ test('a sensor reading re-renders the overlay, and neither the camera nor the co
   const countRenders = () =>
     [Preview, jest.mocked(NativeSlider)].map(({ mock }) => mock.calls.length);
   const initialCounts = countRenders();
-  const turnPhone = (azimuth: number) =>
+  const setPhoneAzimuth = (azimuth: number) =>
     act(() => {
       reportReading(buildAttitude({ azimuth, altitude: 5 }));
       jest.advanceTimersByTime(FRAME_MS);
     });
 
-  turnPhone(90);
+  setPhoneAzimuth(90);
   expect(screen.getByText(/^Sunrise 7:1\d/)).toBeOnTheScreen();
-  turnPhone(250);
+  setPhoneAzimuth(250);
   expect(screen.getByText(/^Sunset 6:3\d/)).toBeOnTheScreen();
 
   expect(initialCounts).not.toContain(0);

@@ -10,7 +10,7 @@ import { useAndroidBack } from '../../../hooks/useAndroidBack';
 import { addCorrection, type AttitudeStore } from '../attitudeStore';
 import { HudPanel, HudText } from './Hud';
 
-const NUDGE_DEGREES = 0.5;
+const CORRECTION_STEP_DEGREES = 0.5;
 
 interface AlignmentProps {
   body: SkyBody;
@@ -65,14 +65,14 @@ export function Alignment({ body, attitudeStore, focalLength, size, onDone }: Al
               icon={ChevronLeft}
               label="Move the path left"
               color="onSky"
-              onPress={() => addCorrection(attitudeStore, NUDGE_DEGREES)}
+              onPress={() => addCorrection(attitudeStore, CORRECTION_STEP_DEGREES)}
             />
             <HudText color="onSkyGolden">{Math.abs(correction).toFixed(1)}°</HudText>
             <IconButton
               icon={ChevronRight}
               label="Move the path right"
               color="onSky"
-              onPress={() => addCorrection(attitudeStore, -NUDGE_DEGREES)}
+              onPress={() => addCorrection(attitudeStore, -CORRECTION_STEP_DEGREES)}
             />
           </Row>
           <Button label="Done" variant="onSky" size="small" onPress={onDone} />

@@ -88,7 +88,7 @@ export function CompassDiagram({
   const { formatHour } = useFormatters(place.timezone);
   const dial = { centre: { x: diameter / 2, y: diameter / 2 }, radius: diameter / 2 - RIM_WIDTH };
 
-  function project(direction: Vector): Point {
+  function projectToPoint(direction: Vector): Point {
     const { altitude, azimuth } = toSkyPosition(direction);
     return offsetPoint(
       dial.centre,
@@ -98,7 +98,7 @@ export function CompassDiagram({
   }
 
   function getAngle(origin: Vector, target: Vector): number {
-    const [from, to] = [project(origin), project(target)];
+    const [from, to] = [projectToPoint(origin), projectToPoint(target)];
     return getClockwiseAngle(to.x - from.x, from.y - to.y);
   }
 
@@ -124,10 +124,14 @@ export function CompassDiagram({
         {path.segments
           .filter(({ style }) => style !== 'belowHorizon')
           .map(({ style, directions }, index) => (
-            <PathSegment key={index} style={style} pathData={traceLine(directions, project)} />
+            <PathSegment
+              key={index}
+              style={style}
+              pathData={traceLine(directions, projectToPoint)}
+            />
           ))}
         {path.hours.map(({ time, direction }) => (
-          <PathDot key={time} point={project(direction)} radius={3.5} />
+          <PathDot key={time} point={projectToPoint(direction)} radius={3.5} />
         ))}
         <PathDot point={dial.centre} radius={3} isGolden />
       </Svg>
@@ -141,14 +145,14 @@ export function CompassDiagram({
       {labelledHours.map(({ time, direction }) => (
         <Anchor
           key={time}
-          point={offsetPoint(project(direction), getAngle(direction, path.pole), 32, 22)}
+          point={offsetPoint(projectToPoint(direction), getAngle(direction, path.pole), 32, 22)}
         >
           <DrawnText variant="caption" weight="semibold" color="onSkyMuted">
             {formatHour(time)}
           </DrawnText>
         </Anchor>
       ))}
-      <Anchor point={project(marker.direction)}>
+      <Anchor point={projectToPoint(marker.direction)}>
         <View style={[styles.marker, isBelowHorizon && styles.dimmed]}>
           <BodyDisc
             marker={marker}

@@ -5,6 +5,7 @@ import { drawScene, toSvgDataUri } from '../../../../dev/fakes/cameraScene';
 import { buildAttitude, type Pose } from '../../../../dev/fixtures/attitude';
 import { FORECAST_NOW } from '../../../../dev/fixtures/forecast';
 import { bakerBeach } from '../../../../dev/fixtures/locations';
+import { noop } from '../../../../dev/fixtures/noop';
 import type { Place } from '../../../api/generated';
 import { createViewpoint } from '../../../domain/projection';
 import {
@@ -30,8 +31,6 @@ const TROMSO = {
   timezone: 'Europe/Oslo',
 };
 
-function ignoreEvent() {}
-
 function buildScene(body: SkyBody, time: number, place: Place = bakerBeach): Scene {
   const path = buildSkyPath(body, place, getLocalDate(time, place.timezone));
   return { place, path, marker: buildSkyMarker(body, place, time) };
@@ -48,12 +47,7 @@ function PosedView({ pose, ...props }: SunScoutViewProps & { pose: Pose }) {
       preview={photo && <Image source={{ uri: photo.uri }} style={StyleSheet.absoluteFill} />}
     >
       {props.isCapturing && (
-        <CaptureCanvas
-          scene={props.scene}
-          photo={photo}
-          onReady={ignoreEvent}
-          onError={ignoreEvent}
-        />
+        <CaptureCanvas scene={props.scene} photo={photo} onReady={noop} onError={noop} />
       )}
       {props.children}
     </SunScoutView>
@@ -65,17 +59,17 @@ const moonScene = buildScene('moon', SUNSET);
 const target = { title: 'Sunset', detail: 'Baker Beach · 6:37 PM', time: SUNSET, isRunning: true };
 const compassArgs = { showsCompass: true, lens: undefined };
 const noticeProps = {
-  onOpenSettings: ignoreEvent,
-  onRetry: ignoreEvent,
-  onShowCompass: ignoreEvent,
+  onOpenSettings: noop,
+  onRetry: noop,
+  onShowCompass: noop,
 };
-const sheetProps = { now: FORECAST_NOW, onSelect: ignoreEvent, onClose: ignoreEvent };
+const sheetProps = { now: FORECAST_NOW, onSelect: noop, onClose: noop };
 const countdownProps = {
   ...sheetProps,
   events: findUpcomingEvents(bakerBeach, FORECAST_NOW),
   timezone: bakerBeach.timezone,
-  onStop: ignoreEvent,
-  onOpenSettings: ignoreEvent,
+  onStop: noop,
+  onOpenSettings: noop,
 };
 
 const meta: Meta<typeof PosedView> = {
@@ -123,7 +117,7 @@ export const SavedDiagram: Story = {
   args: { ...compassArgs, scene: moonScene, isCapturing: true },
 };
 export const PickingDate: Story = {
-  args: { children: <DateSheet {...sheetProps} scene={sunsetScene} onOpenPicker={ignoreEvent} /> },
+  args: { children: <DateSheet {...sheetProps} scene={sunsetScene} onOpenPicker={noop} /> },
 };
 export const Countdown: Story = {
   args: { children: <CountdownSheetView {...countdownProps} target={target} /> },
@@ -138,8 +132,8 @@ export const CameraFailed: Story = {
   render: () => <CameraNotice {...noticeProps} status="failed" />,
 };
 export const Locating: Story = {
-  render: () => <NoPlaceNotice isLocating onPickPlace={ignoreEvent} />,
+  render: () => <NoPlaceNotice isLocating onPickPlace={noop} />,
 };
 export const NoPlace: Story = {
-  render: () => <NoPlaceNotice isLocating={false} onPickPlace={ignoreEvent} />,
+  render: () => <NoPlaceNotice isLocating={false} onPickPlace={noop} />,
 };

@@ -2,6 +2,7 @@ import type { Meta, StoryObj } from '@storybook/react-native';
 import { TROMSO } from '../../../../dev/fixtures/aurora';
 import { buildClimate, MOAB, REYKJAVIK } from '../../../../dev/fixtures/climate';
 import { FORECAST_NOW } from '../../../../dev/fixtures/forecast';
+import { noop } from '../../../../dev/fixtures/noop';
 import { buildTool } from '../../../../dev/fixtures/tools';
 import { SeasonalPlannerView } from './SeasonalPlannerScreen.view';
 
@@ -16,8 +17,8 @@ const meta = {
     tool: buildLoadedTool(),
     now: FORECAST_NOW,
     metricName: 'clear',
-    onSelectMetric: () => {},
-    onSelectMonth: () => {},
+    onSelectMetric: noop,
+    onSelectMonth: noop,
   },
 } satisfies Meta<typeof SeasonalPlannerView>;
 

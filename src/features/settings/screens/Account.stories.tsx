@@ -1,5 +1,6 @@
 import type { Meta, StoryObj } from '@storybook/react-native';
 import { LONG_TEXT } from '../../../../dev/fixtures/longText';
+import { noop } from '../../../../dev/fixtures/noop';
 import { buildUser } from '../../../../dev/fixtures/user';
 import { NameDialog } from '../components/NameDialog';
 import { AccountView } from './AccountScreen.view';
@@ -9,9 +10,9 @@ const meta = {
   component: AccountView,
   args: {
     user: buildUser(),
-    onEditName: () => {},
-    onChangePassword: () => {},
-    onBack: () => {},
+    onEditName: noop,
+    onChangePassword: noop,
+    onBack: noop,
   },
 } satisfies Meta<typeof AccountView>;
 
@@ -26,7 +27,7 @@ export const EditingName: Story = {
   render: args => (
     <>
       <AccountView {...args} />
-      <NameDialog displayName={args.user.displayName} onSave={async () => {}} onCancel={() => {}} />
+      <NameDialog displayName={args.user.displayName} onSave={async () => {}} onCancel={noop} />
     </>
   ),
 };

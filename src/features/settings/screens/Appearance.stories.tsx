@@ -1,4 +1,5 @@
 import type { Meta, StoryObj } from '@storybook/react-native';
+import { noop } from '../../../../dev/fixtures/noop';
 import { AppearanceView } from './AppearanceScreen.view';
 
 const meta = {
@@ -7,8 +8,8 @@ const meta = {
   args: {
     selectedThemeName: 'system',
     isPro: false,
-    onSelect: () => {},
-    onBack: () => {},
+    onSelect: noop,
+    onBack: noop,
   },
 } satisfies Meta<typeof AppearanceView>;
 

@@ -1,5 +1,6 @@
 import type { Meta, StoryObj } from '@storybook/react-native';
 import { LONG_TEXT } from '../../../../dev/fixtures/longText';
+import { noop } from '../../../../dev/fixtures/noop';
 import { idleSubmission, offlineSubmission } from '../../../../dev/fixtures/submission';
 import { DeleteAccountView } from './DeleteAccountScreen.view';
 
@@ -9,7 +10,7 @@ const meta = {
   args: {
     email: 'maya@example.com',
     submission: idleSubmission,
-    onBack: () => {},
+    onBack: noop,
   },
 } satisfies Meta<typeof DeleteAccountView>;
 

@@ -1,5 +1,6 @@
 import type { Meta, StoryObj } from '@storybook/react-native';
 import { LONG_TEXT } from '../../../../dev/fixtures/longText';
+import { noop } from '../../../../dev/fixtures/noop';
 import { buildUser } from '../../../../dev/fixtures/user';
 import { SignOutDialog } from '../components/SignOutDialog';
 import { SettingsView } from './SettingsScreen.view';
@@ -10,9 +11,9 @@ const meta = {
   args: {
     user: buildUser(),
     themeName: 'system',
-    onOpen: () => {},
-    onChangeUnits: () => {},
-    onSignOut: () => {},
+    onOpen: noop,
+    onChangeUnits: noop,
+    onSignOut: noop,
   },
 } satisfies Meta<typeof SettingsView>;
 
@@ -36,7 +37,7 @@ export const SignOutWithUnsyncedEdits: Story = {
   render: args => (
     <>
       <SettingsView {...args} />
-      <SignOutDialog visible unsyncedEditCount={3} onConfirm={() => {}} onCancel={() => {}} />
+      <SignOutDialog visible unsyncedEditCount={3} onConfirm={noop} onCancel={noop} />
     </>
   ),
 };

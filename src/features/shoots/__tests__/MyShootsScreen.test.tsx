@@ -1,7 +1,8 @@
 import '@shopify/flash-list/jestSetup';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { FORECAST_NOW } from '../../../../dev/fixtures/forecast';
 import { buildShoot, clearShoot, wetShoot } from '../../../../dev/fixtures/shoots';
+import { advanceTimers } from '../../../../dev/testing/advanceTimers';
 import { mockServer } from '../../../../dev/testing/mockServer';
 import { renderWithProviders } from '../../../../dev/testing/renderWithProviders';
 import type { Shoot } from '../../../api/generated';
@@ -9,16 +10,14 @@ import { MINUTE_MS } from '../../../domain/time';
 import { MyShootsScreen } from '../screens/MyShootsScreen';
 import { updateQueue } from '../sync/useEditQueueStore';
 
-const advanceTime = (durationMs: number) => act(() => jest.advanceTimersByTimeAsync(durationMs));
-
 async function renderScreen(shoots: Shoot[]) {
   const requests = mockServer(({ route }) =>
     route === 'GET /shoots' ? { body: shoots } : 'networkError',
   );
   renderWithProviders(<MyShootsScreen route={{ key: 'MyShoots', name: 'MyShoots' }} />);
   // The first advance loads the list, and the second settles the queries of its cards.
-  await advanceTime(100);
-  await advanceTime(100);
+  await advanceTimers(100);
+  await advanceTimers(100);
   return requests;
 }
 
@@ -46,7 +45,7 @@ test('moves a shoot to Today when midnight passes at its location', async () => 
   await renderScreen([wetShoot]);
   expect(screen.getByRole('tab', { name: 'Today 0' })).toBeOnTheScreen();
 
-  await advanceTime(MINUTE_MS);
+  await advanceTimers(MINUTE_MS);
 
   expect(screen.getByRole('tab', { name: 'Today 1' })).toBeSelected();
 });
@@ -55,7 +54,7 @@ test('filters by the category of another member’s shoot', async () => {
   await renderScreen([wetShoot, { ...clearShoot, ownerId: 'other-user' }]);
 
   fireEvent.press(screen.getByRole('radio', { name: 'Brand' }));
-  await advanceTime(100);
+  await advanceTimers(100);
 
   expect(screen.getByText('Autumn lookbook')).toBeOnTheScreen();
   expect(screen.queryByText('Engagement session')).toBeNull();

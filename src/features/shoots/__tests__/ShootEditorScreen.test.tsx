@@ -7,6 +7,7 @@ import {
 } from '../../../../dev/fixtures/forecast';
 import { buildUserPreferences } from '../../../../dev/fixtures/preferences';
 import { buildUser } from '../../../../dev/fixtures/user';
+import { advanceTimers } from '../../../../dev/testing/advanceTimers';
 import { renderStack, TestStack } from '../../../../dev/testing/renderStack';
 import { renderHookWithProviders } from '../../../../dev/testing/renderWithProviders';
 import { queryClient } from '../../../api/queryClient';
@@ -24,7 +25,7 @@ const prefill = {
 };
 
 const getQueue = () => selectQueue(useEditQueueStore.getState(), buildUser().id);
-const flushUpdates = () => act(() => jest.advanceTimersByTimeAsync(100));
+const flushUpdates = () => advanceTimers(100);
 const pressButton = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
 
 async function renderEditor() {

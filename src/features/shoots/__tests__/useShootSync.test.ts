@@ -1,6 +1,7 @@
-import { act, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 import { buildShoot } from '../../../../dev/fixtures/shoots';
 import { buildUser } from '../../../../dev/fixtures/user';
+import { advanceTimers } from '../../../../dev/testing/advanceTimers';
 import { mockServer } from '../../../../dev/testing/mockServer';
 import { renderHookWithProviders } from '../../../../dev/testing/renderWithProviders';
 import { queryClient } from '../../../api/queryClient';
@@ -18,7 +19,6 @@ const LIST_DELAY_MS = 1000;
 const shoot = buildShoot();
 
 const getCachedShoots = () => queryClient.getQueryData(shootListQuery.queryKey);
-const advanceTime = (durationMs: number) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -35,13 +35,13 @@ beforeEach(() => {
 });
 
 test('a queued edit does not pass for the whole list while that is loading', async () => {
-  await advanceTime(LIST_DELAY_MS / 2);
+  await advanceTimers(LIST_DELAY_MS / 2);
 
   expect(getCachedShoots()).toBeUndefined();
 });
 
 test('a queued edit is sent once the list has loaded', async () => {
-  await advanceTime(2 * LIST_DELAY_MS);
+  await advanceTimers(2 * LIST_DELAY_MS);
 
   await waitFor(() => expect(getCachedShoots()).toMatchObject([{ title: 'Renamed' }]));
 });

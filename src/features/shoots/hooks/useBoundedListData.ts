@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { FlashListProps } from '@shopify/flash-list';
 import { useRef } from 'react';
 
-const SPARE_ITEM_COUNT = 6;
+const OVERSCAN_ITEM_COUNT = 6;
 
 /**
  * Returns FlashList props that end the list just past its visible items while the screen is not
@@ -14,7 +14,7 @@ export function useBoundedListData<Item>(
   const isFocused = useIsFocused();
   const lastVisibleIndex = useRef(0);
   return {
-    data: isFocused ? items : items.slice(0, lastVisibleIndex.current + SPARE_ITEM_COUNT),
+    data: isFocused ? items : items.slice(0, lastVisibleIndex.current + OVERSCAN_ITEM_COUNT),
     onViewableItemsChanged({ viewableItems }) {
       if (isFocused) {
         lastVisibleIndex.current = viewableItems.at(-1)?.index ?? lastVisibleIndex.current;

@@ -1,5 +1,6 @@
 import type { Meta, StoryObj } from '@storybook/react-native';
 import { FORECAST_NOW } from '../../../../dev/fixtures/forecast';
+import { noop } from '../../../../dev/fixtures/noop';
 import {
   buildOutlook,
   listBetterOptions,
@@ -46,7 +47,7 @@ const meta: Meta<typeof MyShootsView> = {
     hasShoots: true,
     isOnline: true,
     isRefreshing: false,
-    onRetry() {},
+    onRetry: noop,
     renderCard: shoot => (
       <ShootCard
         shoot={shoot}
@@ -54,7 +55,7 @@ const meta: Meta<typeof MyShootsView> = {
         betterTime={shoot.id === wetShoot.id ? listBetterOptions(shoot, [])[0] : undefined}
         boardName={boards.find(({ id }) => id === shoot.boardId)?.name}
         now={FORECAST_NOW}
-        onPress={() => {}}
+        onPress={noop}
       />
     ),
   },
@@ -83,7 +84,7 @@ export const OfflineWithEdits: Story = {
 export const RefusedEdit: Story = {
   args: {
     columns: toColumns({ ...clearShoot, syncState: 'refused' }, viewedShoot),
-    refusalCards: <RefusalCard refusal={planLimitRefusal} onEdit={() => {}} />,
+    refusalCards: <RefusalCard refusal={planLimitRefusal} onEdit={noop} />,
   },
 };
 export const LongNames: Story = {

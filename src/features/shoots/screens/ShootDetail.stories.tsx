@@ -2,6 +2,7 @@ import type { Meta, StoryObj } from '@storybook/react-native';
 import { FORECAST_NOW } from '../../../../dev/fixtures/forecast';
 import { mountTamalpais } from '../../../../dev/fixtures/locations';
 import { LONG_TEXT } from '../../../../dev/fixtures/longText';
+import { noop } from '../../../../dev/fixtures/noop';
 import {
   buildOutlook,
   listBetterOptions,
@@ -30,8 +31,8 @@ const meta: Meta<typeof ShootDetailView> = {
     attributions: [{ text: 'Sample data' }],
     userId: wetShoot.ownerId,
     now: FORECAST_NOW,
-    onEdit() {},
-    onBack() {},
+    onEdit: noop,
+    onBack: noop,
   },
 };
 export default meta;

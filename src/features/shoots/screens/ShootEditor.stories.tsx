@@ -1,5 +1,6 @@
 import type { Meta, StoryObj } from '@storybook/react-native';
 import { buildScoredForecast, FORECAST_NOW } from '../../../../dev/fixtures/forecast';
+import { noop } from '../../../../dev/fixtures/noop';
 import {
   categories,
   clearShoot,
@@ -36,7 +37,7 @@ const meta: Meta<typeof EditorStory> = {
     boards: [ownedBoard],
     forecast: { scored: buildScoredForecast(), isLoading: false, isStale: false },
     now: FORECAST_NOW,
-    onClose() {},
+    onClose: noop,
   },
 };
 export default meta;

@@ -1,5 +1,6 @@
 import type { Meta, StoryObj } from '@storybook/react-native';
 import { bakerBeach } from '../../../../dev/fixtures/locations';
+import { noop } from '../../../../dev/fixtures/noop';
 import {
   buildTidePoints,
   buildTideReport,
@@ -15,7 +16,7 @@ import { TideView } from './TideScreen.view';
 const meta = {
   title: 'Tools/Tide',
   component: TideView,
-  args: { now: TIDE_NOW, onPlan: () => {} },
+  args: { now: TIDE_NOW, onPlan: noop },
 } satisfies Meta<typeof TideView>;
 
 export default meta;

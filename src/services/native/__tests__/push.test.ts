@@ -17,7 +17,7 @@ const notice = {
 const libraryNotice = { id: 'push:notice:1', data: notice };
 const countdown = { id: 'countdown' };
 
-function tapInBackground() {
+function emitBackgroundPress() {
   const handleEvent = library.onBackgroundEvent.mock.lastCall?.[0];
   return handleEvent?.({ type: EventType.PRESS, detail: { notification: libraryNotice } });
 }
@@ -94,7 +94,7 @@ test('cancelAll leaves the countdown alone', async () => {
 test('reports a tap while the app is in the background', async () => {
   const listener = await listenForTaps();
 
-  await tapInBackground();
+  await emitBackgroundPress();
 
   expect(listener.mock.calls).toEqual([[notice]]);
 });
@@ -111,7 +111,7 @@ test('reports a launching tap once when it also arrives as an event', async () =
   mockLaunchByTap();
   const listener = await listenForTaps();
 
-  await tapInBackground();
+  await emitBackgroundPress();
 
   expect(listener).toHaveBeenCalledTimes(1);
 });

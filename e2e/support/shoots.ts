@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { DateTime } from 'luxon';
-import { createShoot, type NewShoot, type Place } from '../src/api/generated';
-import { callDevRoute, launchApp, openTab, type TestAccount } from './support';
+import { createShoot, type NewShoot, type Place } from '../../src/api/generated';
+import { callDevRoute, type TestAccount } from './api';
+import { launchApp, openTab } from './phone';
 
 export const SMITH_ROCK: Place = {
   name: 'Smith Rock',

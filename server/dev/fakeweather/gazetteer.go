@@ -81,8 +81,8 @@ func findTimezone(point geo.Point) string {
 	return fmt.Sprintf("Etc/GMT%+d", -int(math.Round(point.Lon/15)))
 }
 
-// hasLoosePrefix ignores case and accents, as the real geocoders do.
-func hasLoosePrefix(text, prefix string) bool {
+// hasNormalizedPrefix ignores case and accents, as the real geocoders do.
+func hasNormalizedPrefix(text, prefix string) bool {
 	start, _ := search.New(language.Und, search.Loose).IndexString(text, prefix, search.Anchor)
 	return start == 0
 }

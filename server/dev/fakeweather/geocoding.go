@@ -15,7 +15,7 @@ func searchOpenMeteo(query url.Values) (any, error) {
 	name := strings.TrimSpace(parts[0])
 	var results []object
 	for index, entry := range gazetteer {
-		if entry.isLandmark || len(name) < 3 || !hasLoosePrefix(entry.Name, name) {
+		if entry.isLandmark || len(name) < 3 || !hasNormalizedPrefix(entry.Name, name) {
 			continue
 		}
 		if len(parts) > 1 && !isInArea(entry, strings.TrimSpace(parts[1])) {
@@ -64,7 +64,7 @@ func searchPhoton(query url.Values) (any, error) {
 }
 
 func hasWordPrefix(text, prefix string) bool {
-	return slices.ContainsFunc(strings.Fields(text), func(word string) bool { return hasLoosePrefix(word, prefix) })
+	return slices.ContainsFunc(strings.Fields(text), func(word string) bool { return hasNormalizedPrefix(word, prefix) })
 }
 
 func reversePhoton(query url.Values) (any, error) {

@@ -73,7 +73,7 @@ func (o Override) validate() error {
 		return fmt.Errorf("unknown scenario %q", o.Scenario)
 	}
 	if !o.To.IsZero() && !o.To.After(o.From) {
-		return errors.New("to must be after from")
+		return errors.New(`"to" must be after "from"`)
 	}
 	return nil
 }

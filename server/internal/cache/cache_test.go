@@ -114,7 +114,7 @@ func TestPanicInFetchIsAFailure(t *testing.T) {
 	assert.ErrorIs(t, err, ErrUnavailable)
 }
 
-func TestMemoryLayerStaysWithinItsBudget(t *testing.T) {
+func TestMemoryLayerStaysWithinItsLimit(t *testing.T) {
 	const valueSizeBytes = 1 << 20
 	store, _ := newTestStore(t, nil)
 	cache := NewInMemory(store, testOptions, func(string) int { return valueSizeBytes })
@@ -125,5 +125,5 @@ func TestMemoryLayerStaysWithinItsBudget(t *testing.T) {
 	}
 
 	store.memory.CleanUp()
-	assert.LessOrEqual(t, store.memory.EstimatedSize(), memoryBudgetBytes/valueSizeBytes)
+	assert.LessOrEqual(t, store.memory.EstimatedSize(), maxMemoryBytes/valueSizeBytes)
 }

@@ -15,9 +15,9 @@ import (
 )
 
 const (
-	// memoryBudgetBytes bounds the memory layer of all caches together. With the garbage
+	// maxMemoryBytes bounds the memory layer of all caches together. With the garbage
 	// collector's headroom, the process needs up to three times as much.
-	memoryBudgetBytes = 24 << 20
+	maxMemoryBytes = 24 << 20
 	// recordOverheadBytes approximates the memory of a record apart from its key and value.
 	recordOverheadBytes = 512
 )
@@ -79,7 +79,7 @@ func (entryRow) TableName() string {
 // NewStore returns a store on db with an empty memory layer.
 func NewStore(db *database.DB, clock clock.Clock, logger *slog.Logger) *Store {
 	memory := otter.Must(&otter.Options[recordID, record]{
-		MaximumWeight: memoryBudgetBytes,
+		MaximumWeight: maxMemoryBytes,
 		Weigher: func(id recordID, cached record) uint32 {
 			return uint32(recordOverheadBytes + len(id.Key) + cached.sizeBytes)
 		},

@@ -26,7 +26,7 @@ func TestStaleValueSurvivesARestart(t *testing.T) {
 	assert.Equal(t, "stored", getValue(t, New(store, testOptions), failFetch))
 }
 
-func TestRefreshByOneReplicaSparesTheOthersAFetch(t *testing.T) {
+func TestRefreshByOneReplicaIsReusedByTheOthers(t *testing.T) {
 	db := newPopulatedDatabase(t)
 	first, firstClock := newTestStore(t, db)
 	second, secondClock := newTestStore(t, db)

@@ -96,7 +96,7 @@ func TestEachChangeToAShootReachesTheBoardsMembers(t *testing.T) {
 	assert.Equal(t, []api.LiveEvent{expected, expected, expected, expected, expected}, member.drainEvents())
 }
 
-func TestARemovedMemberIsToldOnceAndThenReceivesNothing(t *testing.T) {
+func TestARemovedMemberIsNotifiedOnceAndThenReceivesNothing(t *testing.T) {
 	server := apptest.New(t)
 	board := server.NewBoard()
 	member := connectUser(t, server, board.AddMember(api.BoardRoleEditor))

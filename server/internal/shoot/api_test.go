@@ -142,7 +142,7 @@ func TestAShootKeepsItsPlaceWhenTheSavedLocationIsDeleted(t *testing.T) {
 	assert.Equal(t, created.Location, reloaded.Location)
 }
 
-func TestAnInlinePlaceIsUsedWhenItsSavedLocationIsGone(t *testing.T) {
+func TestAnInlinePlaceIsUsedWhenItsSavedLocationIsDeleted(t *testing.T) {
 	created := apptest.New(t).NewFreeUser().CreateShoot(object{"locationId": uuid.New()})
 
 	assert.Nil(t, created.LocationID)

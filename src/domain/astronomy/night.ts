@@ -4,7 +4,7 @@ import type { Coordinates, GeoLocation } from '../geo';
 import { getDayRange, type Instant, type TimeRange } from '../time';
 import { REFRACTION_BELOW_HORIZON } from './horizon';
 import { getMoonPhase, isMoonUp, type MoonPhase } from './moon';
-import { findHorizonEvents, findLongestStretch } from './riseSet';
+import { findHorizonEvents, findLongestRange } from './riseSet';
 import { findSunEvents, getSunPosition } from './sun';
 import type { SkyPosition } from './types';
 
@@ -43,7 +43,7 @@ function getMidpoint({ start, end }: TimeRange): number {
   return (start + end) / 2;
 }
 
-/** Returns the longest stretch with the sun below `threshold` from noon on `localDate` to next noon. */
+/** Returns the longest range with the sun below `threshold` from noon on `localDate` to next noon. */
 export function getDarkness(
   location: GeoLocation,
   localDate: string,
@@ -52,18 +52,18 @@ export function getDarkness(
   const range = getDayRange(localDate, location.timezone, 12);
   const events = findSunEvents(location, range).filter(event => event.threshold === threshold);
   const isDark = getSunDepression(location, getMidpoint(range)) > -threshold;
-  return findLongestStretch(range, events, 'setting', isDark);
+  return findLongestRange(range, events, 'setting', isDark);
 }
 
-function findMoonlessStretch(coordinates: Coordinates, range: TimeRange): TimeRange | null {
+function findMoonlessRange(coordinates: Coordinates, range: TimeRange): TimeRange | null {
   const events = findHorizonEvents(Body.Moon, coordinates, range);
-  return findLongestStretch(range, events, 'setting', !isMoonUp(coordinates, getMidpoint(range)));
+  return findLongestRange(range, events, 'setting', !isMoonUp(coordinates, getMidpoint(range)));
 }
 
-function findMilkyWayStretch(coordinates: Coordinates, range: TimeRange): TimeRange | null {
+function findMilkyWayRange(coordinates: Coordinates, range: TimeRange): TimeRange | null {
   const events = findHorizonEvents(GALACTIC_CENTRE, coordinates, range);
   const isUp = getGalacticCentrePosition(coordinates, getMidpoint(range)).altitude > 0;
-  return findLongestStretch(range, events, 'rising', isUp);
+  return findLongestRange(range, events, 'rising', isUp);
 }
 
 /** Describes the night that begins on the evening of `localDate`. */
@@ -71,8 +71,8 @@ export function getNight(location: GeoLocation, localDate: string): Night {
   const darkness = getDarkness(location, localDate);
   return {
     darkness,
-    moonlessDarkness: darkness && findMoonlessStretch(location, darkness),
-    milkyWayCore: darkness && findMilkyWayStretch(location, darkness),
+    moonlessDarkness: darkness && findMoonlessRange(location, darkness),
+    milkyWayCore: darkness && findMilkyWayRange(location, darkness),
     moon: getMoonPhase(getDayRange(localDate, location.timezone).end),
   };
 }

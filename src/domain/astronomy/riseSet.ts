@@ -33,7 +33,7 @@ export function findHorizonEvents(
  * Returns the longest part of `range` that begins with a crossing in `direction`, or is under way
  * at `range.start`. `holdsWithoutEvents` decides when `events` is empty.
  */
-export function findLongestStretch(
+export function findLongestRange(
   range: TimeRange,
   events: HorizonEvent[],
   direction: Direction,
@@ -41,10 +41,10 @@ export function findLongestStretch(
 ): TimeRange | null {
   const holdsAtStart = events[0] ? events[0].direction !== direction : holdsWithoutEvents;
   const starts = [range.start, ...events.map(event => event.time.getTime())];
-  const stretches = starts
+  const candidateRanges = starts
     .map((start, index) => ({ start, end: starts[index + 1] ?? range.end }))
     .filter((_, index) =>
       index === 0 ? holdsAtStart : events[index - 1]?.direction === direction,
     );
-  return stretches.sort((a, b) => b.end - b.start - (a.end - a.start))[0] ?? null;
+  return candidateRanges.sort((a, b) => b.end - b.start - (a.end - a.start))[0] ?? null;
 }

@@ -60,8 +60,8 @@ function rateCloud({ cloud }: AuroraConditions): AuroraRating {
 
 /** An overhead aurora outshines the moon; a distant glow does not. */
 function rateMoon({ view, moonlight }: AuroraConditions): AuroraRating {
-  const isWashedOut = view !== 'overhead' && moonlight >= BRIGHT_MOON_MIN_ILLUMINATION;
-  return { chance: isWashedOut ? 'low' : 'good', limit: 'moon' };
+  const isMoonTooBright = view !== 'overhead' && moonlight >= BRIGHT_MOON_MIN_ILLUMINATION;
+  return { chance: isMoonTooBright ? 'low' : 'good', limit: 'moon' };
 }
 
 /** The worst factor sets the chance, since a clear sky cannot make up for a quiet sun. */

@@ -18,7 +18,7 @@ const FOG_CODES = [45, 48];
 const FOG_VISIBILITY_METRES = 1000;
 
 /** Whether the air is within `maxDepression` °C of its dew point, with wind up to `maxWind` m/s. */
-function isStillAndDamp(
+function isCalmAndHumid(
   { temp, dewPoint, wind }: WeatherHour,
   maxDepression: number,
   maxWind: number,
@@ -44,14 +44,14 @@ function estimateFog({ weather }: TimelineHour): Hint | null {
       headline: 'Fog likely',
     };
   }
-  if (isDry && isStillAndDamp(weather, 1, 2.5)) {
+  if (isDry && isCalmAndHumid(weather, 1, 2.5)) {
     return { ...hint, value: 'Possible', detail: 'Still, saturated air', headline: 'Fog possible' };
   }
   return null;
 }
 
 function estimateDew({ weather, phase }: TimelineHour): Hint | null {
-  if (phase === 'day' || isRainLikely(weather) || !isStillAndDamp(weather, 2.5, 4)) {
+  if (phase === 'day' || isRainLikely(weather) || !isCalmAndHumid(weather, 2.5, 4)) {
     return null;
   }
   const title = (weather.temp ?? 0) <= 0 ? 'Frost' : 'Dew';

@@ -91,6 +91,6 @@ export function describeBestMonths(months: readonly MonthSummary[], metric: Metr
   const names = months
     .filter(month => Math.abs((metric.getValue(month) ?? NaN) - extreme) <= metric.tolerance)
     .map(({ month }) => getMonthName(month).slice(0, 3));
-  const standsOut = names.length > 0 && names.length <= MAX_HIGHLIGHT_COUNT;
-  return standsOut ? `${metric.superlative}: ${names.join(', ')}` : null;
+  const hasHighlightedMonths = names.length > 0 && names.length <= MAX_HIGHLIGHT_COUNT;
+  return hasHighlightedMonths ? `${metric.superlative}: ${names.join(', ')}` : null;
 }

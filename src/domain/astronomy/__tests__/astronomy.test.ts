@@ -124,7 +124,7 @@ describe('moon', () => {
 });
 
 describe('getNight', () => {
-  test('starts the moonless stretch at moonset', () => {
+  test('starts the moonless range at moonset', () => {
     const moonset = getMoonEvents(YOSEMITE, '2027-08-08').find(
       event => event.direction === 'setting',
     );
@@ -133,7 +133,7 @@ describe('getNight', () => {
     expect(moonlessDarkness?.end).toBe(darkness?.end);
   });
 
-  test('has no moonless stretch at full moon', () => {
+  test('has no moonless range at full moon', () => {
     expect(getNight(YOSEMITE, '2027-08-16').moonlessDarkness).toBeNull();
   });
 

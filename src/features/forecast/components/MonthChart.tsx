@@ -51,8 +51,10 @@ export function MonthChart({
     if (index === selectedIndex) {
       return 'primary';
     }
-    const isPromising = day.isLowConfidence ? (day.score ?? 0) >= WINDOW_MIN_SCORE : day.bestWindow;
-    if (!isPromising) {
+    const meetsWindowScore = day.isLowConfidence
+      ? (day.score ?? 0) >= WINDOW_MIN_SCORE
+      : day.bestWindow;
+    if (!meetsWindowScore) {
       return 'track';
     }
     return muted ? 'neutral' : 'success';

@@ -27,16 +27,16 @@ export function NightCard({ title, location, localDate }: NightCardProps) {
   // A waxing moon is lit from the right in the northern hemisphere, and from the left in the southern.
   const litSideAngle = moon.isWaxing === location.lat >= 0 ? 90 : 270;
 
-  function renderStretch(label: string, range: TimeRange | null, absenceReason: string) {
+  function renderRange(label: string, range: TimeRange | null, absenceReason: string) {
     return (
-      <Stretch accessible $isNarrow={isNarrow}>
+      <RangeSummary accessible $isNarrow={isNarrow}>
         <Text variant="small" color="onSkyMuted">
           {label}
         </Text>
         <Text variant="label" color={range ? 'onSky' : 'onSkyBlue'}>
           {range ? formatTimeRange(range) : absenceReason}
         </Text>
-      </Stretch>
+      </RangeSummary>
     );
   }
 
@@ -59,9 +59,9 @@ export function NightCard({ title, location, localDate }: NightCardProps) {
         </Column>
         <MoonDisc size={52} illumination={moon.illumination} litSideAngle={litSideAngle} />
       </Summary>
-      {renderStretch('Darkness', darkness, 'Too bright all night')}
-      {darkness && renderStretch('Dark and moonless', moonlessDarkness, 'Moon up throughout')}
-      {darkness && renderStretch('Milky Way core', milkyWayCore, 'Below the horizon')}
+      {renderRange('Darkness', darkness, 'Too bright all night')}
+      {darkness && renderRange('Dark and moonless', moonlessDarkness, 'Moon up throughout')}
+      {darkness && renderRange('Milky Way core', milkyWayCore, 'Below the horizon')}
     </Container>
   );
 }
@@ -76,7 +76,7 @@ const Summary = styled(Row)`
   padding: 14px 0;
 `;
 
-const Stretch = styled.View<{ $isNarrow: boolean }>`
+const RangeSummary = styled.View<{ $isNarrow: boolean }>`
   flex-direction: ${({ $isNarrow }) => ($isNarrow ? 'column' : 'row')};
   justify-content: space-between;
   column-gap: ${({ theme }) => theme.spacing.sm}px;

@@ -47,18 +47,27 @@ function recordFailure(replica: Replica, edit: QueuedEdit, error: unknown): bool
   return true;
 }
 
-/** Sends the queued edits in order, one at a time. After 'interrupted' the caller retries. */
+/**
+ * Sends the queued edits in order, one at a time. After 'interrupted' the caller retries.
+ * A 500 may be caused by the edit itself, so it postpones only the edits of its own shoot.
+ */
 export async function drainQueue(replica: Replica): Promise<'drained' | 'interrupted'> {
-  for (let edit = getNextEdit(replica.getQueue()); edit; edit = getNextEdit(replica.getQueue())) {
+  const postponedShootIds = new Set<string>();
+  const getSendableEdit = () =>
+    getNextEdit(replica.getQueue().filter(edit => !postponedShootIds.has(edit.shootId)));
+
+  for (let edit = getSendableEdit(); edit; edit = getSendableEdit()) {
     const { shootId, editId } = edit;
     try {
       replica.storeShoot(shootId, await sendEdit(edit));
       replica.updateQueue(queue => removeEdit(queue, editId));
     } catch (error) {
-      if (!recordFailure(replica, edit, error)) {
+      if (getErrorStatus(error) === 500) {
+        postponedShootIds.add(shootId);
+      } else if (!recordFailure(replica, edit, error)) {
         return 'interrupted';
       }
     }
   }
-  return 'drained';
+  return postponedShootIds.size > 0 ? 'interrupted' : 'drained';
 }

@@ -20,8 +20,8 @@ const getQueue = () => selectQueue(useEditQueueStore.getState(), user.id);
 const getCachedShoots = () => queryClient.getQueryData(shootListQuery.queryKey);
 const buildFailure = (status: number) => ({ status, body: { code: 'failed', message: 'Failed.' } });
 
-function enqueueRename(title: string) {
-  const edit = { editId: title, shootId: shoot.id, shootTitle: title, fields: { title } };
+function enqueueRename(title: string, shootId = shoot.id) {
+  const edit = { editId: title, shootId, shootTitle: title, fields: { title } };
   updateQueue(user.id, queue => appendEdit(queue, { ...edit, kind: 'update' }, Date.now()));
 }
 
@@ -77,6 +77,7 @@ test.each<[string, MockResponse]>([
   ['a network error', 'networkError'],
   ['a 401', buildFailure(401)],
   ['a 429', buildFailure(429)],
+  ['a 500', buildFailure(500)],
   ['a 503', buildFailure(503)],
   ['a proxy’s 403 page', { status: 403, body: '<html>' }],
   ['a captive portal’s 200 page', { body: '<html>' }],
@@ -90,6 +91,16 @@ test.each<[string, MockResponse]>([
 
   expect(requests[1]).toEqual(requests[0]);
   expect(getQueue()).toEqual([]);
+});
+
+test('an edit that always gets a 500 blocks only the later edits of its own shoot', async () => {
+  mockServer(({ route }) => (route.endsWith(shoot.id) ? buildFailure(500) : { body: shoot }));
+  enqueueRename('Second');
+  enqueueRename('Other', 'other-shoot');
+
+  await startSync();
+
+  expect(getQueue()).toMatchObject([{ editId: 'First' }, { editId: 'Second' }]);
 });
 
 test.each([400, 403, 404])('keeps an edit refused with %i and does not resend it', async status => {

@@ -1,6 +1,6 @@
 import { getMoonEvents, getSunDay } from '../astronomy';
 import type { GeoLocation } from '../geo';
-import { addDays, getLocalDate, MINUTE_MS } from '../time';
+import { addDays, getLocalDate, MINUTE_MS, type TimeRange } from '../time';
 
 export type SkyBody = 'sun' | 'moon';
 
@@ -34,6 +34,14 @@ export function getRiseSetEvents(
     const time = sunDay[type];
     return time === null ? [] : { type, time };
   });
+}
+
+/** Returns the moonrises and moonsets within `range`, which spans three local dates at most. */
+export function findMoonRiseSets(location: GeoLocation, { start, end }: TimeRange): RiseSetEvent[] {
+  const firstDate = getLocalDate(start, location.timezone);
+  return [0, 1, 2]
+    .flatMap(dayOffset => getRiseSetEvents('moon', location, addDays(firstDate, dayOffset)))
+    .filter(({ time }) => time >= start && time < end);
 }
 
 /** Returns the rise or set within a minute of `time`. It can be listed under an adjacent date. */

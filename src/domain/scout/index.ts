@@ -3,3 +3,4 @@ export * from './describe';
 export * from './events';
 export * from './frame';
 export * from './skyPath';
+export * from './tracedRange';

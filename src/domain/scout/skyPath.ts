@@ -9,13 +9,14 @@ import {
 import type { Coordinates, GeoLocation } from '../geo';
 import { toDirection, type Vector } from '../projection';
 import { getDayRange, HOUR_MS, MINUTE_MS, type TimeRange } from '../time';
-import { getRiseSetEvents, type RiseSetEvent, type SkyBody } from './events';
+import { findMoonRiseSets, getRiseSetEvents, type RiseSetEvent, type SkyBody } from './events';
 
 export type SegmentStyle = 'plain' | 'golden' | 'blue' | 'belowHorizon';
 
 /** The part of a body's day that does not depend on where the phone points. */
 export type SkyPath = {
   localDate: string;
+  /** The whole of `localDate`. */
   range: TimeRange;
   segments: { style: SegmentStyle; directions: Vector[] }[];
   hours: { time: number; direction: Vector }[];
@@ -58,17 +59,25 @@ function getStyle(body: SkyBody, coordinates: Coordinates, time: number): Segmen
   return phase === 'golden' || phase === 'blue' ? phase : 'plain';
 }
 
-export function buildSkyPath(body: SkyBody, location: GeoLocation, localDate: string): SkyPath {
-  const range = getDayRange(localDate, location.timezone);
-  const events = getRiseSetEvents(body, location, localDate);
+/** The segments, hours and events cover `tracedRange`; see `getTracedRange`. */
+export function buildSkyPath(
+  body: SkyBody,
+  location: GeoLocation,
+  localDate: string,
+  tracedRange = getDayRange(localDate, location.timezone),
+): SkyPath {
+  const events =
+    body === 'moon'
+      ? findMoonRiseSets(location, tracedRange)
+      : getRiseSetEvents(body, location, localDate);
   const getDirectionAt = (time: number) => getDirection(body, location, time);
 
   const starts = [
-    ...findLightIntervals(location, range).map(({ start }) => start),
+    ...findLightIntervals(location, tracedRange).map(({ start }) => start),
     ...(body === 'moon' ? events.map(({ time }) => time) : []),
   ].sort((a, b) => a - b);
   const segments = starts.map((start, index) => {
-    const end = starts[index + 1] ?? range.end;
+    const end = starts[index + 1] ?? tracedRange.end;
     return {
       style: getStyle(body, location, (start + end) / 2),
       directions: [...listTimes({ start, end }, SAMPLE_INTERVAL_MS), end].map(getDirectionAt),
@@ -77,9 +86,9 @@ export function buildSkyPath(body: SkyBody, location: GeoLocation, localDate: st
 
   return {
     localDate,
-    range,
+    range: getDayRange(localDate, location.timezone),
     segments,
-    hours: listTimes(range, HOUR_MS)
+    hours: listTimes(tracedRange, HOUR_MS)
       .map(time => ({ time, direction: getDirectionAt(time) }))
       .filter(({ direction }) => direction.z > 0),
     events: events.map(event => ({ ...event, direction: getDirectionAt(event.time) })),

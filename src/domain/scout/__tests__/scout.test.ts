@@ -4,6 +4,7 @@ import {
   describeEventTimes,
   findRiseSetAt,
   findUpcomingEvents,
+  getTracedRange,
   projectFrame,
   type SkyPath,
 } from '..';
@@ -48,6 +49,43 @@ describe('buildSkyPath', () => {
     expect(range.end - range.start).toBe(25 * HOUR_MS);
   });
 });
+
+describe('the path of a moon that is up at midnight', () => {
+  const buildMoonPath = (localTime: string) => {
+    const tracedRange = getTracedRange('moon', SAN_FRANCISCO, Date.parse(`${localTime}-07:00`));
+    return buildSkyPath('moon', SAN_FRANCISCO, localTime.slice(0, 10), tracedRange);
+  };
+
+  test('runs from the evening’s moonrise to the next morning’s moonset', () => {
+    const { events } = buildMoonPath('2027-10-15T22:00');
+
+    expect(events.map(({ type }) => type)).toEqual(['moonrise', 'moonset']);
+  });
+
+  test('starts and ends below the horizon', () => {
+    const styles = listStyles(buildMoonPath('2027-10-15T22:00'));
+
+    expect([styles[0], styles.at(-1)]).toEqual(['belowHorizon', 'belowHorizon']);
+  });
+
+  test('is the same on both sides of midnight', () => {
+    expect(buildMoonPath('2027-10-16T00:01').segments).toEqual(
+      buildMoonPath('2027-10-15T23:59').segments,
+    );
+  });
+});
+
+test.each([-90, -33.87, 0, 69.66, 90])(
+  'the moon’s circuit at latitude %d lasts 24 to 26 hours',
+  lat => {
+    for (let dayOffset = 0; dayOffset < 30; dayOffset++) {
+      const time = Date.UTC(2027, 9, 1 + dayOffset);
+      const { start, end } = getTracedRange('moon', { ...SYDNEY, lat }, time);
+
+      expect([24, 25, 26]).toContain((end - start) / HOUR_MS);
+    }
+  },
+);
 
 describe('projectFrame', () => {
   const sunPath = buildSkyPath('sun', SYDNEY, '2027-06-21');

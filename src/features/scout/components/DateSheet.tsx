@@ -2,7 +2,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Clock from 'lucide-react-native/icons/clock';
 import { ListGroup, ListRow, Sheet } from '../../../components/ui';
-import { RISE_SET_LABELS } from '../../../domain/scout';
+import { getRiseSetEvents, RISE_SET_LABELS } from '../../../domain/scout';
 import {
   addDays,
   formatDate,
@@ -34,12 +34,13 @@ export function DateSheet({
   const { formatTime, formatEventTime } = useFormatters(timezone);
   const tomorrow = addDays(getLocalDate(now, timezone), 1);
   const { hour, minute } = getLocalTime(marker.time, timezone);
+  const events = getRiseSetEvents(marker.body, place, path.localDate);
 
   return (
     <Sheet visible title={formatDate(path.localDate, 'long')} onClose={onClose}>
-      {path.events.length > 0 && (
+      {events.length > 0 && (
         <ListGroup>
-          {path.events.map(({ type, time }) => (
+          {events.map(({ type, time }) => (
             <ListRow
               key={time}
               icon={EVENT_ICONS[type]}

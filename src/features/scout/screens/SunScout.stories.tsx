@@ -12,6 +12,7 @@ import {
   buildSkyMarker,
   buildSkyPath,
   findUpcomingEvents,
+  getTracedRange,
   type SkyBody,
 } from '../../../domain/scout';
 import { getLocalDate } from '../../../domain/time';
@@ -32,7 +33,8 @@ const TROMSO = {
 };
 
 function buildScene(body: SkyBody, time: number, place: Place = bakerBeach): Scene {
-  const path = buildSkyPath(body, place, getLocalDate(time, place.timezone));
+  const localDate = getLocalDate(time, place.timezone);
+  const path = buildSkyPath(body, place, localDate, getTracedRange(body, place, time));
   return { place, path, marker: buildSkyMarker(body, place, time) };
 }
 

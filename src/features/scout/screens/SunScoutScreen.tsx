@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import type { Place } from '../../../api/generated';
 import { SkyStatusBar } from '../../../components/SkyStatusBar';
 import { showToast } from '../../../components/ui';
-import { buildSkyMarker, buildSkyPath, type SkyBody } from '../../../domain/scout';
+import { buildSkyMarker, buildSkyPath, getTracedRange, type SkyBody } from '../../../domain/scout';
 import { getLocalDate } from '../../../domain/time';
 import { useNow } from '../../../hooks/useNow';
 import { useServices } from '../../../services';
@@ -22,7 +22,11 @@ import { SunScoutView } from './SunScoutScreen.view';
 
 function useScene(body: SkyBody, place: Place, time: number): Scene {
   const localDate = getLocalDate(time, place.timezone);
-  const path = useMemo(() => buildSkyPath(body, place, localDate), [body, place, localDate]);
+  const { start, end } = getTracedRange(body, place, time);
+  const path = useMemo(
+    () => buildSkyPath(body, place, localDate, { start, end }),
+    [body, place, localDate, start, end],
+  );
   return { place, path, marker: buildSkyMarker(body, place, time) };
 }
 

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { createLocation } from '../src/api/generated';
-import { createAccount, expect, launchApp, openTab, setControl, test } from './support';
+import { HOUR_MS } from '../src/domain/time';
+import { createAccount, expect, launchApp, openTab, setControl, setWeather, test } from './support';
 import { getHeading, pressButton } from './support/forms';
 
 const BERGEN = { name: 'Bergen', lat: 60.39, lon: 5.32, timezone: 'Europe/Oslo' };
@@ -19,6 +20,12 @@ async function setAllWeightsToZero(page: Page) {
   }
 }
 
+// With generated weather, all 48 hours could have the same rain probability.
+test.beforeAll(async () => {
+  await setWeather({ scenario: 'fine', near: BERGEN, to: new Date(Date.now() + 12 * HOUR_MS) });
+  await setWeather({ scenario: 'rain', near: BERGEN, from: new Date(Date.now() + 36 * HOUR_MS) });
+});
+
 test.beforeEach(async ({ page }) => {
   const account = await createAccount();
   await createLocation(BERGEN, account.requestOptions);
@@ -36,6 +43,8 @@ test('with only rain weighted, each score is 100 minus the rain probability', as
   await page.setViewportSize({ width: 390, height: 4400 });
   const rows = page.getByRole('button', { name: HOUR_ROW_PATTERN });
   await expect(rows).toHaveCount(48);
+  await expect(rows.first()).toHaveAccessibleName(/, score 100, /);
+  await expect(rows.last()).toHaveAccessibleName(/, score 5, /);
   for (const label of await rows.evaluateAll(elements => elements.map(row => row.ariaLabel!))) {
     const [, score, rainProbability] = HOUR_ROW_PATTERN.exec(label)!;
     expect(Number(score), label).toBe(100 - Number(rainProbability));

@@ -1,15 +1,12 @@
 import type { Page } from '@playwright/test';
 import { Body, Observer, SearchRiseSet } from 'astronomy-engine';
+import { DateTime } from 'luxon';
 import { createLocation, listShootCaptures } from '../src/api/generated';
-import {
-  getButton,
-  getLocalHour,
-  getVisibleText,
-  openMyShoots,
-  seedShoot,
-  SMITH_ROCK,
-} from './support/shoots';
+import { getButton, getVisibleText, openMyShoots, seedShoot, SMITH_ROCK } from './support/shoots';
 import { createAccount, expect, getActivityTexts, launchApp, openTab, test } from './support';
+
+/** The sun's position and the magnetic declination both depend on the phone's clock. */
+const PHONE_TIME = DateTime.fromISO('2026-10-12T12:00', { zone: SMITH_ROCK.timezone });
 
 async function openSunScout(page: Page, options: Parameters<typeof launchApp>[1]) {
   await launchApp(page, options);
@@ -20,6 +17,8 @@ async function capturePhoto(page: Page) {
   await getButton(page, 'Capture').click();
   await expect(page.getByText('Saved to your photo library')).toBeVisible();
 }
+
+test.beforeEach(({ page }) => page.clock.setSystemTime(PHONE_TIME.toJSDate()));
 
 test('a denied camera gets an explanation, a Settings link and the compass', async ({ page }) => {
   await openSunScout(page, {
@@ -47,7 +46,7 @@ test('a capture of tomorrow carries the place and tomorrow’s sunset time', asy
   await capturePhoto(page);
 
   const [imageText = ''] = await getActivityTexts(page, 'Photo saved');
-  const tomorrow = getLocalHour(1, 12).setLocale('en-US');
+  const tomorrow = PHONE_TIME.plus({ days: 1 }).setLocale('en-US');
   expect(imageText).toContain(`${SMITH_ROCK.name} ${tomorrow.toFormat('ccc, LLL d, yyyy')}`);
 
   // The expected time comes from a library that the app does not use for the sun.
@@ -87,7 +86,6 @@ test('an attached capture appears on another phone, which removes it', async ({
 });
 
 test('dragging the path corrects the heading', async ({ page }) => {
-  await page.clock.setSystemTime(getLocalHour(0, 12).toJSDate());
   await openSunScout(page, { account: await createAccount(), controls: { 'Phone tilt': '0°' } });
   await expect(page.getByText(/^25[23]° W$/)).toBeVisible();
   await getButton(page, 'Align the path').click();

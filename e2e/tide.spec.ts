@@ -64,7 +64,10 @@ test('a station is named, and dragging along its curve selects a time', async ({
 test('Plan opens a new shoot at the tide', async ({ page }) => {
   await openTide(page, await findPlaceWithLightMatch());
 
-  await pressButton(page, 'Plan');
+  await page
+    .getByRole('button', { name: /^Plan a shoot at / })
+    .last()
+    .click();
 
   await expect(page.getByRole('textbox', { name: 'Title', exact: true })).toHaveValue(
     /^(High|Low) tide at North Shore$/,

@@ -7,10 +7,13 @@ import (
 )
 
 func (a *App) wireCaptures() error {
-	service, err := capture.NewService(a.DB, a.Shoots, a.Config.UploadDirectory)
+	service, err := capture.NewService(a.DB, a.Clock, a.Shoots, a.Config.UploadDirectory)
 	if err != nil {
 		return err
 	}
 	router.Register(a.Router, capturesapi.RegisterHandlersWithOptions, capturesapi.NewStrictHandlerWithOptions, capture.NewHandler(service))
+	if err := a.Jobs.Schedule("delete-interrupted-uploads", "@hourly", service.DeleteInterruptedUploads); err != nil {
+		return err
+	}
 	return a.Jobs.Schedule("delete-orphan-captures", "@every 1m", service.DeleteOrphans)
 }

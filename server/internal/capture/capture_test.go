@@ -74,7 +74,7 @@ func (l lostCommitTransactor) Transaction(ctx context.Context, run func(context.
 
 func TestImageSurvivesLostCommitAcknowledgement(t *testing.T) {
 	server, board, shoot := newBoardShoot(t)
-	service, err := capture.NewService(server.App.DB, server.App.Shoots, server.App.Config.UploadDirectory)
+	service, err := capture.NewService(server.App.DB, server.Clock, server.App.Shoots, server.App.Config.UploadDirectory)
 	require.NoError(t, err)
 	service.SetTransactor(lostCommitTransactor{server.App.DB})
 	details, image := api.ScoutCapture{ID: uuid.New(), LocationName: "Pier", Timezone: "UTC"}, apptest.EncodeJPEG(t, 8)

@@ -7,11 +7,13 @@ import (
 	"fmt"
 	"io"
 	"slices"
+	"time"
 
 	"github.com/google/uuid"
 
 	"sunslate.app/server/internal/api"
 	"sunslate.app/server/internal/apperror"
+	"sunslate.app/server/internal/clock"
 	"sunslate.app/server/internal/database"
 	"sunslate.app/server/internal/live"
 	"sunslate.app/server/internal/shoot"
@@ -21,6 +23,8 @@ import (
 const (
 	maxCapturesPerShoot = 12
 	maxCapturesPerUser  = 500
+	// maxUploadDuration is far longer than any request runs.
+	maxUploadDuration = time.Hour
 )
 
 var (
@@ -38,15 +42,16 @@ type Service struct {
 	transactor database.Transactor
 	publisher  live.Publisher
 	shoots     *shoot.Service
+	clock      clock.Clock
 }
 
 // NewService returns a Service that keeps images in directory, which it creates if necessary.
-func NewService(db *database.DB, shoots *shoot.Service, directory string) (*Service, error) {
+func NewService(db *database.DB, clock clock.Clock, shoots *shoot.Service, directory string) (*Service, error) {
 	files, err := openFileStore(directory)
 	if err != nil {
 		return nil, err
 	}
-	return &Service{store: store{db}, files: files, transactor: db, publisher: live.NewPublisher(db), shoots: shoots}, nil
+	return &Service{store: store{db}, files: files, transactor: db, publisher: live.NewPublisher(db), shoots: shoots, clock: clock}, nil
 }
 
 // List returns the shoot's captures, oldest first.
@@ -85,12 +90,16 @@ func (s *Service) Attach(ctx context.Context, userID, shootID uuid.UUID, details
 		return err
 	}
 	created := capture{ScoutCapture: details, FileID: uuid.New(), ShootID: shootID, UploaderID: userID}
+	// This row is committed before the file is written, so a crash leaves no file without a row.
+	if err := s.store.insertPendingUpload(ctx, pendingUpload{FileID: created.FileID, StartedAt: s.clock.Now()}); err != nil {
+		return err
+	}
 	// The file stays when COMMIT fails, because the row may have been committed nevertheless.
 	return s.transactor.Transaction(ctx, func(ctx context.Context) error {
 		if err := s.insertWithinLimits(ctx, created, image); err != nil {
 			return errors.Join(err, s.files.delete(created.FileID))
 		}
-		return nil
+		return s.store.deletePendingUpload(ctx, created.FileID)
 	})
 }
 
@@ -138,17 +147,31 @@ func (s *Service) Remove(ctx context.Context, userID, shootID, id uuid.UUID) err
 }
 
 // DeleteOrphans deletes the files and rows of captures that were removed, or whose shoot or
-// uploader was deleted. The row goes last, so that the next run retries after a failure.
+// uploader was deleted.
 func (s *Service) DeleteOrphans(ctx context.Context) error {
 	fileIDs, err := s.store.listOrphanFileIDs(ctx)
 	if err != nil {
 		return err
 	}
+	return s.deleteFiles(ctx, fileIDs, s.store.delete)
+}
+
+// DeleteInterruptedUploads deletes the files of uploads whose transaction never committed.
+func (s *Service) DeleteInterruptedUploads(ctx context.Context) error {
+	fileIDs, err := s.store.listPendingFileIDs(ctx, s.clock.Now().Add(-maxUploadDuration))
+	if err != nil {
+		return err
+	}
+	return s.deleteFiles(ctx, fileIDs, s.store.deletePendingUpload)
+}
+
+// deleteFiles calls deleteRow after deleting each file, so that the next run retries a failure.
+func (s *Service) deleteFiles(ctx context.Context, fileIDs []uuid.UUID, deleteRow func(context.Context, uuid.UUID) error) error {
 	for _, fileID := range fileIDs {
 		if err := s.files.delete(fileID); err != nil {
 			return err
 		}
-		if err := s.store.delete(ctx, fileID); err != nil {
+		if err := deleteRow(ctx, fileID); err != nil {
 			return err
 		}
 	}

@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -28,6 +29,12 @@ type view struct {
 	FileID       uuid.UUID
 	UploaderName string
 	CanRemove    bool
+}
+
+// pendingUpload names a file that may exist without a capture.
+type pendingUpload struct {
+	FileID    uuid.UUID `gorm:"primaryKey"`
+	StartedAt time.Time
 }
 
 type store struct {
@@ -92,4 +99,17 @@ func (s store) listOrphanFileIDs(ctx context.Context) (fileIDs []uuid.UUID, err 
 
 func (s store) delete(ctx context.Context, fileID uuid.UUID) error {
 	return translateError("delete capture", s.db.WithContext(ctx).Delete(&capture{FileID: fileID}).Error)
+}
+
+func (s store) insertPendingUpload(ctx context.Context, upload pendingUpload) error {
+	return translateError("insert pending upload", s.db.WithContext(ctx).Create(&upload).Error)
+}
+
+func (s store) listPendingFileIDs(ctx context.Context, startedBefore time.Time) (fileIDs []uuid.UUID, err error) {
+	err = s.db.WithContext(ctx).Model(&pendingUpload{}).Where("started_at < ?", startedBefore).Pluck("file_id", &fileIDs).Error
+	return fileIDs, translateError("select pending uploads", err)
+}
+
+func (s store) deletePendingUpload(ctx context.Context, fileID uuid.UUID) error {
+	return translateError("delete pending upload", s.db.WithContext(ctx).Delete(&pendingUpload{FileID: fileID}).Error)
 }

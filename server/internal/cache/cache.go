@@ -78,14 +78,17 @@ func NewInMemory[V any](store *Store, options Options[V], getSizeBytes func(V) i
 // Get returns the value of key, calling fetch when it is missing or older than the TTL.
 // Concurrent callers share one fetch. When the fetch fails or is slow, Get returns the stale
 // value, and without one an error that wraps ErrUnavailable. A failed key is retried with
-// exponential backoff.
+// exponential backoff. For a user over the fetch limit, that error is of kind KindRateLimited.
 func (c *Cache[V]) Get(ctx context.Context, key string, fetch FetchFunc[V]) (Entry[V], error) {
 	id := recordID{Name: c.options.Name, BaseURL: c.options.BaseURL, Key: key}
 	cached, _ := c.store.memory.GetIfPresent(id)
 	if cached.needsRefresh(c.store.clock.Now()) {
-		cached = c.waitForLoad(ctx, id, fetch)
+		cached = c.waitForLoad(ctx, id, c.limitFetch(ctx, fetch))
 	}
 	if !cached.hasValue(c.store.clock.Now()) {
+		if apperror.KindOf(cached.failure) == apperror.KindRateLimited {
+			return Entry[V]{RefreshAt: cached.refreshAt}, cached.failure
+		}
 		cause := cmp.Or(ctx.Err(), cached.failure, context.DeadlineExceeded)
 		return Entry[V]{RefreshAt: cached.refreshAt}, fmt.Errorf("%w: %s: %w", ErrUnavailable, id.Name, cause)
 	}
@@ -94,10 +97,10 @@ func (c *Cache[V]) Get(ctx context.Context, key string, fetch FetchFunc[V]) (Ent
 
 // Prefetch starts the load that Get would start and does not wait for it, so that the values
 // of several caches load in parallel.
-func (c *Cache[V]) Prefetch(key string, fetch FetchFunc[V]) {
+func (c *Cache[V]) Prefetch(ctx context.Context, key string, fetch FetchFunc[V]) {
 	id := recordID{Name: c.options.Name, BaseURL: c.options.BaseURL, Key: key}
 	if cached, _ := c.store.memory.GetIfPresent(id); cached.needsRefresh(c.store.clock.Now()) {
-		c.startLoad(id, fetch)
+		c.startLoad(id, c.limitFetch(ctx, fetch))
 	}
 }
 

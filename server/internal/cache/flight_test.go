@@ -61,7 +61,7 @@ func TestBlockedLoadDoesNotDelayLaterCallersAgain(t *testing.T) {
 func TestBlockedLoadDoesNotDelayOtherKeys(t *testing.T) {
 	synctest.Test(t, func(t *testing.T) {
 		cache, _ := newMemoryCache(t)
-		cache.Prefetch("blocked", blockFetch)
+		cache.Prefetch(t.Context(), "blocked", blockFetch)
 		calledAt := time.Now()
 
 		assert.Equal(t, "value", getValue(t, cache, fetchValue("value")))

@@ -12,6 +12,7 @@ import (
 
 	"sunslate.app/server/internal/clock"
 	"sunslate.app/server/internal/database"
+	"sunslate.app/server/internal/ratelimit"
 )
 
 const (
@@ -29,6 +30,8 @@ type Store struct {
 	clock  clock.Clock
 	logger *slog.Logger
 	memory *otter.Cache[recordID, record]
+	// fetchLimiter is keyed by user id.
+	fetchLimiter *ratelimit.Limiter
 
 	mutex    sync.Mutex
 	flights  map[recordID]*flight
@@ -84,7 +87,14 @@ func NewStore(db *database.DB, clock clock.Clock, logger *slog.Logger) *Store {
 			return uint32(recordOverheadBytes + len(id.Key) + cached.sizeBytes)
 		},
 	})
-	return &Store{db: db, clock: clock, logger: logger, memory: memory, flights: map[recordID]*flight{}}
+	return &Store{
+		db:           db,
+		clock:        clock,
+		logger:       logger,
+		memory:       memory,
+		fetchLimiter: ratelimit.New(clock, fetchBurst, fetchRefillInterval),
+		flights:      map[recordID]*flight{},
+	}
 }
 
 func (s *Store) findRow(ctx context.Context, id recordID) (row entryRow, isFound bool, err error) {

@@ -130,7 +130,7 @@ func (s *Service) getInputs(ctx context.Context, cell geo.Cell) (inputs, error) 
 	fetchEnsemble := func(ctx context.Context) (weather.Ensemble, error) {
 		return s.ensembleProvider.FetchEnsemble(ctx, cell.Center())
 	}
-	s.ensembleCache.Prefetch(cell.Key(), fetchEnsemble)
+	s.ensembleCache.Prefetch(ctx, cell.Key(), fetchEnsemble)
 	series, err := s.getSeries(ctx, cell)
 	if err != nil {
 		return inputs{}, err

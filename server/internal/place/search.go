@@ -77,7 +77,7 @@ func (s *SearchService) SearchPlaces(ctx context.Context, text string) ([]geo.Pl
 		return nil, nil, nil
 	}
 	for _, geocoder := range s.geocoders {
-		geocoder.cache.Prefetch(query, s.buildFetch(geocoder, query))
+		geocoder.cache.Prefetch(ctx, query, s.buildFetch(geocoder, query))
 	}
 
 	var places []geo.Place

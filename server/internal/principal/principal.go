@@ -25,6 +25,12 @@ func UserID(ctx context.Context) uuid.UUID {
 	return ctx.Value(contextKey{}).(Principal).UserID
 }
 
+// FindUserID returns the caller's user id. Jobs and public operations have none.
+func FindUserID(ctx context.Context) (userID uuid.UUID, isFound bool) {
+	caller, isFound := ctx.Value(contextKey{}).(Principal)
+	return caller.UserID, isFound
+}
+
 // SessionID returns the caller's session id. It panics in an operation that declares no security.
 func SessionID(ctx context.Context) uuid.UUID {
 	return ctx.Value(contextKey{}).(Principal).SessionID

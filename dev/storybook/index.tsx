@@ -25,11 +25,7 @@ const preview: Preview = {
 };
 
 const storybook = start({
-  annotations: [
-    preview,
-    require('@storybook/react-native/preview'),
-    require('@storybook/addon-ondevice-actions/preview'),
-  ],
+  annotations: [preview, require('@storybook/react-native/preview')],
   storyEntries: [
     {
       titlePrefix: '',

@@ -38,7 +38,7 @@ module.exports = {
               { target: 'src/domain', from: 'src', except: ['./domain'] },
               forbidImports(['features'], ['navigation']),
               forbidImports(
-                ['api', 'components', 'hooks', 'services', 'store', 'theme'],
+                ['api', 'components', 'hooks', 'services', 'store', 'theme', 'types', 'utils'],
                 ['features', 'navigation'],
               ),
               forbidImports(

@@ -40,7 +40,7 @@ test('the scrubber drags to the end of the 4-hour forecast', async ({ page }) =>
   await openToolsTab(page, redRocks);
   await openRadar(page);
   const scrubber = page.getByRole('slider', { name: 'Radar time' });
-  await expect(scrubber).toHaveText(/−2 h.*Now.*\+4 h/);
+  await expect(scrubber).toHaveText(/−2\sh.*Now.*\+4\sh/);
   const track = (await scrubber.boundingBox())!;
 
   await dragPointer(page, { x: track.x + 5, y: track.y + 15 }, track.width - 6);

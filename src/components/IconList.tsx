@@ -1,5 +1,6 @@
+import styled from 'styled-components/native';
 import type { Tone } from '../theme';
-import { Column, IconTile, Row, Text, type IconComponent } from './ui';
+import { AdaptiveRow, Column, IconTile, Text, type IconComponent } from './ui';
 
 export interface IconListItem {
   icon: IconComponent;
@@ -11,16 +12,20 @@ export function IconList({ items, tone }: { items: IconListItem[]; tone?: Tone }
   return (
     <Column gap="lg">
       {items.map(({ icon, title, detail }) => (
-        <Row key={title} accessible gap="md" align="flex-start">
+        <AdaptiveRow key={title} accessible gap="md" align="flex-start">
           <IconTile icon={icon} tone={tone} size={42} />
-          <Column flex>
+          <Copy>
             <Text variant="heading">{title}</Text>
             <Text variant="small" color="textMuted">
               {detail}
             </Text>
-          </Column>
-        </Row>
+          </Copy>
+        </AdaptiveRow>
       ))}
     </Column>
   );
 }
+
+const Copy = styled(Column)`
+  flex-shrink: 1;
+`;

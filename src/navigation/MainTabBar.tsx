@@ -53,7 +53,7 @@ export function MainTabBar({ state, navigation, insets }: BottomTabBarProps) {
           };
           return (
             <Tab key={route.key} role="tab" aria-selected={isSelected} onPress={openTab}>
-              <Icon icon={icon} size={24} color={color} />
+              <Icon icon={icon} size={24} fixed color={color} />
               <Text
                 variant="caption"
                 weight="semibold"

@@ -4,11 +4,15 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { type Tone, withOpacity } from '../../theme';
 import { Button } from './Button';
 import { Column, Row } from './Flex';
-import { Icon } from './Icon';
+import { FirstLineIcon } from './Icon';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
 import type { Action, IconComponent } from './types';
 import { useIsStacked } from './useIsStacked';
+import { useWidthClass } from './useWidthClass';
+
+/** Beside a longer action, a narrow screen leaves the message too little room. */
+const MAX_SHORT_ACTION_LENGTH = 8;
 
 interface BannerProps {
   message: string;
@@ -26,14 +30,16 @@ export function Banner({
   icon = tone === 'danger' ? CircleAlert : undefined,
   action,
 }: BannerProps) {
-  const isStacked = useIsStacked();
+  const isNarrow = useWidthClass() === 'narrow';
+  const hasLongAction = (action?.label.length ?? 0) > MAX_SHORT_ACTION_LENGTH;
+  const isStacked = useIsStacked() || (isNarrow && hasLongAction);
   useAnnouncement(tone === 'danger' ? [title, message].filter(Boolean).join('. ') : undefined);
 
   return (
     <Container gap="md" align={isStacked ? 'flex-start' : 'center'} $tone={tone}>
       {icon && (
-        <IconSlot $isStacked={isStacked}>
-          <Icon icon={icon} color={tone} />
+        <IconSlot>
+          <FirstLineIcon variant="label" icon={icon} color={tone} />
         </IconSlot>
       )}
       <Column flex>
@@ -61,8 +67,8 @@ const Container = styled(Row)<{ $tone: Tone }>`
   background-color: ${({ theme, $tone }) => theme.colors[`${$tone}Tint`]};
 `;
 
-const IconSlot = styled.View<{ $isStacked: boolean }>`
-  margin-top: ${({ theme, $isStacked }) => ($isStacked ? theme.spacing.lg : 0)}px;
+const IconSlot = styled.View`
+  padding: ${({ theme }) => theme.spacing.md}px 0;
 `;
 
 const Message = styled(Column)`

@@ -2,6 +2,7 @@ import { ActivityIndicator } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import type { ColorName } from '../../theme';
 import { Icon } from './Icon';
+import { getSingleWordProps } from './lineBreaks';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 import type { IconComponent } from './types';
@@ -53,7 +54,12 @@ export function Button({
     >
       {loading && <ActivityIndicator aria-hidden color={colors[palette.content]} />}
       {icon && !loading && <Icon icon={icon} size={isSmall ? 16 : 20} color={palette.content} />}
-      <Text variant={isSmall ? 'label' : 'heading'} color={palette.content} align="center">
+      <Text
+        variant={isSmall ? 'label' : 'heading'}
+        color={palette.content}
+        align="center"
+        {...getSingleWordProps(label)}
+      >
         {label}
       </Text>
     </Container>

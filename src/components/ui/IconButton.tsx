@@ -22,7 +22,7 @@ export function IconButton({
   const isSolid = variant === 'solid';
   return (
     <Container aria-label={label} $isSolid={isSolid} {...touchableProps}>
-      <Icon icon={icon} size={22} color={isSolid ? 'onSolid' : color} />
+      <Icon icon={icon} size={22} fixed color={isSolid ? 'onSolid' : color} />
     </Container>
   );
 }

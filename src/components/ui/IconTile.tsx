@@ -17,7 +17,7 @@ export function IconTile({ icon, gradient, tone = 'primary', size = 44 }: IconTi
   return (
     <Tile $size={size} $tone={tone}>
       {gradient && <GradientFill colors={gradients[gradient]} />}
-      <Icon icon={icon} size={size / 2} color={gradient ? 'onSky' : tone} />
+      <Icon icon={icon} size={size / 2} fixed color={gradient ? 'onSky' : tone} />
     </Tile>
   );
 }

@@ -6,6 +6,7 @@ import type { AccessibilityProps } from 'react-native';
 import styled, { css } from 'styled-components/native';
 import { Column } from './Flex';
 import { Icon } from './Icon';
+import { getSingleWordProps } from './lineBreaks';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import type { IconComponent } from './types';
@@ -14,7 +15,7 @@ import { useIsStacked } from './useIsStacked';
 const MAX_INLINE_VALUE_LENGTH = 24;
 
 const ACCESSORIES = {
-  chevron: <Icon icon={ChevronRight} size={18} />,
+  chevron: <Icon icon={ChevronRight} size={18} fixed />,
   lock: <Icon icon={Lock} size={16} />,
   check: <Icon icon={Check} color="primary" />,
   none: null,
@@ -23,7 +24,7 @@ const ACCESSORIES = {
 interface ListRowProps extends AccessibilityProps {
   title: string;
   subtitle?: string;
-  /** Limits a name to two lines and `subtitle`, such as an email address, to one. */
+  /** Limits a name to two lines and `subtitle`, such as an email address, to one or two. */
   truncate?: boolean;
   icon?: IconComponent;
   leading?: ReactNode;
@@ -50,7 +51,9 @@ export function ListRow({
   accessory = onPress && !destructive ? 'chevron' : 'none',
   ...accessibilityProps
 }: ListRowProps) {
-  const isStacked = useIsStacked() || (value?.length ?? 0) > MAX_INLINE_VALUE_LENGTH;
+  const hasLargeText = useIsStacked();
+  const subtitleLineCount = hasLargeText ? 2 : 1;
+  const isStacked = hasLargeText || (value?.length ?? 0) > MAX_INLINE_VALUE_LENGTH;
   const content = (
     <>
       {leading}
@@ -60,6 +63,7 @@ export function ListRow({
           weight="medium"
           color={destructive ? 'danger' : 'text'}
           numberOfLines={truncate ? 2 : undefined}
+          {...getSingleWordProps(title)}
         >
           {title}
         </Text>
@@ -67,8 +71,9 @@ export function ListRow({
           <Text
             variant="small"
             color="textMuted"
-            numberOfLines={truncate ? 1 : undefined}
-            ellipsizeMode="middle"
+            numberOfLines={truncate ? subtitleLineCount : undefined}
+            // Android truncates in the middle only on a single line.
+            ellipsizeMode={hasLargeText ? 'tail' : 'middle'}
           >
             {subtitle}
           </Text>

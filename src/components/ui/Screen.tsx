@@ -1,8 +1,9 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type PropsWithChildren, type ReactNode, useContext } from 'react';
-import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import styled, { useTheme } from 'styled-components/native';
+import styled from 'styled-components/native';
+import { RefreshControl } from './RefreshControl';
 
 type Background = 'background' | 'surface';
 
@@ -30,7 +31,6 @@ export function Screen({
   onRefresh,
   children,
 }: ScreenProps) {
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
@@ -55,15 +55,7 @@ export function Screen({
             contentContainerStyle={styles.grow}
             keyboardShouldPersistTaps="handled"
             refreshControl={
-              onRefresh && (
-                <RefreshControl
-                  refreshing={refreshing}
-                  onRefresh={onRefresh}
-                  tintColor={colors.textMuted}
-                  colors={[colors.primary]}
-                  progressBackgroundColor={colors.surface}
-                />
-              )
+              onRefresh && <RefreshControl refreshing={refreshing} onRefresh={onRefresh} />
             }
           >
             {content}

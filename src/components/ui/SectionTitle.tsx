@@ -14,7 +14,7 @@ interface SectionTitleProps {
 export function SectionTitle({ title, badge, action }: SectionTitleProps) {
   return (
     <Container gap="md">
-      <Row flex gap="sm">
+      <Row flex wrap gap="sm">
         <Text role="heading" variant="heading">
           {title}
         </Text>
@@ -31,5 +31,6 @@ const Container = styled(Row)`
 
 // The touch target overflows the row, so that titles with and without an action are equally high.
 const ActionButton = styled(TextButton)`
+  align-items: flex-end;
   margin: -11px 0;
 `;

@@ -3,6 +3,9 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import type { SelectorProps } from './types';
 
+/** The options share one line. */
+const MAX_FONT_SCALE = 1.5;
+
 interface SegmentedControlProps<Value extends string> extends SelectorProps<Value> {
   /** The accessible name of the group. */
   label?: string;
@@ -29,6 +32,7 @@ export function SegmentedControl<Value extends string>({
             align="center"
             numberOfLines={1}
             adjustsFontSizeToFit
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
           >
             {option.label}
           </Text>

@@ -3,6 +3,8 @@ import { View, type AccessibilityActionEvent } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
 const THUMB_SIZE = 24;
+/** A screen reader crosses any range in about this many swipes. */
+const MAX_SWIPE_COUNT = 48;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 export interface SliderProps {
@@ -20,7 +22,8 @@ export function Slider({ label, value, valueText, min, max, step = 1, onChange }
   const { colors, sizes } = useTheme();
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent) {
-    const nextValue = value + (nativeEvent.actionName === 'increment' ? step : -step);
+    const swipeStep = step * Math.max(1, Math.round((max - min) / MAX_SWIPE_COUNT / step));
+    const nextValue = value + (nativeEvent.actionName === 'increment' ? swipeStep : -swipeStep);
     onChange(Math.min(max, Math.max(min, nextValue)));
   }
 

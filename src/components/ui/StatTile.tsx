@@ -2,8 +2,13 @@ import type { PropsWithChildren } from 'react';
 import styled from 'styled-components/native';
 import { Card } from './Card';
 import { Row } from './Flex';
+import { getSingleWordProps } from './lineBreaks';
 import { Text } from './Text';
+import { useFontScale } from './useFontScale';
 import { useIsStacked } from './useIsStacked';
+
+/** At the default text size. Two tiles that would be narrower take a line each. */
+const MIN_WIDTH = 96;
 
 interface StatTileProps {
   label: string;
@@ -15,16 +20,13 @@ interface StatTileProps {
 
 export function StatTile({ label, value, detail, inset }: StatTileProps) {
   const isStacked = useIsStacked();
-  // A single word shrinks to fit, since wrapping would split it.
-  const fitProps = value.includes(' ')
-    ? undefined
-    : { numberOfLines: 1, adjustsFontSizeToFit: true };
+  const fontScale = useFontScale();
   return (
-    <Tile accessible $isInset={inset}>
+    <Tile accessible $isInset={inset} $minWidth={MIN_WIDTH * fontScale}>
       <Text variant="caption" color="textMuted">
         {label}
       </Text>
-      <Value variant={isStacked ? 'heading' : 'title'} weight="bold" {...fitProps}>
+      <Value variant={isStacked ? 'heading' : 'title'} weight="bold" {...getSingleWordProps(value)}>
         {value}
       </Value>
       {detail ? (
@@ -36,7 +38,7 @@ export function StatTile({ label, value, detail, inset }: StatTileProps) {
   );
 }
 
-/** Lays StatTiles out in two columns. */
+/** Lays StatTiles out in two columns, or in one when the system text is very large. */
 export function TileGrid({ children }: PropsWithChildren) {
   return (
     <Row wrap gap="sm" align="stretch">
@@ -45,7 +47,8 @@ export function TileGrid({ children }: PropsWithChildren) {
   );
 }
 
-const Tile = styled(Card)<{ $isInset?: boolean }>`
+const Tile = styled(Card)<{ $isInset?: boolean; $minWidth: number }>`
+  min-width: ${({ $minWidth }) => $minWidth}px;
   flex: 1 1 40%;
   gap: 2px;
   padding: ${({ theme }) => theme.spacing.md}px 14px;

@@ -27,7 +27,7 @@ export function StateIllustration({ icon, sky }: { icon: IconComponent; sky: Sky
       </Svg>
       <Landscape sky={sky} ridgeHeight={20} sceneryScale={0.6} showSun={sky === 'golden'} />
       <IconDisc>
-        <Icon icon={icon} size={24} color="primary" />
+        <Icon icon={icon} size={24} fixed color="primary" />
       </IconDisc>
     </Container>
   );

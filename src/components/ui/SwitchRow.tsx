@@ -34,7 +34,7 @@ export function SwitchRow({ value, onValueChange, ...rowProps }: SwitchRowProps)
       trailing={
         <Track $isOn={value}>
           <Animated.View style={thumbStyle}>
-            <Thumb />
+            <Thumb $isOn={value} />
           </Animated.View>
         </Track>
       }
@@ -51,9 +51,9 @@ const Track = styled.View<{ $isOn: boolean }>`
   background-color: ${({ theme, $isOn }) => theme.colors[$isOn ? 'primary' : 'track']};
 `;
 
-const Thumb = styled.View`
+const Thumb = styled.View<{ $isOn: boolean }>`
   width: 24px;
   height: 24px;
   border-radius: ${({ theme }) => theme.radii.pill}px;
-  background-color: ${({ theme }) => theme.colors.thumb};
+  background-color: ${({ theme, $isOn }) => theme.colors[$isOn ? 'onSolid' : 'thumb']};
 `;

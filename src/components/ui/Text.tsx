@@ -6,7 +6,7 @@ import {
 } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import type { ColorName, FontWeight, TextVariant } from '../../theme';
-import { joinTimeRanges } from './lineBreaks';
+import { adjustLineBreaks } from './lineBreaks';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -44,7 +44,7 @@ export function Text({
     >
       {Children.map(children, child =>
         // Selectable text must be copied exactly as it was written.
-        typeof child === 'string' && !textProps.selectable ? joinTimeRanges(child) : child,
+        typeof child === 'string' && !textProps.selectable ? adjustLineBreaks(child) : child,
       )}
     </NativeText>
   );

@@ -10,7 +10,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A pressable that dims while pressed or disabled. Its default role is `button`. */
+/** A pressable that dims while pressed, or disabled and not busy. Its default role is `button`. */
 export function Touchable({ style, ...pressableProps }: TouchableProps) {
   return (
     <Pressable
@@ -18,7 +18,7 @@ export function Touchable({ style, ...pressableProps }: TouchableProps) {
       style={({ pressed }) => [
         style,
         pressed && styles.pressed,
-        pressableProps.disabled && styles.disabled,
+        pressableProps.disabled && !pressableProps['aria-busy'] && styles.disabled,
       ]}
       {...pressableProps}
     />

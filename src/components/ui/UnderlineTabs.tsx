@@ -3,6 +3,9 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import type { SelectorProps } from './types';
 
+/** The options share one line. */
+const MAX_FONT_SCALE = 1.5;
+
 export function UnderlineTabs<Value extends string>({
   options,
   value,
@@ -25,6 +28,7 @@ export function UnderlineTabs<Value extends string>({
               align="center"
               numberOfLines={1}
               adjustsFontSizeToFit
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
             >
               {option.label}
             </Text>

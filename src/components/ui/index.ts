@@ -18,6 +18,7 @@ export { ListGroup } from './ListGroup';
 export { ListRow } from './ListRow';
 export { OptionSheet } from './OptionSheet';
 export { PressableField } from './PressableField';
+export { RefreshControl } from './RefreshControl';
 export { getScoreTone, ScoreBadge } from './ScoreBadge';
 export { Screen } from './Screen';
 export { ScreenHeader } from './ScreenHeader';

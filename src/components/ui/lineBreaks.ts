@@ -1,9 +1,16 @@
+import type { TextProps } from 'react-native';
+
 const NO_BREAK_SPACE = '\u00a0';
+const ZERO_WIDTH_SPACE = '\u200b';
 /** A line can break after a dash even before a no-break space, unless U+FEFF follows the dash. */
 const NO_BREAK_DASH = `${NO_BREAK_SPACE}–\ufeff${NO_BREAK_SPACE}`;
 const TIME_RANGE_PATTERN = /(\d[\d:]*(?: [AP]M)?) – (\d[\d:]*(?: [AP]M)?)/g;
+const QUANTITY_PATTERN = /\d (?:[AP]M|h|min|km|mi|mph|m|ft|mm)\b(?: ago\b)?/g;
+const EMAIL_PATTERN = /[^\s@]+@\S+/g;
 /** Longer text may not fit on one line, so it can still break. */
 const MAX_JOINED_LENGTH = '6:02 – 6:53 PM'.length;
+/** An address of this length fits across a page at every text size. */
+const MAX_UNBROKEN_EMAIL_LENGTH = 16;
 
 export function joinWords(text: string): string {
   return text.replace(/ /g, NO_BREAK_SPACE);
@@ -23,4 +30,25 @@ export function joinPhrases(text: string): string {
     .split(' · ')
     .map(phrase => (phrase.length > MAX_JOINED_LENGTH ? phrase : joinWords(phrase)))
     .join(`${NO_BREAK_SPACE}· `);
+}
+
+/** Allows a line break before the @ and the dots of each long email address in `text`. */
+function splitEmails(text: string): string {
+  return text.replace(EMAIL_PATTERN, email =>
+    email.length > MAX_UNBROKEN_EMAIL_LENGTH
+      ? email.replace(/[@.](?=.)/g, `${ZERO_WIDTH_SPACE}$&`)
+      : email,
+  );
+}
+
+/** Keeps "4 – 7 PM", "4 PM" and "2 h ago" on one line, and lets long email addresses wrap. */
+export function adjustLineBreaks(text: string): string {
+  const joinedText = joinTimeRanges(text).replace(QUANTITY_PATTERN, joinWords);
+  return text.includes('@') ? splitEmails(joinedText) : joinedText;
+}
+
+/** Returns Text props that shrink a label of one short word to fit, since wrapping would split it. */
+export function getSingleWordProps(label: string): TextProps {
+  const isSingleWord = !label.includes(' ') && label.length <= MAX_JOINED_LENGTH;
+  return isSingleWord ? { numberOfLines: 1, adjustsFontSizeToFit: true } : {};
 }

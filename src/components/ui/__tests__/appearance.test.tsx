@@ -1,6 +1,7 @@
 import { fireEvent, renderHook, screen } from '@testing-library/react-native';
+import Sun from 'lucide-react-native/icons/sun';
 import { Dimensions } from 'react-native';
-import { Text, TextField, useIsStacked } from '..';
+import { Icon, Text, TextField, useIsStacked } from '..';
 import { renderWithProviders } from '../../../../dev/testing/renderWithProviders';
 import { themes } from '../../../theme';
 import { CATEGORY_COLORS } from '../../../theme/categoryColors';
@@ -55,4 +56,16 @@ it.each([
   jest.spyOn(Dimensions, 'get').mockReturnValue({ width, height: 844, scale: 3, fontScale });
 
   expect(renderHook(useIsStacked).result.current).toBe(expected);
+});
+
+it.each([
+  [1.25, false, 25],
+  [2, false, 30],
+  [2, true, 20],
+])('at font scale %d with fixed %s, draws an icon at %d pt', (fontScale, fixed, expectedSize) => {
+  jest.spyOn(Dimensions, 'get').mockReturnValue({ width: 390, height: 844, scale: 3, fontScale });
+
+  renderWithProviders(<Icon icon={Sun} size={20} fixed={fixed} />);
+
+  expect(screen.UNSAFE_getByType(Sun).props.size).toBe(expectedSize);
 });

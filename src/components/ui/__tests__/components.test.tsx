@@ -161,6 +161,19 @@ it.each([
   expect(onChange).toHaveBeenCalledWith(expectedValue);
 });
 
+it('a screen reader moves a slider of a day’s minutes by half an hour', () => {
+  const onChange = jest.fn();
+  renderWithProviders(
+    <Slider label="Time" value={600} valueText="" min={0} max={1439} onChange={onChange} />,
+  );
+
+  fireEvent(screen.getByRole('adjustable', { name: 'Time' }), 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
+
+  expect(onChange).toHaveBeenCalledWith(630);
+});
+
 it.each([
   ['a field error', <TextField label="Email" error="Enter your email." />, 'Enter your email.'],
   ['a failure banner', <Banner tone="danger" message="No connection." />, 'No connection.'],

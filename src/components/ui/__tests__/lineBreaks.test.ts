@@ -1,4 +1,4 @@
-import { joinPhrases, joinTimeRanges } from '../lineBreaks';
+import { adjustLineBreaks, getSingleWordProps, joinPhrases, joinTimeRanges } from '../lineBreaks';
 
 /** Returns the parts of `text` between its ordinary spaces, where a line can break. */
 function splitAtLineBreaks(text: string): string[] {
@@ -32,4 +32,33 @@ it('lets short phrases break only after their dot', () => {
 
 it('lets a long phrase break between its words', () => {
   expect(joinPhrases('No two hours reach 70')).toBe('No two hours reach 70');
+});
+
+it.each(['4 PM', '6:37 AM', '2 h ago', '15 min', '12 km/h'])('keeps %s on one line', quantity => {
+  expect(splitAtLineBreaks(adjustLineBreaks(`About ${quantity}`))).toEqual(['About', quantity]);
+});
+
+it('does not take the start of a word for a unit', () => {
+  expect(adjustLineBreaks('Add 3 more')).toBe('Add 3 more');
+});
+
+it('lets a long email address break before its @ and its dots', () => {
+  expect(adjustLineBreaks('For maya.lindqvist@example.com.').split('\u200b')).toEqual([
+    'For maya',
+    '.lindqvist',
+    '@example',
+    '.com.',
+  ]);
+});
+
+it('leaves a short email address unchanged', () => {
+  expect(adjustLineBreaks('maya@example.com')).toBe('maya@example.com');
+});
+
+it.each([
+  ['Directions', true],
+  ['Share plan', undefined],
+  ['Llanfairpwllgwyngyllgogerych', undefined],
+])('for the label %s, sets adjustsFontSizeToFit to %s', (label, expected) => {
+  expect(getSingleWordProps(label).adjustsFontSizeToFit).toBe(expected);
 });

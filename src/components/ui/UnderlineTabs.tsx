@@ -4,7 +4,7 @@ import { Touchable } from './Touchable';
 import type { SelectorProps } from './types';
 
 /** The options share one line. */
-const MAX_FONT_SCALE = 1.5;
+const MAX_FONT_SCALE = 1.3;
 
 export function UnderlineTabs<Value extends string>({
   options,

@@ -5,7 +5,7 @@ const ZERO_WIDTH_SPACE = '\u200b';
 /** A line can break after a dash even before a no-break space, unless U+FEFF follows the dash. */
 const NO_BREAK_DASH = `${NO_BREAK_SPACE}–\ufeff${NO_BREAK_SPACE}`;
 const TIME_RANGE_PATTERN = /(\d[\d:]*(?: [AP]M)?) – (\d[\d:]*(?: [AP]M)?)/g;
-const QUANTITY_PATTERN = /\d (?:[AP]M|h|min|km|mi|mph|m|ft|mm)\b(?: ago\b)?/g;
+const QUANTITY_PATTERN = /\d (?:[AP]M|h|min|km|mi|mph|m|ft|mm)\b(?: ago\b)?|\+1 day/g;
 const EMAIL_PATTERN = /[^\s@]+@\S+/g;
 /** Longer text may not fit on one line, so it can still break. */
 const MAX_JOINED_LENGTH = '6:02 – 6:53 PM'.length;

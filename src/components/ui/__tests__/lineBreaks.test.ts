@@ -34,9 +34,12 @@ it('lets a long phrase break between its words', () => {
   expect(joinPhrases('No two hours reach 70')).toBe('No two hours reach 70');
 });
 
-it.each(['4 PM', '6:37 AM', '2 h ago', '15 min', '12 km/h'])('keeps %s on one line', quantity => {
-  expect(splitAtLineBreaks(adjustLineBreaks(`About ${quantity}`))).toEqual(['About', quantity]);
-});
+it.each(['4 PM', '6:37 AM', '2 h ago', '15 min', '12 km/h', '(+1 day)'])(
+  'keeps %s on one line',
+  quantity => {
+    expect(splitAtLineBreaks(adjustLineBreaks(`About ${quantity}`))).toEqual(['About', quantity]);
+  },
+);
 
 it('does not take the start of a word for a unit', () => {
   expect(adjustLineBreaks('Add 3 more')).toBe('Add 3 more');

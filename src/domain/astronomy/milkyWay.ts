@@ -1,52 +1,81 @@
-import type { GeoLocation } from '../geo';
-import {
-  addDays,
-  getLocalDate,
-  HOUR_MS,
-  intersectRanges,
-  MINUTE_MS,
-  roundToMinute,
-  type TimeRange,
-} from '../time';
-import { getNight } from './night';
+import type { Coordinates } from '../geo';
+import { DAY_MS, HOUR_MS, roundToMinute, type TimeRange } from '../time';
+import { isMoonUp } from './moon';
+import { createCoreUpPredicate, getSunDepression } from './night';
+
+type TimePredicate = (time: number) => boolean;
 
 /** In less time than this, the core does not clear the haze on the horizon. */
 const MIN_WINDOW_MS = 2 * HOUR_MS;
-/** The core's time in darkness grows by less than this per night, so the search can skip nights. */
-const MAX_NIGHTLY_GAIN_MS = 10 * MINUTE_MS;
-/** The same bound for the end of a high-latitude summer, when darkness itself returns quickly. */
-const MAX_SUMMER_NIGHTLY_GAIN_MS = 30 * MINUTE_MS;
+const BOUNDARY_PRECISION_MS = 15_000;
+const DARKNESS_DEPRESSION = 18;
 const SEARCH_NIGHT_COUNT = 366;
 
-function getDuration(range: TimeRange | null): number {
-  return range ? range.end - range.start : 0;
+/** Bisects for the time between `trueTime` and `falseTime` at which `predicate` changes. */
+function findBoundary(predicate: TimePredicate, trueTime: number, falseTime: number): number {
+  const midpoint = (trueTime + falseTime) / 2;
+  if (Math.abs(falseTime - trueTime) <= BOUNDARY_PRECISION_MS) {
+    return midpoint;
+  }
+  return predicate(midpoint)
+    ? findBoundary(predicate, midpoint, falseTime)
+    : findBoundary(predicate, trueTime, midpoint);
+}
+
+/**
+ * Returns the parts of `range` in which `predicate` holds for MIN_WINDOW_MS or longer. Samples at
+ * that interval cannot miss one.
+ */
+function findLongRanges(range: TimeRange, predicate: TimePredicate): TimeRange[] {
+  const ranges: TimeRange[] = [];
+  let start = predicate(range.start) ? range.start : null;
+  for (let previousTime = range.start; previousTime < range.end; previousTime += MIN_WINDOW_MS) {
+    const time = Math.min(previousTime + MIN_WINDOW_MS, range.end);
+    const isTrue = predicate(time);
+    if (isTrue && start === null) {
+      start = findBoundary(predicate, time, previousTime);
+    } else if (!isTrue && start !== null) {
+      ranges.push({ start, end: findBoundary(predicate, previousTime, time) });
+      start = null;
+    }
+  }
+  if (start !== null) {
+    ranges.push({ start, end: range.end });
+  }
+  return ranges.filter(longRange => longRange.end - longRange.start >= MIN_WINDOW_MS);
+}
+
+/** Returns the latest mean solar noon at or before `time`. */
+function getPreviousNoon({ lon }: Coordinates, time: number): number {
+  const noonOffset = (0.5 - lon / 360) * DAY_MS;
+  return Math.floor((time - noonOffset) / DAY_MS) * DAY_MS + noonOffset;
 }
 
 /**
  * Returns the first range within a year of `now` that has the Milky Way core up in moonless
- * darkness for two hours or more, and that `isUsable` accepts.
+ * darkness for two hours or more, and that `isUsable` accepts. It samples positions, because
+ * calling getNight for each night takes up to a second without a JIT.
  */
 export function findNextMilkyWayWindow(
-  location: GeoLocation,
+  coordinates: Coordinates,
   now: number,
   isUsable: (window: TimeRange) => boolean,
 ): TimeRange | null {
-  const firstDate = getLocalDate(now - 12 * HOUR_MS, location.timezone);
-  let nightOffset = 0;
-  while (nightOffset < SEARCH_NIGHT_COUNT) {
-    const { darkness, milkyWayCore, moonlessDarkness } = getNight(
-      location,
-      addDays(firstDate, nightOffset),
-    );
-    const window =
-      milkyWayCore && moonlessDarkness && intersectRanges(milkyWayCore, moonlessDarkness);
-    if (window && window.end > now && getDuration(window) >= MIN_WINDOW_MS && isUsable(window)) {
-      return { start: roundToMinute(window.start), end: roundToMinute(window.end) };
+  const isCoreUp = createCoreUpPredicate(coordinates, now);
+  const isCoreUpInDarkness = (time: number) =>
+    isCoreUp(time) && getSunDepression(coordinates, time) > DARKNESS_DEPRESSION;
+  const isMoonDown = (time: number) => !isMoonUp(coordinates, time);
+  const firstNoon = getPreviousNoon(coordinates, now);
+
+  for (let nightIndex = 0; nightIndex < SEARCH_NIGHT_COUNT; nightIndex++) {
+    const noon = firstNoon + nightIndex * DAY_MS;
+    const window = findLongRanges({ start: noon, end: noon + DAY_MS }, isCoreUpInDarkness)
+      .flatMap(range => findLongRanges(range, isMoonDown))
+      .map(({ start, end }) => ({ start: roundToMinute(start), end: roundToMinute(end) }))
+      .find(candidate => candidate.end > now && isUsable(candidate));
+    if (window) {
+      return window;
     }
-    const missingDuration = MIN_WINDOW_MS - getDuration(milkyWayCore);
-    const maxGain =
-      getDuration(darkness) < MIN_WINDOW_MS ? MAX_SUMMER_NIGHTLY_GAIN_MS : MAX_NIGHTLY_GAIN_MS;
-    nightOffset += Math.max(1, Math.floor(missingDuration / maxGain));
   }
   return null;
 }

@@ -1,6 +1,6 @@
-import { Body, DefineStar, Equator, Horizon, Observer } from 'astronomy-engine';
+import { Body, DefineStar, Equator, Horizon, Observer, SiderealTime } from 'astronomy-engine';
 
-import type { Coordinates, GeoLocation } from '../geo';
+import { type Coordinates, type GeoLocation, toRadians } from '../geo';
 import { getDayRange, type Instant, type TimeRange } from '../time';
 import { REFRACTION_BELOW_HORIZON } from './horizon';
 import { getMoonPhase, isMoonUp, type MoonPhase } from './moon';
@@ -23,6 +23,10 @@ const GALACTIC_CENTRE = Body.Star1;
 // Sagittarius A*: J2000 right ascension in hours, declination in degrees, distance in light years.
 DefineStar(GALACTIC_CENTRE, 17.761122, -29.007806, 26_000);
 
+const SIDEREAL_DAY_MS = 86_164_091;
+/** The geometric altitude in degrees at which refraction lifts a star onto the horizon. */
+const STAR_RISE_ALTITUDE = -34 / 60;
+
 export function getGalacticCentrePosition(
   { lat, lon }: Coordinates,
   instant: Instant,
@@ -32,6 +36,23 @@ export function getGalacticCentrePosition(
   const { ra, dec } = Equator(GALACTIC_CENTRE, date, observer, true, true);
   const { altitude, azimuth } = Horizon(date, observer, ra, dec, 'normal');
   return { altitude, azimuth };
+}
+
+/**
+ * Returns a fast test of whether the galactic centre is above the horizon. It neglects precession
+ * since `epoch`, which amounts to four seconds a year.
+ */
+export function createCoreUpPredicate({ lat, lon }: Coordinates, epoch: number) {
+  const date = new Date(epoch);
+  const { ra, dec } = Equator(GALACTIC_CENTRE, date, new Observer(lat, lon, 0), true, true);
+  const hourAngleAtEpoch = toRadians(15 * (SiderealTime(date) - ra) + lon);
+  const [latitude, declination] = [toRadians(lat), toRadians(dec)];
+  const riseHourAngleCosine =
+    (Math.sin(toRadians(STAR_RISE_ALTITUDE)) - Math.sin(latitude) * Math.sin(declination)) /
+    (Math.cos(latitude) * Math.cos(declination));
+  return (time: number) =>
+    Math.cos(hourAngleAtEpoch + (2 * Math.PI * (time - epoch)) / SIDEREAL_DAY_MS) >
+    riseHourAngleCosine;
 }
 
 /** Returns how far the sun's centre is below the geometric horizon, in degrees. Valid after sunset. */

@@ -1,5 +1,5 @@
-import { DAY_MS, getLocalDate } from '../../time';
-import { findNextMilkyWayWindow, type GeoLocation } from '..';
+import { DAY_MS, getLocalDate, MINUTE_MS } from '../../time';
+import { findNextMilkyWayWindow, type GeoLocation, getNight } from '..';
 
 const TROMSO = { lat: 69.66, lon: 18.82, timezone: 'Europe/Oslo' };
 const YOSEMITE = { lat: 37.75, lon: -119.59, timezone: 'America/Los_Angeles' };
@@ -38,6 +38,20 @@ test('is not missed when darkness returns after a high-latitude summer', () => {
   const southernOcean = { lat: -55, lon: 0, timezone: 'UTC' };
 
   expect(findStartDate(southernOcean, '2027-11-19T15:00Z')).toBe('2028-02-05');
+});
+
+test('starts within a minute of moonless darkness', () => {
+  const window = findNextMilkyWayWindow(YOSEMITE, Date.parse(AUGUST_NEW_MOON), () => true);
+
+  const { moonlessDarkness } = getNight(YOSEMITE, '2027-08-02');
+  expect(Math.abs(window!.start - moonlessDarkness!.start)).toBeLessThan(MINUTE_MS);
+});
+
+test('ends within a minute of the setting of the core', () => {
+  const window = findNextMilkyWayWindow(YOSEMITE, Date.parse(AUGUST_NEW_MOON), () => true);
+
+  const { milkyWayCore } = getNight(YOSEMITE, '2027-08-02');
+  expect(Math.abs(window!.end - milkyWayCore!.end)).toBeLessThan(MINUTE_MS);
 });
 
 test('skips a window that is not usable', () => {

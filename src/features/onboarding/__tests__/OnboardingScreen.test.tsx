@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { mockServer } from '../../../../dev/testing/mockServer';
 import { renderStack, TestStack } from '../../../../dev/testing/renderStack';
 import type { Services } from '../../../services';
@@ -29,6 +29,20 @@ test('going back keeps the chosen shoot type', async () => {
   await userEvent.press(screen.getByRole('button', { name: 'Back' }));
 
   expect(screen.getByRole('radio', { checked: true })).toHaveTextContent(/Drone/);
+});
+
+test('a position request that ends after going back does not change the step', async () => {
+  let failRequest = () => {};
+  const request = new Promise<{ status: 'unavailable' }>(resolve => {
+    failRequest = () => resolve({ status: 'unavailable' });
+  });
+  renderOnboarding({ geolocation: { requestPosition: () => request } });
+  await pressTexts('Continue', 'Use my location');
+  await userEvent.press(screen.getByRole('button', { name: 'Back' }));
+
+  await act(async () => failRequest());
+
+  expect(screen.getByText('What do you shoot most?')).toBeOnTheScreen();
 });
 
 test('the user is not marked as onboarded when the shoot type cannot be saved', async () => {

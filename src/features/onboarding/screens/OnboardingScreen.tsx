@@ -34,10 +34,11 @@ export function OnboardingScreen() {
   async function requestPosition() {
     const place = await locatePlace();
     if (place) {
-      continueWithPlace(place);
-    } else {
-      setStep('search');
+      selectPlace(place);
     }
+    // The user can go back while the position is pending.
+    const nextStep = place ? 'disclaimer' : 'search';
+    setStep(currentStep => (currentStep === 'permission' ? nextStep : currentStep));
   }
 
   return (

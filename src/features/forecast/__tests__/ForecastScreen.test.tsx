@@ -41,6 +41,10 @@ function getLabels(pattern: RegExp): string[] {
   return screen.getAllByLabelText(pattern).map(element => element.props.accessibilityLabel);
 }
 
+function getMilkyWayCard() {
+  return screen.getByRole('group', { name: 'Next Milky Way night' });
+}
+
 describe('header', () => {
   it('plans the best window of today', () => {
     const { onPlan } = renderHome();
@@ -155,7 +159,7 @@ describe('Hourly', () => {
       getWeather: () => ({ cloud: 0, precipProb: 0 }),
     });
 
-    expect(screen.getByText(/^Today · 2\d:\d\d.*Scores \d+$/s)).toBeOnTheScreen();
+    expect(getMilkyWayCard()).toHaveTextContent(/Today2\d:\d\d.*Scores \d+$/);
   });
 
   it('plans a Milky Way night as an astro shoot', () => {
@@ -176,7 +180,15 @@ describe('Hourly', () => {
       getWeather: () => ({ cloud: 100 }),
     });
 
-    expect(screen.getByText(/Aug 2\d.*No forecast for it yet$/s)).toBeOnTheScreen();
+    expect(getMilkyWayCard()).toHaveTextContent(/Aug 2\d.*No forecast yet$/);
+  });
+
+  it('says why a far northern place has no Milky Way night', () => {
+    const place = { name: 'Skye', lat: 57.51, lon: -6.18, timezone: 'Europe/London' };
+
+    renderHome({ profile: ASTRO_PROFILE, place });
+
+    expect(screen.getByText(/^This far north/)).toBeOnTheScreen();
   });
 });
 

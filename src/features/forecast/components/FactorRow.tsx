@@ -23,14 +23,25 @@ export function FactorRow({
   const percent = maxPoints === 0 ? 0 : (100 * points) / maxPoints;
   const fontScale = useFontScale();
   const isStacked = useIsStacked();
-  const meter = <Meter percent={percent} color={muted ? 'neutral' : getScoreTone(percent)} />;
+  const meterAndPoints = (
+    <>
+      <Column flex={2}>
+        <Meter percent={percent} color={muted ? 'neutral' : getScoreTone(percent)} />
+      </Column>
+      <Points variant="small" color="textMuted" align="right" $fontScale={fontScale}>
+        <Text variant="small" weight="bold">
+          {points}
+        </Text>
+        {` / ${maxPoints}`}
+      </Points>
+    </>
+  );
 
   return (
     <Column
       accessible
       role="group"
       aria-label={`${FACTOR_LABELS[factor]}: ${reason}, ${points} of ${maxPoints} points`}
-      gap="xs"
     >
       <Row gap="md">
         <Icon icon={FACTOR_ICONS[factor]} />
@@ -40,15 +51,9 @@ export function FactorRow({
             {reason}
           </Text>
         </Column>
-        {!isStacked && <Column flex={2}>{meter}</Column>}
-        <Points variant="small" color="textMuted" align="right" $fontScale={fontScale}>
-          <Text variant="small" weight="bold">
-            {points}
-          </Text>
-          {` / ${maxPoints}`}
-        </Points>
+        {!isStacked && meterAndPoints}
       </Row>
-      {isStacked && meter}
+      {isStacked && <Row gap="md">{meterAndPoints}</Row>}
     </Column>
   );
 }

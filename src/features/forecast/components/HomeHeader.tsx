@@ -11,6 +11,7 @@ import {
   Row,
   Text,
   Touchable,
+  useIsStacked,
 } from '../../../components/ui';
 import { getLocalDate } from '../../../domain/time';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -23,6 +24,9 @@ import { ForecastCaption } from './ForecastCaption';
 import { HeaderSky } from './ForecastPage.styles';
 import { Hero } from './Hero';
 import { LightSummary } from './LightSummary';
+
+/** The place name shares its line with two buttons. */
+const MAX_PLACE_FONT_SCALE = 1.3;
 
 export interface HomeHeaderActions {
   onOpenPicker: () => void;
@@ -48,6 +52,7 @@ export function HomeHeader({
   const { place, now, forecast, onPlan } = state;
   const { skies } = useTheme();
   const insets = useSafeAreaInsets();
+  const isStacked = useIsStacked();
   const { clock } = useFormatters(place.timezone);
 
   const placeBar = (
@@ -55,7 +60,12 @@ export function HomeHeader({
       <Row>
         <Row flex>
           <PlaceButton aria-label={`${place.name}, change location`} onPress={onOpenPicker}>
-            <Text variant="title" color="onSky" numberOfLines={1}>
+            <Text
+              variant="title"
+              color="onSky"
+              numberOfLines={isStacked ? 2 : 1}
+              maxFontSizeMultiplier={MAX_PLACE_FONT_SCALE}
+            >
               {place.name}
             </Text>
             <Icon icon={ChevronDown} color="onSky" />

@@ -5,6 +5,7 @@ import { HourSheet } from './HourSheet';
 
 const { forecast, onPlan } = buildPlaceForecast();
 const { upcomingHours } = forecast.scored;
+const incompleteForecast = buildPlaceForecast({ getWeather: () => ({ cloud: null }) }).forecast;
 
 const meta = {
   title: 'Forecast/Hour',
@@ -21,3 +22,9 @@ export const GoldenHour: Story = { args: { hour: upcomingHours[4]! } };
 export const WithWarning: Story = { args: { hour: upcomingHours[1]! } };
 
 export const Night: Story = { args: { hour: upcomingHours[9]! } };
+
+export const LowConfidence: Story = { args: { hour: upcomingHours[20 * 24]! } };
+
+export const MissingData: Story = {
+  args: { forecast: incompleteForecast, hour: incompleteForecast.scored.upcomingHours[0]! },
+};

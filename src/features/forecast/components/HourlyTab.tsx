@@ -1,12 +1,13 @@
 import CloudRain from 'lucide-react-native/icons/cloud-rain';
 import { useDeferredValue } from 'react';
-import { Banner, Text } from '../../../components/ui';
+import { Banner } from '../../../components/ui';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { LoadedForecast, PlanHandler } from '../types';
 import { isAstro } from '../utils/dayText';
 import { describeRain } from '../utils/hourText';
+import { Footnote } from './Footnote';
 import { HourTable } from './HourTable';
-import { MilkyWayBanner } from './MilkyWayBanner';
+import { MilkyWayCard } from './MilkyWayCard';
 import { NightCard } from './NightCard';
 
 const ROW_COUNT = 48;
@@ -42,7 +43,7 @@ export function HourlyTab({ forecast, now, noticeFootnote, onPlan, onOpenRadar }
       {isAstro(scored) && today && (
         <>
           <NightCard title="Tonight" location={scored.location} localDate={today.localDate} />
-          <MilkyWayBanner scored={scored} now={now} onPlan={onPlan} />
+          <MilkyWayCard scored={scored} now={now} onPlan={onPlan} />
         </>
       )}
       <HourTable
@@ -51,11 +52,7 @@ export function HourlyTab({ forecast, now, noticeFootnote, onPlan, onOpenRadar }
         now={now}
         onPlan={onPlan}
       />
-      {noticeFootnote && (
-        <Text variant="caption" color="textMuted" align="center">
-          {noticeFootnote}
-        </Text>
-      )}
+      {noticeFootnote && <Footnote>{noticeFootnote}</Footnote>}
     </>
   );
 }

@@ -16,6 +16,7 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import type { DayListProps } from '../types';
 import { describeDay, formatDayName, summarizeDay } from '../utils/dayText';
 import { DayRow } from './DayRow';
+import { Footnote } from './Footnote';
 import { MonthChart } from './MonthChart';
 
 const BEST_DAY_COUNT = 5;
@@ -88,9 +89,10 @@ export function MonthTab(props: DayListProps) {
           </ListGroup>
         </>
       )}
-      <Text variant="caption" color="textMuted" align="center">
-        The dotted line marks a score of 70. Beyond day 15, scores show only a trend.
-      </Text>
+      <Footnote>
+        The dotted line marks a score of 70. Beyond day 15, scores show only a trend. Sky colour and
+        fog are estimates.
+      </Footnote>
     </>
   );
 }

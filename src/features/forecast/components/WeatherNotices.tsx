@@ -1,18 +1,15 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import type { WeatherNotice, WeatherNoticeList } from '../../../api/generated';
-import { Attribution, Banner, SectionTitle, Sheet, Text } from '../../../components/ui';
+import { Banner } from '../../../components/ui';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { describeNoticePeriod, unwrapLines } from '../utils/noticeText';
+import { describeNoticePeriod, getNoticeTone } from '../utils/noticeText';
+import { NoticeSheet } from './NoticeSheet';
 
 interface WeatherNoticesProps {
   noticeList: WeatherNoticeList;
   timezone: string;
   now: number;
-}
-
-function getNoticeTone({ severity }: WeatherNotice) {
-  return severity === 'extreme' || severity === 'severe' ? 'danger' : 'warning';
 }
 
 /** A banner for each official notice that has not ended, with its full text in a sheet. */
@@ -34,22 +31,12 @@ export function WeatherNotices({ noticeList, timezone, now }: WeatherNoticesProp
         />
       ))}
       {openNotice && (
-        <Sheet visible title={openNotice.event} onClose={() => setOpenNotice(undefined)}>
-          <Banner
-            tone={getNoticeTone(openNotice)}
-            icon={TriangleAlert}
-            title={describeNoticePeriod(openNotice, now, clock)}
-            message={`Issued by ${openNotice.sender}`}
-          />
-          <Text selectable>{unwrapLines(openNotice.description)}</Text>
-          {openNotice.instruction ? (
-            <>
-              <SectionTitle title="What to do" />
-              <Text selectable>{unwrapLines(openNotice.instruction)}</Text>
-            </>
-          ) : null}
-          <Attribution sources={noticeList.attributions} />
-        </Sheet>
+        <NoticeSheet
+          notice={openNotice}
+          period={describeNoticePeriod(openNotice, now, clock)}
+          attributions={noticeList.attributions}
+          onClose={() => setOpenNotice(undefined)}
+        />
       )}
     </>
   );

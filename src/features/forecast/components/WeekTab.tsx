@@ -1,6 +1,7 @@
-import { ListGroup, Text, useWidthClass } from '../../../components/ui';
+import { ListGroup, useWidthClass } from '../../../components/ui';
 import type { DayListProps } from '../types';
 import { DayRow } from './DayRow';
+import { Footnote } from './Footnote';
 
 const DAY_COUNT = 7;
 
@@ -13,9 +14,7 @@ export function WeekTab(props: DayListProps) {
           <DayRow key={day.localDate} day={day} showSparkline={!isNarrow} {...props} />
         ))}
       </ListGroup>
-      <Text variant="caption" color="textMuted" align="center">
-        Sky colour and fog are estimates.
-      </Text>
+      <Footnote>Sky colour and fog are estimates.</Footnote>
     </>
   );
 }

@@ -61,7 +61,20 @@ export const Week: Story = {
 
 export const Month: Story = { args: { tab: 'Month' } };
 
+export const StaleMonth: Story = {
+  args: { tab: 'Month', state: buildPlaceForecast({ fetchedAt: FORECAST_NOW - 8 * HOUR_MS }) },
+};
+
 export const Astro: Story = { args: { state: astroState } };
+
+export const AstroFarNorth: Story = {
+  args: {
+    state: buildPlaceForecast({
+      profile: ASTRO_PROFILE,
+      place: { name: 'Isle of Skye', lat: 57.51, lon: -6.18, timezone: 'Europe/London' },
+    }),
+  },
+};
 
 export const AstroWeek: Story = { args: { tab: 'Week', state: astroState } };
 
@@ -129,4 +142,16 @@ export const Failed: Story = {
 
 export const NoPlace: Story = {
   render: () => <NoPlaceView isLoading={false} isOnline onRetry={noop} onSearch={noop} />,
+};
+
+export const NoPlaceOffline: Story = {
+  render: () => (
+    <NoPlaceView
+      isLoading={false}
+      isOnline={false}
+      errorMessage="No connection. Check your signal and try again."
+      onRetry={noop}
+      onSearch={noop}
+    />
+  ),
 };

@@ -1,10 +1,9 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { getErrorMessage } from '../../../api/errors';
 import type { Place } from '../../../api/generated';
 import { SkyStatusBar } from '../../../components/SkyStatusBar';
-import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useLoadState } from '../../../hooks/useLoadState';
 import { useSelectedPlace } from '../../../hooks/useSelectedPlace';
 import { LocationPickerSheet, useSavePlace } from '../../locations';
 import { FORECAST_TABS, ForecastTabBar } from '../components/ForecastTabBar';
@@ -22,8 +21,8 @@ function renderTabBar({ state, navigation }: BottomTabBarProps) {
 
 export function ForecastScreen() {
   const navigation = useNavigation();
-  const isOnline = useIsOnline();
   const { place, locationId, selectPlace, isLoading, error, refetch } = useSelectedPlace();
+  const loadState = useLoadState({ error, refetch });
 
   if (place) {
     return (
@@ -33,9 +32,7 @@ export function ForecastScreen() {
   return (
     <NoPlaceView
       isLoading={isLoading}
-      isOnline={isOnline}
-      errorMessage={error ? getErrorMessage(error) : undefined}
-      onRetry={refetch}
+      {...loadState}
       onSearch={() => navigation.navigate('LocationSearch')}
     />
   );

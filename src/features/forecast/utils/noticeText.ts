@@ -1,6 +1,10 @@
 import type { WeatherNotice } from '../../../api/generated';
 import { type ClockFormat, formatDate, formatHour, getLocalDate } from '../../../domain/time';
 
+export function getNoticeTone({ severity }: WeatherNotice) {
+  return severity === 'extreme' || severity === 'severe' ? 'danger' : 'warning';
+}
+
 /** "Until 9 PM", "From Wed 4 AM until Wed 9 PM" or "In effect now". */
 export function describeNoticePeriod(
   { start, end }: Pick<WeatherNotice, 'start' | 'end'>,

@@ -1,5 +1,5 @@
 import type { Meta, StoryObj } from '@storybook/react-native';
-import { bakerBeach, savedLocations } from '../../../../dev/fixtures/locations';
+import { bakerBeach, mountTamalpais, savedLocations } from '../../../../dev/fixtures/locations';
 import { LONG_TEXT } from '../../../../dev/fixtures/longText';
 import { noop } from '../../../../dev/fixtures/noop';
 import { LocationPickerSheetView } from './LocationPickerSheet.view';
@@ -38,5 +38,8 @@ export const PositionUnavailable: Story = {
 };
 
 export const LongName: Story = {
-  args: { locations: [{ ...bakerBeach, name: LONG_TEXT.placeName }] },
+  args: {
+    place: { ...mountTamalpais, name: LONG_TEXT.placeName },
+    locations: [{ ...bakerBeach, name: LONG_TEXT.placeName }],
+  },
 };

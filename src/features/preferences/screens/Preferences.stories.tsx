@@ -5,6 +5,7 @@ import { noop } from '../../../../dev/fixtures/noop';
 import { buildUserPreferences } from '../../../../dev/fixtures/preferences';
 import { idleSubmission, offlineSubmission } from '../../../../dev/fixtures/submission';
 import { formatHour } from '../../../domain/time';
+import { ShootTypeSheet } from '../components/ShootTypeSheet';
 import { buildDraft } from '../draft';
 import { buildEmptyPreview, buildScorePreview } from '../scorePreview';
 import { PreferencesFallbackView, PreferencesView } from './PreferencesScreen.view';
@@ -44,6 +45,10 @@ export const TimeOfDay: Story = { args: { expandedSection: 'timeBands' } };
 export const WeatherLimits: Story = { args: { expandedSection: 'weatherLimits' } };
 
 export const NightAndAstro: Story = { args: { expandedSection: 'night' } };
+
+export const ShootTypes: Story = {
+  render: () => <ShootTypeSheet visible value="landscape" onSelect={noop} onClose={noop} />,
+};
 
 export const AllWeightsZero: Story = {
   args: {

@@ -10,7 +10,6 @@ import {
   ListGroup,
   ListRow,
   ListSkeleton,
-  OptionSheet,
   Screen,
   ScreenHeader,
   SectionTitle,
@@ -18,6 +17,7 @@ import {
 import type { Submission } from '../../../hooks/useSubmission';
 import { FineTuning, type FineTuningProps } from '../components/FineTuning';
 import { ScorePreviewCard } from '../components/ScorePreviewCard';
+import { ShootTypeSheet } from '../components/ShootTypeSheet';
 import { WeightSliders } from '../components/WeightSliders';
 import type { PreferenceDraft } from '../draft';
 import type { ScorePreview } from '../scorePreview';
@@ -89,10 +89,8 @@ export function PreferencesView({
       />
       <SectionTitle title="Fine-tuning" badge="Pro" />
       <FineTuning values={draft.values} {...fineTuningProps} />
-      <OptionSheet
+      <ShootTypeSheet
         visible={isShootTypeSheetOpen}
-        title="What do you shoot most?"
-        options={Object.values(SHOOT_TYPE_OPTIONS)}
         value={draft.shootType}
         onSelect={onChangeShootType}
         onClose={() => setIsShootTypeSheetOpen(false)}

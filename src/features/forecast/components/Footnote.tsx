@@ -1,0 +1,9 @@
+import { Text } from '../../../components/ui';
+
+export function Footnote({ children }: { children: string }) {
+  return (
+    <Text variant="caption" color="textMuted" align="center">
+      {children}
+    </Text>
+  );
+}

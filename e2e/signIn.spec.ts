@@ -80,6 +80,20 @@ test('changing the password revokes the other sessions', async ({ page }) => {
   await expect(refreshSession({ refreshToken }, requestOptions)).rejects.toThrow('401');
 });
 
+test('a signed-in user replaces a forgotten password with a mailed code', async ({ page }) => {
+  const account = await createAccount();
+  await launchApp(page, { account });
+
+  await openTab(page, 'Settings');
+  await pressButton(page, /^Maya Lindqvist/);
+  await pressButton(page, /^Change password/);
+  await pressButton(page, 'Forgot password?');
+  await setPasswordWithMailedCode(page, account.email);
+
+  await expect(page.getByText('Your new password is set.')).toBeVisible();
+  await expect(getHeading(page, 'Account')).toBeVisible();
+});
+
 test('an account created with Google can add a password', async ({ page }) => {
   const email = 'noor@example.com';
   await launchApp(page, { controls: { 'Google account': email } });

@@ -7,7 +7,7 @@ import { ErrorState, Screen } from './ui';
 /** An error this soon after mounting comes from the first screen, and would recur on Retry. */
 const LAUNCH_DURATION_MS = 5_000;
 
-function Fallback({ resetErrorBoundary }: FallbackProps) {
+export function ErrorFallback({ resetErrorBoundary }: FallbackProps) {
   return (
     <Screen>
       <ErrorState
@@ -38,7 +38,11 @@ export function AppErrorBoundary({ children }: PropsWithChildren) {
   }
 
   return (
-    <ErrorBoundary key={String(hasLaunchFailed)} FallbackComponent={Fallback} onError={handleError}>
+    <ErrorBoundary
+      key={String(hasLaunchFailed)}
+      FallbackComponent={ErrorFallback}
+      onError={handleError}
+    >
       {children}
     </ErrorBoundary>
   );

@@ -2,13 +2,8 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { useState } from 'react';
 import { Dialog } from './ui';
 
-/** Asks for confirmation before the screen is left while `hasChanges` is true. */
-export function DiscardChangesGuard({ hasChanges }: { hasChanges: boolean }) {
-  const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
-  usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
-
-  return blockedAction ? (
+export function DiscardChangesDialog(props: { onConfirm: () => void; onCancel: () => void }) {
+  return (
     <Dialog
       visible
       destructive
@@ -16,6 +11,19 @@ export function DiscardChangesGuard({ hasChanges }: { hasChanges: boolean }) {
       message="They have not been saved."
       confirmLabel="Discard"
       cancelLabel="Keep editing"
+      {...props}
+    />
+  );
+}
+
+/** Asks for confirmation before the screen is left while `hasChanges` is true. */
+export function DiscardChangesGuard({ hasChanges }: { hasChanges: boolean }) {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
+  usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
+
+  return blockedAction ? (
+    <DiscardChangesDialog
       onConfirm={() => {
         setBlockedAction(undefined);
         navigation.dispatch(blockedAction);

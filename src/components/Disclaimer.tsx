@@ -4,7 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import styled from 'styled-components/native';
 import { IconList, type IconListItem } from './IconList';
 import { PageIntro } from './PageIntro';
-import { Sky } from './Sky';
+import { SkyCard } from './SkyCard';
 import { Card } from './ui';
 
 const CAVEATS: IconListItem[] = [
@@ -42,9 +42,8 @@ export function Disclaimer() {
   );
 }
 
-const Landscape = styled(Sky)`
+const Landscape = styled(SkyCard)`
   flex-grow: 1;
   min-height: 112px;
   max-height: 240px;
-  border-radius: ${({ theme }) => theme.radii.card}px;
 `;

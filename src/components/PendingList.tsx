@@ -1,13 +1,15 @@
+import type { ReactNode } from 'react';
 import type { LoadState } from '../hooks/useLoadState';
 import { ErrorState, ListSkeleton, OfflineState } from './ui';
 
 /** The offline, error or loading state of a list with nothing cached. `subject` is a plural noun. */
 export function PendingList({
   subject,
+  skeleton,
   errorMessage,
   isOnline,
   onRetry,
-}: LoadState & { subject: string }) {
+}: LoadState & { subject: string; skeleton?: ReactNode }) {
   if (!isOnline) {
     return <OfflineState message={`Connect to load your ${subject}.`} onRetry={onRetry} />;
   }
@@ -20,5 +22,5 @@ export function PendingList({
       />
     );
   }
-  return <ListSkeleton label={`Loading your ${subject}`} />;
+  return skeleton ?? <ListSkeleton label={`Loading your ${subject}`} />;
 }

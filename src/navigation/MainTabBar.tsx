@@ -4,10 +4,14 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Scan from 'lucide-react-native/icons/scan';
 import Settings from 'lucide-react-native/icons/settings';
 import Sunset from 'lucide-react-native/icons/sunset';
+import { useWindowDimensions } from 'react-native';
 import styled, { ThemeProvider, useTheme } from 'styled-components/native';
 import { Icon, Text, Touchable, type IconComponent } from '../components/ui';
 import { themes } from '../theme';
 import type { MainTabParamList } from '../types/routes';
+
+/** The width at which the labels fit at the default text size. */
+const MIN_BAR_WIDTH = 330;
 
 type TabName = keyof MainTabParamList;
 
@@ -36,6 +40,8 @@ const Tab = styled(Touchable)`
 
 export function MainTabBar({ state, navigation, insets }: BottomTabBarProps) {
   const theme = useTheme();
+  // One limit for all labels, which would otherwise each shrink to a different size.
+  const maxFontScale = Math.max(1, useWindowDimensions().width / MIN_BAR_WIDTH);
   const selectedTab = state.routeNames[state.index];
   const barTheme = selectedTab === 'SunScout' && !theme.isDark ? themes.dark : theme;
   // The Forecast tab docks its own bar, with the border, on top of this one.
@@ -60,6 +66,7 @@ export function MainTabBar({ state, navigation, insets }: BottomTabBarProps) {
                 color={color}
                 numberOfLines={1}
                 adjustsFontSizeToFit
+                maxFontSizeMultiplier={maxFontScale}
               >
                 {label}
               </Text>

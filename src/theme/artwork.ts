@@ -63,6 +63,7 @@ export const standardArtwork: Artwork = {
 
 export const goldenHourArtwork: Artwork = {
   ...standardArtwork,
+  lightPhases: { ...standardArtwork.lightPhases, night: '#54263F' },
   skies: {
     day: ['#8A2F12', '#A8440F', '#C9631A', '#FFC76B'],
     golden: ['#4A1A3D', '#93343F', '#D9603F', '#F7A94A'],
@@ -70,7 +71,7 @@ export const goldenHourArtwork: Artwork = {
     night: ['#170A12', '#33162A', '#471F33', '#63303B'],
     overcast: ['#47352E', '#6B5245', '#8A6D5A', '#C9AC8E'],
   },
-  illustration: { ...standardArtwork.illustration, ridge: '#2B1218' },
+  illustration: { ...standardArtwork.illustration, ridge: '#2B1218', moonShadow: '#5A2F3F' },
 };
 
 export const fullSunArtwork: Artwork = {

@@ -6,6 +6,7 @@ import { getSingleWordProps } from './lineBreaks';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 import type { IconComponent } from './types';
+import { useIsStacked } from './useIsStacked';
 
 interface Palette {
   content: ColorName;
@@ -44,6 +45,8 @@ export function Button({
   const { colors } = useTheme();
   const palette = PALETTES[variant];
   const isSmall = size === 'small';
+  // With large text the label needs the icon's width.
+  const hasIconRoom = !useIsStacked() && !loading;
   return (
     <Container
       $palette={palette}
@@ -53,7 +56,7 @@ export function Button({
       {...touchableProps}
     >
       {loading && <ActivityIndicator aria-hidden color={colors[palette.content]} />}
-      {icon && !loading && <Icon icon={icon} size={isSmall ? 16 : 20} color={palette.content} />}
+      {icon && hasIconRoom && <Icon icon={icon} size={isSmall ? 16 : 20} color={palette.content} />}
       <Text
         variant={isSmall ? 'label' : 'heading'}
         color={palette.content}

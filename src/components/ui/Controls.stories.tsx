@@ -11,6 +11,7 @@ import {
   Button,
   Chip,
   ChipRow,
+  Column,
   IconButton,
   IconTile,
   ListGroup,
@@ -64,6 +65,14 @@ export const Buttons: StoryObj = {
       <Button label="Tinted" variant="tinted" size="small" />
       <Button label="Delete" variant="danger" />
       <Button label="Plain" variant="plain" />
+      <Row gap="sm">
+        <Column flex>
+          <Button label="Directions" variant="secondary" size="small" icon={MapPin} />
+        </Column>
+        <Column flex>
+          <Button label="Disabled" variant="secondary" size="small" disabled />
+        </Column>
+      </Row>
     </Screen>
   ),
 };
@@ -102,7 +111,7 @@ export const Lists: StoryObj = {
         <ScoreBadge score={63} />
         <ScoreBadge score={42} />
         <ScoreBadge score={null} />
-        <Badge label="Down 31" tone="danger" />
+        <Badge label="Rain likely" tone="warning" icon={CloudRain} />
       </Row>
       <Banner
         icon={CloudRain}

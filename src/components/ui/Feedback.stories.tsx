@@ -1,5 +1,6 @@
 import type { Meta, StoryObj } from '@storybook/react-native';
 import { useEffect } from 'react';
+import { LONG_TEXT } from '../../../dev/fixtures/longText';
 import { noop } from '../../../dev/fixtures/noop';
 import {
   Dialog,
@@ -24,18 +25,32 @@ export default {
   ],
 } satisfies Meta;
 
-function DeletionToast() {
-  useEffect(() => {
-    showToast({
-      message: 'Baker Beach deleted',
-      tone: 'success',
-      action: { label: 'Undo', onPress: noop },
-    });
-  }, []);
+function ShownToast({ options }: { options: Parameters<typeof showToast>[0] }) {
+  useEffect(() => showToast(options), [options]);
   return <ToastHost />;
 }
 
-export const Toast: StoryObj = { render: () => <DeletionToast /> };
+const UNDO_ACTION = { label: 'Undo', onPress: noop };
+
+export const Toast: StoryObj = {
+  render: () => (
+    <ShownToast
+      options={{ message: 'Baker Beach deleted', tone: 'success', action: UNDO_ACTION }}
+    />
+  ),
+};
+
+export const ToastWithLongName: StoryObj = {
+  render: () => (
+    <ShownToast options={{ message: `${LONG_TEXT.placeName} deleted`, action: UNDO_ACTION }} />
+  ),
+};
+
+export const FailureToast: StoryObj = {
+  render: () => (
+    <ShownToast options={{ message: 'Couldn’t schedule your shoot reminders.', tone: 'danger' }} />
+  ),
+};
 
 export const Loading: StoryObj = { render: () => <ListSkeleton label="Loading" /> };
 

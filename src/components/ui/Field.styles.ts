@@ -15,9 +15,9 @@ export const fieldFrame = css<{ $borderColor: ColorName }>`
 `;
 
 /** A borderless input. The frame around it shows the focus. */
-export const Input = styled.TextInput.attrs(({ theme }) => ({
+export const Input = styled.TextInput.attrs(({ theme, maxFontSizeMultiplier }) => ({
   placeholderTextColor: theme.colors.textMuted,
-  maxFontSizeMultiplier: theme.maxFontScales.body,
+  maxFontSizeMultiplier: maxFontSizeMultiplier ?? theme.maxFontScales.body,
   cursorColor: theme.colors.primary,
   selectionColor: withOpacity(theme.colors.primary, SELECTION_OPACITY),
   selectionHandleColor: theme.colors.primary,

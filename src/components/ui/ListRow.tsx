@@ -16,7 +16,7 @@ const MAX_INLINE_VALUE_LENGTH = 24;
 
 const ACCESSORIES = {
   chevron: <Icon icon={ChevronRight} size={18} fixed />,
-  lock: <Icon icon={Lock} size={16} />,
+  lock: <Icon icon={Lock} size={16} fixed />,
   check: <Icon icon={Check} color="primary" />,
   none: null,
 };
@@ -94,7 +94,12 @@ export function ListRow({
     </>
   );
   return onPress ? (
-    <PressableContainer disabled={disabled} onPress={onPress} {...accessibilityProps}>
+    <PressableContainer
+      accessibilityHint={accessory === 'lock' ? 'Needs Sunslate Pro' : undefined}
+      disabled={disabled}
+      onPress={onPress}
+      {...accessibilityProps}
+    >
       {content}
     </PressableContainer>
   ) : (

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { ListGroup } from './ListGroup';
 import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
@@ -17,6 +18,7 @@ interface OptionSheetProps<Value> {
   options: readonly Option<Value>[];
   /** The checked option. Omit it for a menu of actions. */
   value?: Value;
+  footer?: ReactNode;
   /** Called after `onClose`. */
   onSelect: (value: Value) => void;
   onClose: () => void;

@@ -1,22 +1,28 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type PropsWithChildren, type ReactNode, useContext } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { RefreshControl } from './RefreshControl';
+
+/** In a window that is shorter at the default text size, a pinned footer would hide the content. */
+const MIN_HEIGHT_FOR_PINNED_FOOTER = 400;
 
 type Background = 'background' | 'surface';
 
 interface ScreenProps extends PropsWithChildren {
   /** Pinned above the content. It covers the top inset, as ScreenHeader does. */
   header?: ReactNode;
-  /** Pinned below the content and above the keyboard. */
+  /** Pinned below the content and above the keyboard, unless very large text needs the room. */
   footer?: ReactNode;
   /** Pass false when the content is a list that scrolls by itself. */
   scroll?: boolean;
   /** Pass false to draw to the edges, and under the status bar when there is no `header`. */
   padded?: boolean;
+  /** A dark theme ignores `surface`, on which its fields would be hard to see. */
   background?: Background;
+  /** Pass false when the content starts with a picture that joins the header. */
+  bounces?: boolean;
   refreshing?: boolean;
   onRefresh?: () => void;
 }
@@ -27,6 +33,7 @@ export function Screen({
   scroll = true,
   padded = true,
   background = 'background',
+  bounces,
   refreshing = false,
   onRefresh,
   children,
@@ -34,7 +41,10 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  const { height, fontScale } = useWindowDimensions();
+  const isFooterPinned = !scroll || height / fontScale >= MIN_HEIGHT_FOR_PINNED_FOOTER;
 
+  const footerArea = footer ? <Footer $bottomInset={bottomInset}>{footer}</Footer> : null;
   const content = (
     <Content
       $isPadded={padded}
@@ -52,6 +62,7 @@ export function Screen({
         {scroll ? (
           <ScrollView
             tabIndex={0}
+            bounces={bounces}
             contentContainerStyle={styles.grow}
             keyboardShouldPersistTaps="handled"
             refreshControl={
@@ -59,11 +70,12 @@ export function Screen({
             }
           >
             {content}
+            {!isFooterPinned && footerArea}
           </ScrollView>
         ) : (
           content
         )}
-        {footer ? <Footer $bottomInset={bottomInset}>{footer}</Footer> : null}
+        {isFooterPinned && footerArea}
       </KeyboardArea>
     </Page>
   );
@@ -74,7 +86,7 @@ const styles = StyleSheet.create({ grow: { flexGrow: 1 }, fill: { flex: 1 } });
 const Page = styled.View<{ $background: Background; $topInset: number }>`
   flex: 1;
   padding-top: ${({ $topInset }) => $topInset}px;
-  background-color: ${({ theme, $background }) => theme.colors[$background]};
+  background-color: ${({ theme, $background }) => theme.colors[theme.isDark ? 'background' : $background]};
 `;
 
 const KeyboardArea = styled.KeyboardAvoidingView`

@@ -7,6 +7,9 @@ import { fieldFrame, Input } from './Field.styles';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
+/** The placeholder cannot wrap. */
+const MAX_FONT_SCALE = 1.6;
+
 interface SearchFieldProps extends TextInputProps {
   /** The accessible name, and the default placeholder. */
   label: string;
@@ -21,6 +24,7 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps) {
       <SearchInput
         aria-label={label}
         placeholder={label}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         autoCorrect={false}
         returnKeyType="search"
         {...inputProps}

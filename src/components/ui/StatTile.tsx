@@ -16,9 +16,11 @@ interface StatTileProps {
   detail?: string;
   /** Uses the page colour, for a tile inside a sheet or a card. */
   inset?: boolean;
+  /** Greys `value`, for stale data. */
+  muted?: boolean;
 }
 
-export function StatTile({ label, value, detail, inset }: StatTileProps) {
+export function StatTile({ label, value, detail, inset, muted }: StatTileProps) {
   const isStacked = useIsStacked();
   const fontScale = useFontScale();
   return (
@@ -26,7 +28,12 @@ export function StatTile({ label, value, detail, inset }: StatTileProps) {
       <Text variant="caption" color="textMuted">
         {label}
       </Text>
-      <Value variant={isStacked ? 'heading' : 'title'} weight="bold" {...getSingleWordProps(value)}>
+      <Value
+        variant={isStacked ? 'heading' : 'title'}
+        weight="bold"
+        color={muted ? 'textMuted' : 'text'}
+        {...getSingleWordProps(value)}
+      >
         {value}
       </Value>
       {detail ? (

@@ -44,7 +44,7 @@ export function TextField({
           </Label>
           {isBlank && (
             <CenteredLabel aria-hidden>
-              <Text color="textMuted" numberOfLines={1}>
+              <Text color="textMuted" numberOfLines={1} adjustsFontSizeToFit>
                 {label}
               </Text>
             </CenteredLabel>

@@ -5,16 +5,19 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import styled from 'styled-components/native';
 import type { Tone } from '../../theme';
-import { Row } from './Flex';
+import { AdaptiveRow } from './Flex';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
 import type { Action, IconComponent } from './types';
+import { useIsStacked } from './useIsStacked';
 
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 7000;
 /** Clears the tab bars, a pinned footer and SunScout's shutter. */
 const BOTTOM_OFFSET = 144;
+/** A toast cannot scroll, so its longest message must fit above BOTTOM_OFFSET. */
+const MAX_FONT_SCALE = 1.5;
 
 const ICONS: Partial<Record<Tone, IconComponent>> = {
   success: CircleCheck,
@@ -38,15 +41,23 @@ export function showToast(options: ToastOptions): void {
 }
 
 function ToastMessage({ message, tone = 'neutral', action }: ToastOptions) {
-  const icon = ICONS[tone];
+  const isStacked = useIsStacked();
+  const icon = isStacked ? undefined : ICONS[tone];
   return (
-    <Container role="status" gap="md" $isDanger={tone === 'danger'}>
+    <Container role="status" gap={isStacked ? undefined : 'md'} $isDanger={tone === 'danger'}>
       {icon && <Icon icon={icon} color="onSolid" />}
-      <Message variant="small" weight="medium" color="onSolid">
+      <Message
+        variant="small"
+        weight="medium"
+        color="onSolid"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
         {message}
       </Message>
       {action && (
-        <TextButton
+        <ActionButton
+          maxFontScale={MAX_FONT_SCALE}
+          $isStacked={isStacked}
           label={action.label}
           color="onSolid"
           onPress={() => {
@@ -78,7 +89,7 @@ export function ToastHost() {
   );
 }
 
-const Container = styled(Row)<{ $isDanger: boolean }>`
+const Container = styled(AdaptiveRow)<{ $isDanger: boolean }>`
   width: 92%;
   padding: 0 ${({ theme }) => theme.spacing.lg}px;
   border-radius: ${({ theme }) => theme.radii.card}px;
@@ -86,6 +97,11 @@ const Container = styled(Row)<{ $isDanger: boolean }>`
 `;
 
 const Message = styled(Text)`
-  flex: 1;
+  flex-grow: 1;
   padding: 14px 0;
+`;
+
+const ActionButton = styled(TextButton)<{ $isStacked: boolean }>`
+  align-items: flex-end;
+  margin-top: ${({ $isStacked }) => ($isStacked ? -14 : 0)}px;
 `;

@@ -10,7 +10,7 @@ export { FieldError } from './FieldError';
 export { AdaptiveRow, Column, Row } from './Flex';
 export { FormTextField } from './FormTextField';
 export { GradientFill } from './GradientFill';
-export { Icon } from './Icon';
+export { FirstLineIcon, Icon } from './Icon';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
 export { joinPhrases } from './lineBreaks';

@@ -5,12 +5,11 @@ const ZERO_WIDTH_SPACE = '\u200b';
 /** A line can break after a dash even before a no-break space, unless U+FEFF follows the dash. */
 const NO_BREAK_DASH = `${NO_BREAK_SPACE}–\ufeff${NO_BREAK_SPACE}`;
 const TIME_RANGE_PATTERN = /(\d[\d:]*(?: [AP]M)?) – (\d[\d:]*(?: [AP]M)?)/g;
-const QUANTITY_PATTERN = /\d (?:[AP]M|h|min|km|mi|mph|m|ft|mm)\b(?: ago\b)?|\+1 day/g;
+const QUANTITY_PATTERN =
+  /\d (?:[AP]M|h|min|km|mi|mph|m|ft|mm)\b(?: ago\b)?|\+1 day|° [NESW]{1,3}\b/g;
 const EMAIL_PATTERN = /[^\s@]+@\S+/g;
 /** Longer text may not fit on one line, so it can still break. */
 const MAX_JOINED_LENGTH = '6:02 – 6:53 PM'.length;
-/** An address of this length fits across a page at every text size. */
-const MAX_UNBROKEN_EMAIL_LENGTH = 16;
 
 export function joinWords(text: string): string {
   return text.replace(/ /g, NO_BREAK_SPACE);
@@ -32,16 +31,12 @@ export function joinPhrases(text: string): string {
     .join(`${NO_BREAK_SPACE}· `);
 }
 
-/** Allows a line break before the @ and the dots of each long email address in `text`. */
+/** Allows a line break before the @ and the dots of each email address in `text`. */
 function splitEmails(text: string): string {
-  return text.replace(EMAIL_PATTERN, email =>
-    email.length > MAX_UNBROKEN_EMAIL_LENGTH
-      ? email.replace(/[@.](?=.)/g, `${ZERO_WIDTH_SPACE}$&`)
-      : email,
-  );
+  return text.replace(EMAIL_PATTERN, email => email.replace(/[@.](?=.)/g, `${ZERO_WIDTH_SPACE}$&`));
 }
 
-/** Keeps "4 – 7 PM", "4 PM" and "2 h ago" on one line, and lets long email addresses wrap. */
+/** Keeps "4 – 7 PM", "4 PM" and "2 h ago" on one line, and lets email addresses wrap. */
 export function adjustLineBreaks(text: string): string {
   const joinedText = joinTimeRanges(text).replace(QUANTITY_PATTERN, joinWords);
   return text.includes('@') ? splitEmails(joinedText) : joinedText;

@@ -1,7 +1,8 @@
-import { fireEvent, renderHook, screen } from '@testing-library/react-native';
+import { fireEvent, renderHook, screen, within } from '@testing-library/react-native';
 import Sun from 'lucide-react-native/icons/sun';
-import { Dimensions } from 'react-native';
-import { Icon, Text, TextField, useIsStacked } from '..';
+import { Dimensions, ScrollView } from 'react-native';
+import { Icon, Screen, Text, TextField, useIsStacked } from '..';
+import { FakeAppProviders } from '../../../../dev/testing/FakeAppProviders';
 import { renderWithProviders } from '../../../../dev/testing/renderWithProviders';
 import { themes } from '../../../theme';
 import { CATEGORY_COLORS } from '../../../theme/categoryColors';
@@ -55,7 +56,9 @@ it.each([
 ])('at width %d and font scale %d, useIsStacked returns %s', (width, fontScale, expected) => {
   jest.spyOn(Dimensions, 'get').mockReturnValue({ width, height: 844, scale: 3, fontScale });
 
-  expect(renderHook(useIsStacked).result.current).toBe(expected);
+  const { result } = renderHook(useIsStacked, { wrapper: FakeAppProviders });
+
+  expect(result.current).toBe(expected);
 });
 
 it.each([
@@ -68,4 +71,16 @@ it.each([
   renderWithProviders(<Icon icon={Sun} size={20} fixed={fixed} />);
 
   expect(screen.UNSAFE_getByType(Sun).props.size).toBe(expectedSize);
+});
+
+it.each([
+  [1.35, false],
+  [2, true],
+])('on a short phone at font scale %d, the footer scrolls: %s', (fontScale, expected) => {
+  jest.spyOn(Dimensions, 'get').mockReturnValue({ width: 320, height: 640, scale: 2, fontScale });
+
+  renderWithProviders(<Screen footer={<Text>Save</Text>} />);
+
+  const scrollView = within(screen.UNSAFE_getByType(ScrollView));
+  expect(scrollView.queryByText('Save') !== null).toBe(expected);
 });

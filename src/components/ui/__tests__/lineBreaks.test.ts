@@ -34,7 +34,7 @@ it('lets a long phrase break between its words', () => {
   expect(joinPhrases('No two hours reach 70')).toBe('No two hours reach 70');
 });
 
-it.each(['4 PM', '6:37 AM', '2 h ago', '15 min', '12 km/h', '(+1 day)'])(
+it.each(['4 PM', '6:37 AM', '2 h ago', '15 min', '12 km/h', '(+1 day)', '261° SW'])(
   'keeps %s on one line',
   quantity => {
     expect(splitAtLineBreaks(adjustLineBreaks(`About ${quantity}`))).toEqual(['About', quantity]);
@@ -45,17 +45,13 @@ it('does not take the start of a word for a unit', () => {
   expect(adjustLineBreaks('Add 3 more')).toBe('Add 3 more');
 });
 
-it('lets a long email address break before its @ and its dots', () => {
+it('lets an email address break before its @ and its dots', () => {
   expect(adjustLineBreaks('For maya.lindqvist@example.com.').split('\u200b')).toEqual([
     'For maya',
     '.lindqvist',
     '@example',
     '.com.',
   ]);
-});
-
-it('leaves a short email address unchanged', () => {
-  expect(adjustLineBreaks('maya@example.com')).toBe('maya@example.com');
 });
 
 it.each([

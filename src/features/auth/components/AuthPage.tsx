@@ -1,5 +1,4 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { FailureBanner } from '../../../components/FailureBanner';
 import { PageIntro } from '../../../components/PageIntro';
 import { Screen, ScreenHeader } from '../../../components/ui';
 
@@ -7,18 +6,16 @@ interface AuthPageProps extends PropsWithChildren {
   emblem: ReactNode;
   title: string;
   message: string;
-  failureMessage?: string;
   onBack: () => void;
 }
 
 export const EMBLEM_SIZE = 52;
 
-export function AuthPage({ emblem, failureMessage, onBack, children, ...intro }: AuthPageProps) {
+export function AuthPage({ emblem, onBack, children, ...intro }: AuthPageProps) {
   return (
     <Screen background="surface" header={<ScreenHeader onBack={onBack} />}>
       {emblem}
       <PageIntro {...intro} />
-      <FailureBanner message={failureMessage} />
       {children}
     </Screen>
   );

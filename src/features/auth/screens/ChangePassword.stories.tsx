@@ -8,6 +8,7 @@ const meta = {
   component: ChangePasswordView,
   args: {
     submission: idleSubmission,
+    onForgotPassword: noop,
     onBack: noop,
   },
 } satisfies Meta<typeof ChangePasswordView>;

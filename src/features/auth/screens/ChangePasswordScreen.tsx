@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { changePassword, type PasswordChange } from '../../../api/generated';
 import { showToast } from '../../../components/ui';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
@@ -9,19 +10,32 @@ import { ResetPasswordView } from './ResetPasswordScreen.view';
 
 export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>) {
   const { email, hasPassword } = useCurrentUser();
-  const resetFlow = usePasswordReset(navigation.goBack);
+  const [isPasswordForgotten, setIsPasswordForgotten] = useState(false);
+
+  // The user can leave during the request, and going back again would close another screen.
+  function closeScreen() {
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
+  const resetFlow = usePasswordReset(closeScreen);
   const submission = useSubmission(async (passwords: PasswordChange) => {
     await changePassword(passwords);
     showToast({ message: 'Password changed. Other devices are signed out.', tone: 'success' });
-    navigation.goBack();
+    closeScreen();
   });
 
-  // An account created with Google has no current password to give, so it uses a mailed code.
-  return hasPassword ? (
-    <ChangePasswordView submission={submission} onBack={navigation.goBack} />
+  // A mailed code replaces the current password, which an account created with Google lacks.
+  return hasPassword && !isPasswordForgotten ? (
+    <ChangePasswordView
+      submission={submission}
+      onForgotPassword={() => setIsPasswordForgotten(true)}
+      onBack={navigation.goBack}
+    />
   ) : (
     <ResetPasswordView
-      title="Set a password"
+      title={hasPassword ? 'Reset your password' : 'Set a password'}
       initialEmail={email}
       isEmailEditable={false}
       flow={resetFlow}

@@ -1,6 +1,6 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type { PasswordChange } from '../../../api/generated';
-import { Button, FormTextField, IconTile } from '../../../components/ui';
+import { FormTextField, IconTile, TextButton } from '../../../components/ui';
 import type { Submission } from '../../../hooks/useSubmission';
 import { useSubmissionForm } from '../../../hooks/useSubmissionForm';
 import { AuthPage, EMBLEM_SIZE } from '../components/AuthPage';
@@ -10,16 +10,22 @@ import {
   getSubmitKeyProps,
   newPasswordFieldProps,
 } from '../components/fieldProps';
+import { SubmitButton } from '../components/SubmitButton';
 import { changePasswordSchema } from '../schemas';
 
 const EMPTY_VALUES = { currentPassword: '', newPassword: '' };
 
 interface ChangePasswordViewProps {
   submission: Submission<PasswordChange>;
+  onForgotPassword: () => void;
   onBack: () => void;
 }
 
-export function ChangePasswordView({ submission, onBack }: ChangePasswordViewProps) {
+export function ChangePasswordView({
+  submission,
+  onForgotPassword,
+  onBack,
+}: ChangePasswordViewProps) {
   const form = useSubmissionForm(changePasswordSchema, EMPTY_VALUES, submission);
 
   return (
@@ -27,7 +33,6 @@ export function ChangePasswordView({ submission, onBack }: ChangePasswordViewPro
       emblem={<IconTile icon={KeyRound} gradient="sunset" size={EMBLEM_SIZE} />}
       title="Change your password"
       message="You stay signed in on this phone. Every other device is signed out."
-      failureMessage={form.bannerMessage}
       onBack={onBack}
     >
       <FormTextField
@@ -44,7 +49,13 @@ export function ChangePasswordView({ submission, onBack }: ChangePasswordViewPro
         {...newPasswordFieldProps}
         {...getSubmitKeyProps(form.submitForm)}
       />
-      <Button label="Change password" loading={submission.isPending} onPress={form.submitForm} />
+      <SubmitButton
+        failureMessage={form.bannerMessage}
+        label="Change password"
+        loading={submission.isPending}
+        onPress={form.submitForm}
+      />
+      <TextButton label="Forgot password?" onPress={onForgotPassword} />
     </AuthPage>
   );
 }

@@ -1,6 +1,6 @@
 import type { Registration } from '../../../api/generated';
 import { BrandMark } from '../../../components/BrandMark';
-import { Button, FormTextField } from '../../../components/ui';
+import { FormTextField } from '../../../components/ui';
 import type { Submission } from '../../../hooks/useSubmission';
 import { useSubmissionForm } from '../../../hooks/useSubmissionForm';
 import { AuthPage, EMBLEM_SIZE } from '../components/AuthPage';
@@ -11,6 +11,7 @@ import {
   newPasswordFieldProps,
 } from '../components/fieldProps';
 import { GoogleSignInSection } from '../components/GoogleSignInSection';
+import { SubmitButton } from '../components/SubmitButton';
 import { createAccountSchema } from '../schemas';
 
 const EMPTY_VALUES = { displayName: '', email: '', password: '' };
@@ -33,7 +34,6 @@ export function CreateAccountView({
       emblem={<BrandMark size={EMBLEM_SIZE} />}
       title="Create your account"
       message="Keep your locations, shoots and preferences on every phone you use."
-      failureMessage={form.bannerMessage}
       onBack={onBack}
     >
       <FormTextField
@@ -57,7 +57,8 @@ export function CreateAccountView({
         {...newPasswordFieldProps}
         {...getSubmitKeyProps(form.submitForm)}
       />
-      <Button
+      <SubmitButton
+        failureMessage={form.bannerMessage}
         label="Create account"
         loading={submission.isPending}
         disabled={googleSubmission?.isPending}

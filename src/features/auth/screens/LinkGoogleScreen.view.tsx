@@ -1,9 +1,10 @@
 import Link from 'lucide-react-native/icons/link';
-import { Button, FormTextField, IconTile, TextButton } from '../../../components/ui';
+import { FormTextField, IconTile, TextButton } from '../../../components/ui';
 import type { Submission } from '../../../hooks/useSubmission';
 import { useSubmissionForm } from '../../../hooks/useSubmissionForm';
 import { AuthPage, EMBLEM_SIZE } from '../components/AuthPage';
 import { currentPasswordFieldProps, getSubmitKeyProps } from '../components/fieldProps';
+import { SubmitButton } from '../components/SubmitButton';
 import { linkGoogleSchema } from '../schemas';
 
 interface LinkGoogleViewProps {
@@ -26,7 +27,6 @@ export function LinkGoogleView({
       emblem={<IconTile icon={Link} gradient="azure" size={EMBLEM_SIZE} />}
       title="Link your Google account"
       message={`${email} already has a Sunslate account. Enter its password once, and from then on you can sign in either way.`}
-      failureMessage={form.bannerMessage}
       onBack={onBack}
     >
       <FormTextField
@@ -36,7 +36,12 @@ export function LinkGoogleView({
         {...currentPasswordFieldProps}
         {...getSubmitKeyProps(form.submitForm)}
       />
-      <Button label="Link and sign in" loading={submission.isPending} onPress={form.submitForm} />
+      <SubmitButton
+        failureMessage={form.bannerMessage}
+        label="Link and sign in"
+        loading={submission.isPending}
+        onPress={form.submitForm}
+      />
       <TextButton label="Forgot password?" onPress={onForgotPassword} />
     </AuthPage>
   );

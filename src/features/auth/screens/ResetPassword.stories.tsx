@@ -40,3 +40,7 @@ export const WrongCode: Story = {
 };
 
 export const LongEmail: Story = { args: { flow: { ...flow, codeRecipient: LONG_TEXT.email } } };
+
+export const SignedIn: Story = {
+  args: { title: 'Set a password', isEmailEditable: false, flow: { ...flow, codeRecipient: '' } },
+};

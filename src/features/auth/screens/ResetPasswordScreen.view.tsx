@@ -1,6 +1,6 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import MailOpen from 'lucide-react-native/icons/mail-open';
-import { AdaptiveRow, Button, FormTextField, IconTile, TextButton } from '../../../components/ui';
+import { AdaptiveRow, FormTextField, IconTile, TextButton } from '../../../components/ui';
 import { useSubmissionForm } from '../../../hooks/useSubmissionForm';
 import { AuthPage, EMBLEM_SIZE } from '../components/AuthPage';
 import {
@@ -8,6 +8,7 @@ import {
   getSubmitKeyProps,
   newPasswordFieldProps,
 } from '../components/fieldProps';
+import { SubmitButton } from '../components/SubmitButton';
 import type { PasswordResetFlow } from '../hooks/usePasswordReset';
 import { resetCodeSchema, resetRequestSchema } from '../schemas';
 
@@ -32,7 +33,6 @@ function EmailStep({ title, initialEmail, isEmailEditable, flow, onBack }: Reset
       emblem={<IconTile icon={KeyRound} gradient="sunset" size={EMBLEM_SIZE} />}
       title={title}
       message="We’ll email you a 6-digit code to confirm it’s you."
-      failureMessage={form.bannerMessage}
       onBack={onBack}
     >
       <FormTextField
@@ -42,7 +42,12 @@ function EmailStep({ title, initialEmail, isEmailEditable, flow, onBack }: Reset
         {...emailFieldProps}
         {...getSubmitKeyProps(form.submitForm)}
       />
-      <Button label="Send code" loading={requestSubmission.isPending} onPress={form.submitForm} />
+      <SubmitButton
+        failureMessage={form.bannerMessage}
+        label="Send code"
+        loading={requestSubmission.isPending}
+        onPress={form.submitForm}
+      />
     </AuthPage>
   );
 }
@@ -50,13 +55,15 @@ function EmailStep({ title, initialEmail, isEmailEditable, flow, onBack }: Reset
 function CodeStep({ isEmailEditable, flow, onBack }: ResetPasswordViewProps) {
   const { codeRecipient, codeSubmission, requestSubmission } = flow;
   const form = useSubmissionForm(resetCodeSchema, { code: '', newPassword: '' }, codeSubmission);
+  const deliveryText = isEmailEditable
+    ? `If ${codeRecipient} has an account, a code is on its way.`
+    : `A code is on its way to ${codeRecipient}.`;
 
   return (
     <AuthPage
       emblem={<IconTile icon={MailOpen} gradient="azure" size={EMBLEM_SIZE} />}
       title="Check your email"
-      message={`If ${codeRecipient} has an account, a code is on its way. It works for 15 minutes.`}
-      failureMessage={form.bannerMessage ?? requestSubmission.failure?.message}
+      message={`${deliveryText} It works for 15 minutes.`}
       onBack={onBack}
     >
       <FormTextField
@@ -73,7 +80,12 @@ function CodeStep({ isEmailEditable, flow, onBack }: ResetPasswordViewProps) {
         {...newPasswordFieldProps}
         {...getSubmitKeyProps(form.submitForm)}
       />
-      <Button label="Set password" loading={codeSubmission.isPending} onPress={form.submitForm} />
+      <SubmitButton
+        failureMessage={form.bannerMessage ?? requestSubmission.failure?.message}
+        label="Set password"
+        loading={codeSubmission.isPending}
+        onPress={form.submitForm}
+      />
       <AdaptiveRow justify="space-evenly">
         <TextButton
           label="Send a new code"

@@ -33,3 +33,5 @@ export const WrongPassword: Story = {
 };
 
 export const Offline: Story = { args: { submission: offlineSubmission } };
+
+export const GoogleFailed: Story = { args: { googleSubmission: offlineSubmission } };

@@ -1,14 +1,11 @@
 import styled from 'styled-components/native';
-import { Sky } from '../../../components/Sky';
+import { SkyHero } from '../../../components/SkyScreen';
 import { Row, TextButton } from '../../../components/ui';
 
-export const Hero = styled(Sky)<{ $topInset: number; $isCompact: boolean }>`
-  flex-grow: 1;
+export const Hero = styled(SkyHero)<{ $isCompact: boolean }>`
   gap: ${({ theme }) => theme.spacing.md}px;
-  padding: ${({ theme, $topInset }) => `${$topInset + theme.spacing.xl}px ${theme.spacing.xl}px`};
+  padding: ${({ theme }) => theme.spacing.xl}px;
   padding-bottom: ${({ $isCompact }) => ($isCompact ? 56 : 124)}px;
-  border-bottom-left-radius: ${({ theme }) => theme.radii.sheet}px;
-  border-bottom-right-radius: ${({ theme }) => theme.radii.sheet}px;
 `;
 
 export const Form = styled.View`
@@ -22,5 +19,6 @@ export const ForgotPasswordButton = styled(TextButton)`
 `;
 
 export const CreateAccountPrompt = styled(Row)`
+  column-gap: 6px;
   padding: ${({ theme }) => `${theme.spacing.lg}px ${theme.spacing.xl}px ${theme.spacing.xs}px`};
 `;

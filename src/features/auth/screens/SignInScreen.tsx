@@ -1,7 +1,6 @@
 import { getErrorBody } from '../../../api/errors';
 import { signInWithPassword, type Credentials } from '../../../api/generated';
 import { startSession } from '../../../api/session';
-import { SkyStatusBar } from '../../../components/SkyStatusBar';
 import {
   describeFailure,
   useSubmission,
@@ -25,14 +24,11 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const googleSubmission = useGoogleSignIn(identity => navigation.navigate('LinkGoogle', identity));
 
   return (
-    <>
-      <SkyStatusBar />
-      <SignInView
-        submission={submission}
-        googleSubmission={googleSubmission}
-        onForgotPassword={email => navigation.navigate('ResetPassword', { email })}
-        onCreateAccount={() => navigation.navigate('CreateAccount')}
-      />
-    </>
+    <SignInView
+      submission={submission}
+      googleSubmission={googleSubmission}
+      onForgotPassword={email => navigation.navigate('ResetPassword', { email })}
+      onCreateAccount={() => navigation.navigate('CreateAccount')}
+    />
   );
 }

@@ -1,8 +1,7 @@
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Credentials } from '../../../api/generated';
 import { BrandMark } from '../../../components/BrandMark';
-import { FailureBanner } from '../../../components/FailureBanner';
-import { Button, Column, FormTextField, Screen, Text, TextButton } from '../../../components/ui';
+import { SkyScreen } from '../../../components/SkyScreen';
+import { Column, FormTextField, Text, TextButton } from '../../../components/ui';
 import { useKeyboardHeight } from '../../../hooks/useKeyboardHeight';
 import type { Submission } from '../../../hooks/useSubmission';
 import { useSubmissionForm } from '../../../hooks/useSubmissionForm';
@@ -14,6 +13,7 @@ import {
   getSubmitKeyProps,
 } from '../components/fieldProps';
 import { GoogleSignInSection } from '../components/GoogleSignInSection';
+import { SubmitButton } from '../components/SubmitButton';
 import { signInSchema } from '../schemas';
 import { CreateAccountPrompt, ForgotPasswordButton, Form, Hero } from './SignInScreen.styles';
 
@@ -30,17 +30,14 @@ export function SignInView({
   onForgotPassword,
   onCreateAccount,
 }: SignInViewProps) {
-  const insets = useSafeAreaInsets();
   const isKeyboardOpen = useKeyboardHeight() > 0;
   const form = useSubmissionForm(signInSchema, { email: '', password: '' }, submission);
 
   return (
-    <Screen background="surface" padded={false}>
+    <SkyScreen>
       <Hero
-        sky="golden"
         showSun={!isKeyboardOpen}
         ridgeHeight={isKeyboardOpen ? 8 : 24}
-        $topInset={insets.top}
         $isCompact={isKeyboardOpen}
       >
         {!isKeyboardOpen && <BrandMark size={EMBLEM_SIZE} />}
@@ -52,7 +49,6 @@ export function SignInView({
         </Column>
       </Hero>
       <Form>
-        <FailureBanner message={form.bannerMessage} />
         <FormTextField
           control={form.control}
           name="email"
@@ -70,8 +66,9 @@ export function SignInView({
           label="Forgot password?"
           onPress={() => onForgotPassword(form.getValues('email'))}
         />
-        <Button
+        <SubmitButton
           label="Sign in"
+          failureMessage={form.bannerMessage}
           loading={submission.isPending}
           disabled={googleSubmission?.isPending}
           onPress={form.submitForm}
@@ -80,12 +77,12 @@ export function SignInView({
           <GoogleSignInSection submission={googleSubmission} disabled={submission.isPending} />
         )}
       </Form>
-      <CreateAccountPrompt gap="xs" justify="center" wrap>
+      <CreateAccountPrompt justify="center" wrap>
         <Text variant="small" color="textMuted">
           New here?
         </Text>
         <TextButton label="Create an account" onPress={onCreateAccount} />
       </CreateAccountPrompt>
-    </Screen>
+    </SkyScreen>
   );
 }

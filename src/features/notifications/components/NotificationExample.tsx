@@ -1,14 +1,15 @@
 import styled from 'styled-components/native';
 import { BrandMark } from '../../../components/BrandMark';
-import { Sky } from '../../../components/Sky';
-import { Column, Row, Text } from '../../../components/ui';
+import { SkyCard } from '../../../components/SkyCard';
+import { Column, Row, Text, useIsStacked } from '../../../components/ui';
 
 /** Shows what a score-change notification looks like. */
 export function NotificationExample() {
+  const isStacked = useIsStacked();
   return (
     <Backdrop sky="golden" ridgeHeight={12} showSun sceneryScale={0.8}>
       <Bubble accessible gap="md">
-        <BrandMark size={38} />
+        {!isStacked && <BrandMark size={38} />}
         <Column flex>
           <Text variant="caption" color="textMuted">
             Example
@@ -21,11 +22,9 @@ export function NotificationExample() {
   );
 }
 
-const Backdrop = styled(Sky)`
-  overflow: hidden;
+const Backdrop = styled(SkyCard)`
   padding: ${({ theme }) => theme.spacing.lg}px;
   padding-bottom: 76px;
-  border-radius: ${({ theme }) => theme.radii.card}px;
 `;
 
 const Bubble = styled(Row)`

@@ -51,7 +51,6 @@ export function NotificationSettingsView({
     <Screen header={<ScreenHeader title="Notifications" onBack={onBack} />}>
       {settings ? (
         <>
-          <NotificationExample />
           {permission === 'undetermined' && (
             <Banner
               icon={BellRing}
@@ -68,6 +67,7 @@ export function NotificationSettingsView({
             These apply to all your shoots. Each shoot has its own switches too.
           </Text>
           <SectionTitle title="What to expect" />
+          <NotificationExample />
           <Card>
             <IconList items={DELIVERY_FACTS} />
           </Card>

@@ -105,6 +105,19 @@ test('a receipt that does not reach the server offers no second purchase', async
   expect(screen.queryByText('Purchase')).not.toBeOnTheScreen();
 });
 
+test('Try again resends the receipt without an answer from the store', async () => {
+  const restore = () => Promise.reject(new Error('The store is unreachable.'));
+  await triggerPaywall({ billing: { restore }, receiptResponse: 'networkError' });
+  await pressButton('Purchase');
+  await screen.findByText('Paid, but not active yet');
+  const requests = mockServer(() => 'networkError');
+
+  await pressButton('Try again');
+
+  expect(await screen.findByText('Paid, but not active yet')).toBeOnTheScreen();
+  expect(requests.map(({ route }) => route)).toContain('POST /billing/receipts');
+});
+
 test('a rejected receipt shows the reason', async () => {
   const body = { code: 'receipt_in_use', message: 'Another account uses this purchase.' };
   await triggerPaywall({

@@ -31,6 +31,8 @@ export function CheckoutNotice({ checkout, onRestore }: CheckoutNoticeProps) {
           action={{ label: 'Try again', onPress: onRestore }}
         />
       );
+    case 'activating':
+      return <Banner icon={Hourglass} message="Activating Pro…" />;
     case 'cancelled':
       return <Banner icon={Info} message="Purchase cancelled. You were not charged." />;
     case 'nothingToRestore':

@@ -5,10 +5,10 @@ import type { Billing } from '../../../services/billing';
 import { applyReceipt } from '../applyReceipt';
 
 export type CheckoutState =
-  | { status: 'idle' | 'purchasing' | 'restoring' }
+  | { status: 'idle' | 'purchasing' | 'restoring' | 'activating' }
   | { status: 'pending' | 'cancelled' | 'purchaseFailed' | 'nothingToRestore' | 'restoreFailed' }
   /** The store issued a receipt that did not reach the server. */
-  | { status: 'activationFailed' }
+  | { status: 'activationFailed'; receipt: string }
   | { status: 'receiptRejected'; message: string };
 
 async function activateReceipt(receipt: string): Promise<CheckoutState> {
@@ -17,7 +17,7 @@ async function activateReceipt(receipt: string): Promise<CheckoutState> {
     return { status: 'idle' };
   } catch (error) {
     return isTransientError(error)
-      ? { status: 'activationFailed' }
+      ? { status: 'activationFailed', receipt }
       : { status: 'receiptRejected', message: getErrorMessage(error) };
   }
 }
@@ -38,8 +38,8 @@ export function useCheckout() {
   // A second tap can arrive before the button has rendered as busy.
   const isLocked = useRef(false);
 
-  async function runStoreOperation(
-    status: 'purchasing' | 'restoring',
+  async function runOperation(
+    status: 'purchasing' | 'restoring' | 'activating',
     operation: () => Promise<CheckoutState>,
   ) {
     if (isLocked.current) {
@@ -60,7 +60,11 @@ export function useCheckout() {
   return {
     state,
     purchase: (productId: string) =>
-      runStoreOperation('purchasing', () => purchaseProduct(billing, productId)),
-    restore: () => runStoreOperation('restoring', () => restorePurchase(billing)),
+      runOperation('purchasing', () => purchaseProduct(billing, productId)),
+    // Asking the store again could fail, which would offer a second purchase to a user who has paid.
+    restore: () =>
+      state.status === 'activationFailed'
+        ? runOperation('activating', () => activateReceipt(state.receipt))
+        : runOperation('restoring', () => restorePurchase(billing)),
   };
 }

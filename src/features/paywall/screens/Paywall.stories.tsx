@@ -36,7 +36,11 @@ export const Cancelled: Story = { args: { checkout: { status: 'cancelled' } } };
 
 export const PurchaseFailed: Story = { args: { checkout: { status: 'purchaseFailed' } } };
 
-export const ActivationFailed: Story = { args: { checkout: { status: 'activationFailed' } } };
+export const ActivationFailed: Story = {
+  args: { checkout: { status: 'activationFailed', receipt: 'receipt' } },
+};
+
+export const Activating: Story = { args: { checkout: { status: 'activating' } } };
 
 export const NothingToRestore: Story = { args: { checkout: { status: 'nothingToRestore' } } };
 

@@ -1,7 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { getPlans } from '../../../api/generated';
-import { SkyStatusBar } from '../../../components/SkyStatusBar';
 import { showToast } from '../../../components/ui';
 import { useUserRefresh } from '../../../hooks/useUserRefresh';
 import { useServices } from '../../../services';
@@ -38,18 +37,15 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   useEffect(() => () => reportPaywallOutcome(hasUpgraded.current), []);
 
   return (
-    <>
-      <SkyStatusBar />
-      <PaywallView
-        reason={route.params?.reason}
-        proStatus={proStatus}
-        plans={plans}
-        offer={offer}
-        checkout={checkout.state}
-        onPurchase={checkout.purchase}
-        onRestore={checkout.restore}
-        onClose={navigation.goBack}
-      />
-    </>
+    <PaywallView
+      reason={route.params?.reason}
+      proStatus={proStatus}
+      plans={plans}
+      offer={offer}
+      checkout={checkout.state}
+      onPurchase={checkout.purchase}
+      onRestore={checkout.restore}
+      onClose={navigation.goBack}
+    />
   );
 }

@@ -1,17 +1,23 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { useState } from 'react';
 import type { PlanCatalog } from '../../../api/generated';
-import { Banner, Button, Column, Screen, ScreenHeader, Text } from '../../../components/ui';
+import { SkyHero, SkyScreen } from '../../../components/SkyScreen';
+import { Banner, Button, Column, ScreenHeader, Text } from '../../../components/ui';
 import { CheckoutNotice } from '../components/CheckoutNotice';
 import { OfferNotice } from '../components/OfferNotice';
 import { ProductPicker, ProductPickerSkeleton } from '../components/ProductPicker';
 import { ProFeatureList } from '../components/ProFeatureList';
 import type { CheckoutState } from '../hooks/useCheckout';
 import type { Offer } from '../hooks/useOffer';
-import { Body, Headline, Hero } from './PaywallScreen.styles';
+import { Body, Headline } from './PaywallScreen.styles';
 
 /** A second purchase in these states could charge the user twice. */
-const STATUSES_WITHOUT_OFFER: CheckoutState['status'][] = ['pending', 'activationFailed'];
+const STATUSES_WITHOUT_OFFER: CheckoutState['status'][] = [
+  'pending',
+  'activationFailed',
+  'activating',
+];
+const BUSY_STATUSES: CheckoutState['status'][] = ['purchasing', 'restoring', 'activating'];
 
 interface PaywallViewProps {
   reason?: string;
@@ -38,7 +44,7 @@ export function PaywallView({
   const { status } = checkout;
   const restoreAction = {
     label: status === 'restoring' ? 'Restoring…' : 'Restore',
-    disabled: status === 'restoring' || status === 'purchasing',
+    disabled: BUSY_STATUSES.includes(status),
     onPress: onRestore,
   };
   const [selectedProductId, setSelectedProductId] = useState<string>();
@@ -67,9 +73,13 @@ export function PaywallView({
   );
 
   return (
-    <Screen background="surface" padded={false} footer={footer}>
-      <Hero sky="golden" ridgeHeight={10} sceneryScale={0.7}>
+    <SkyScreen
+      header={
         <ScreenHeader onSky action={proStatus ? undefined : restoreAction} onClose={onClose} />
+      }
+      footer={footer}
+    >
+      <SkyHero showSun ridgeHeight={10} sceneryScale={0.7}>
         <Headline>
           <Text role="heading" variant="largeTitle" color="onSky">
             Sunslate Pro
@@ -78,7 +88,7 @@ export function PaywallView({
             {reason}
           </Text>
         </Headline>
-      </Hero>
+      </SkyHero>
       <Body>
         {proStatus && (
           <Banner
@@ -103,6 +113,6 @@ export function PaywallView({
           </Column>
         )}
       </Body>
-    </Screen>
+    </SkyScreen>
   );
 }

@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import styled from 'styled-components/native';
-import { Sky } from '../../../components/Sky';
+import { SkyCard } from '../../../components/SkyCard';
 import { Column, Icon, Row, Text, Touchable } from '../../../components/ui';
 
 interface PlanCardProps {
@@ -29,7 +29,6 @@ export function PlanCard({ proStatus, onPress }: PlanCardProps) {
   );
 }
 
-const Backdrop = styled(Sky)`
+const Backdrop = styled(SkyCard)`
   padding: 14px ${({ theme }) => theme.spacing.lg}px 42px;
-  border-radius: ${({ theme }) => theme.radii.card}px;
 `;

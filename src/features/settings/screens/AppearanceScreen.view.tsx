@@ -37,7 +37,6 @@ function ThemeList({ themeNames, selectedThemeName, isLocked, onSelect }: ThemeL
           key={themeName}
           role="radio"
           aria-checked={themeName === selectedThemeName}
-          accessibilityHint={isLocked ? 'Needs Sunslate Pro' : undefined}
           leading={<ThemeThumbnail themeName={themeName} />}
           title={THEME_OPTIONS[themeName].label}
           subtitle={THEME_OPTIONS[themeName].description}

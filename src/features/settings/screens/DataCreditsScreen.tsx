@@ -10,11 +10,13 @@ import {
   ScreenHeader,
   SectionTitle,
   Text,
+  useIsStacked,
 } from '../../../components/ui';
 import { DATA_CREDIT_SECTIONS } from '../dataCredits';
 
 export function DataCreditsScreen() {
   const navigation = useNavigation();
+  const isStacked = useIsStacked();
   return (
     <Screen header={<ScreenHeader title="Data Credits" onBack={navigation.goBack} />}>
       <Text variant="small" color="textMuted">
@@ -32,7 +34,7 @@ export function DataCreditsScreen() {
                 title={name}
                 subtitle={detail}
                 accessory="none"
-                trailing={<Icon icon={ExternalLink} size={16} />}
+                trailing={!isStacked && <Icon icon={ExternalLink} size={16} />}
                 onPress={() => Linking.openURL(url)}
               />
             ))}

@@ -6,8 +6,9 @@ import { useState } from 'react';
 import { FailureBanner } from '../../../components/FailureBanner';
 import { IconList, type IconListItem } from '../../../components/IconList';
 import { PageIntro } from '../../../components/PageIntro';
-import { Button, Card, Dialog, Screen, ScreenHeader } from '../../../components/ui';
+import { Button, Card, Screen, ScreenHeader } from '../../../components/ui';
 import type { Submission } from '../../../hooks/useSubmission';
+import { DeleteAccountDialog } from '../components/DeleteAccountDialog';
 
 const CONSEQUENCES: IconListItem[] = [
   {
@@ -67,13 +68,8 @@ export function DeleteAccountView({ email, submission, onBack }: DeleteAccountVi
       <Card>
         <IconList items={CONSEQUENCES} tone="danger" />
       </Card>
-      <Dialog
-        destructive
+      <DeleteAccountDialog
         visible={isConfirming}
-        title="Delete for good?"
-        message="Boards you own are deleted, and your shoots on other boards pass to their owners. This can’t be undone."
-        confirmLabel="Delete everything"
-        cancelLabel="Keep my account"
         onConfirm={confirmDeletion}
         onCancel={() => setIsConfirming(false)}
       />

@@ -3,6 +3,7 @@ import { LONG_TEXT } from '../../../../dev/fixtures/longText';
 import { noop } from '../../../../dev/fixtures/noop';
 import { buildUser } from '../../../../dev/fixtures/user';
 import { SignOutDialog } from '../components/SignOutDialog';
+import { UnitsSheet } from '../components/UnitsSheet';
 import { SettingsView } from './SettingsScreen.view';
 
 const meta = {
@@ -31,6 +32,24 @@ export const ProWithLongName: Story = {
     }),
     proStatus: 'Active until Oct 12, 2028',
   },
+};
+
+export const Units: Story = {
+  render: args => (
+    <>
+      <SettingsView {...args} />
+      <UnitsSheet visible value={args.user.units} onSelect={noop} onClose={noop} />
+    </>
+  ),
+};
+
+export const SignOut: Story = {
+  render: args => (
+    <>
+      <SettingsView {...args} />
+      <SignOutDialog visible unsyncedEditCount={0} onConfirm={noop} onCancel={noop} />
+    </>
+  ),
 };
 
 export const SignOutWithUnsyncedEdits: Story = {

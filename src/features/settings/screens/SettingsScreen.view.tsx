@@ -18,18 +18,14 @@ import {
   IconTile,
   ListGroup,
   ListRow,
-  OptionSheet,
   Screen,
   ScreenHeader,
   SectionTitle,
+  useIsStacked,
 } from '../../../components/ui';
 import { PlanCard } from '../components/PlanCard';
+import { UNIT_OPTIONS, UnitsSheet } from '../components/UnitsSheet';
 import { THEME_OPTIONS } from '../themeOptions';
-
-const UNIT_OPTIONS = {
-  metric: { value: 'metric', label: 'Metric', description: '°C, km/h, millimetres, metres' },
-  imperial: { value: 'imperial', label: 'Imperial', description: '°F, mph, inches, feet' },
-} as const;
 
 /** The screens that a row opens. */
 type SettingsRouteName =
@@ -63,13 +59,14 @@ export function SettingsView({
   onChangeUnits,
   onSignOut,
 }: SettingsViewProps) {
+  const isStacked = useIsStacked();
   const [isUnitSheetOpen, setIsUnitSheetOpen] = useState(false);
 
   return (
     <Screen header={<ScreenHeader large title="Settings" />}>
       <ListGroup>
         <ListRow
-          leading={<IconTile icon={UserRound} />}
+          leading={!isStacked && <IconTile icon={UserRound} />}
           truncate
           title={user.displayName}
           subtitle={user.email}
@@ -120,6 +117,7 @@ export function SettingsView({
         <ListRow icon={Database} title="Data Credits" onPress={() => onOpen('DataCredits')} />
       </ListGroup>
 
+      <SectionTitle title="Your account" />
       <ListGroup>
         <ListRow icon={LogOut} title="Sign out" accessory="none" onPress={onSignOut} />
         <ListRow
@@ -130,10 +128,8 @@ export function SettingsView({
         />
       </ListGroup>
 
-      <OptionSheet
+      <UnitsSheet
         visible={isUnitSheetOpen}
-        title="Units"
-        options={Object.values(UNIT_OPTIONS)}
         value={user.units}
         onSelect={onChangeUnits}
         onClose={() => setIsUnitSheetOpen(false)}

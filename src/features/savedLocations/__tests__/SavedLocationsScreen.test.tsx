@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import { buildForecast, FORECAST_NOW } from '../../../../dev/fixtures/forecast';
 import { bakerBeach, mountTamalpais } from '../../../../dev/fixtures/locations';
 import { buildUserPreferences } from '../../../../dev/fixtures/preferences';
@@ -68,6 +69,19 @@ test('Compare draws a row while another is still loading', async () => {
   expect(screen.getAllByLabelText(/^Baker Beach, .*: score/)).toHaveLength(7);
   expect(screen.getByLabelText('Loading Mount Tamalpais')).toBeOnTheScreen();
 });
+
+test.each(['list', 'compare'] as const)(
+  'pulling down the %s view reloads the locations',
+  async view => {
+    const requests = await renderScreen({ view });
+
+    fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+    await waitFor(() =>
+      expect(requests.filter(({ route }) => route === 'GET /locations')).toHaveLength(2),
+    );
+  },
+);
 
 test('an accessibility action moves a location before the server answers', async () => {
   const requests = await renderScreen();

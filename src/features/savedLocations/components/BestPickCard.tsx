@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import styled from 'styled-components/native';
 import { Sky } from '../../../components/Sky';
-import { Column, joinPhrases, Row, Text, Touchable } from '../../../components/ui';
+import { Column, joinPhrases, Row, Text, Touchable, useIsStacked } from '../../../components/ui';
 import { getHints, WARNING_LABELS } from '../../../domain/scoring';
 import { formatDayLabel, formatUpdatedAgo, getLocalDate } from '../../../domain/time';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -31,6 +31,7 @@ function describeConditions({ row, peak }: BestPick, now: number): string | unde
 export function BestPickCard({ pick, now, onPress }: BestPickCardProps) {
   // The ridge grows with the details, which would be unreadable on the bright horizon.
   const [detailsHeight, setDetailsHeight] = useState(DETAILS_LINE_HEIGHT);
+  const isStacked = useIsStacked();
   const { row, peak } = pick;
   const { name, timezone } = row.location;
   const { formatTimeRange, formatZoneLabel } = useFormatters(timezone);
@@ -46,6 +47,11 @@ export function BestPickCard({ pick, now, onPress }: BestPickCardProps) {
     describeConditions(pick, now),
   ];
   const isMuted = Boolean(row.staleFetchedAt ?? peak.warning);
+  const title = (
+    <Text variant="title" color="onSky" numberOfLines={2}>
+      {name}
+    </Text>
+  );
 
   return (
     <Touchable onPress={onPress}>
@@ -54,19 +60,20 @@ export function BestPickCard({ pick, now, onPress }: BestPickCardProps) {
         ridgeHeight={detailsHeight + RIDGE_PADDING}
         sceneryScale={0.5}
       >
-        <Row gap="md" align="flex-start">
-          <Column flex gap="xs">
-            <Text variant="caption" weight="semibold" color="onSky">
-              {peak.recommendedRange ? 'Best this week' : 'No window this week. Closest:'}
+        <Column>
+          <Row gap="md" align={isStacked ? 'center' : 'flex-start'}>
+            <Column flex gap="xs">
+              <Text variant="caption" weight="semibold" color="onSky">
+                {peak.recommendedRange ? 'Best this week' : 'No window this week. Closest:'}
+              </Text>
+              {!isStacked && title}
+            </Column>
+            <Text variant="display" color="onSky">
+              {peak.score}
             </Text>
-            <Text variant="title" color="onSky" numberOfLines={2}>
-              {name}
-            </Text>
-          </Column>
-          <Text variant="display" color="onSky">
-            {peak.score}
-          </Text>
-        </Row>
+          </Row>
+          {isStacked && title}
+        </Column>
         <Text
           variant="small"
           weight="medium"

@@ -6,7 +6,9 @@ import type { Formatters } from '../../../hooks/useFormatters';
 import type { ColorName } from '../../../theme';
 import type { DayCell } from '../dayCells';
 import { describePeak } from '../describePeak';
-import { GRID_MAX_FONT_SCALE } from './WeekdayLabels';
+
+/** Beyond this, "100" would have to shrink to far below the size of the scores beside it. */
+const MAX_FONT_SCALE = 1.6;
 
 interface CompareCellProps {
   cell: DayCell;
@@ -38,14 +40,17 @@ export function CompareCell({
         <Text
           variant="label"
           weight="bold"
+          align="center"
           color={isSolid ? 'onSolid' : tone}
-          maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
           {peak?.score ?? '–'}
         </Text>
         {peak?.warning && (
           <Corner>
-            <Icon icon={TriangleAlert} size={11} color={tone} />
+            <Icon fixed icon={TriangleAlert} size={11} color={tone} />
           </Corner>
         )}
       </Tile>
@@ -60,9 +65,10 @@ const Target = styled(Touchable)`
 `;
 
 const Tile = styled.View<{ $fill: ColorName }>`
-  height: ${({ theme }) => theme.sizes.touchTarget}px;
-  align-items: center;
+  min-height: ${({ theme }) => theme.sizes.touchTarget}px;
+  flex-grow: 1;
   justify-content: center;
+  padding: ${({ theme }) => theme.spacing.md}px 2px;
   border-radius: ${({ theme }) => theme.radii.badge}px;
   background-color: ${({ theme, $fill }) => theme.colors[$fill]};
 `;

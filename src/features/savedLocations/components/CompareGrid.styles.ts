@@ -55,7 +55,7 @@ export const PageMargins = styled.View`
   padding: 0 ${({ theme }) => theme.spacing.lg}px;
 `;
 
-export const Summary = styled(PageMargins)`
+export const Summary = styled.View`
   gap: ${({ theme }) => theme.spacing.md}px;
   margin-bottom: ${({ theme }) => theme.spacing.md}px;
 `;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { SectionList, useWindowDimensions } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import type { Location } from '../../../api/generated';
-import { Banner, Skeleton, SkeletonBlock } from '../../../components/ui';
+import { Banner, RefreshControl, Skeleton, SkeletonBlock } from '../../../components/ui';
 import { getLocalDate } from '../../../domain/time';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { findBestPick, type ComparisonRow } from '../comparison';
@@ -23,6 +23,7 @@ interface CompareGridProps {
   now: number;
   /** A remark about the scores, shown under the best pick. */
   note?: string;
+  header: ReactElement;
   footer: ReactElement;
   isRefreshing: boolean;
   onRefresh: () => void;
@@ -37,6 +38,7 @@ export function CompareGrid({
   rows,
   now,
   note,
+  header,
   footer,
   isRefreshing,
   onRefresh,
@@ -58,24 +60,26 @@ export function CompareGrid({
         keyExtractor={row => row.location.id}
         windowSize={WINDOW_SIZE}
         showsVerticalScrollIndicator={false}
-        refreshing={isRefreshing}
-        onRefresh={onRefresh}
+        refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />}
         ListHeaderComponent={
-          <Summary>
-            {pick && (
-              <BestPickCard
-                pick={pick}
-                now={now}
-                onPress={() => onOpenDay(pick.row.location, pick.date)}
-              />
-            )}
-            {!pick && isLoading && (
-              <Skeleton label="Finding the best pick">
-                <SkeletonBlock height={BEST_PICK_HEIGHT} radius={radii.card} />
-              </Skeleton>
-            )}
-            {note ? <Banner message={note} /> : null}
-          </Summary>
+          <PageMargins>
+            {header}
+            <Summary>
+              {pick && (
+                <BestPickCard
+                  pick={pick}
+                  now={now}
+                  onPress={() => onOpenDay(pick.row.location, pick.date)}
+                />
+              )}
+              {!pick && isLoading && (
+                <Skeleton label="Finding the best pick">
+                  <SkeletonBlock height={BEST_PICK_HEIGHT} radius={radii.card} />
+                </Skeleton>
+              )}
+              {note ? <Banner message={note} /> : null}
+            </Summary>
+          </PageMargins>
         }
         renderSectionHeader={() => (
           <StickyArea>

@@ -37,7 +37,7 @@ function CompareRowContent({
   return (
     <CardRow $isLast={isLast} $isInset={isInset}>
       <Inset>
-        <Text role="heading" variant="label" numberOfLines={1}>
+        <Text role="heading" variant="label" numberOfLines={2}>
           {location.name}
         </Text>
         <RowCaption timezone={location.timezone} staleFetchedAt={staleFetchedAt} now={now} />
@@ -46,7 +46,7 @@ function CompareRowContent({
         <WeekdayLabels firstDate={firstDate} today={getLocalDate(now, location.timezone)} />
       )}
       {cells ? (
-        <Row>
+        <Row align="stretch">
           {cells.map(cell => (
             <CompareCell
               key={cell.date}

@@ -34,6 +34,23 @@ interface LightFilterChipProps {
   onChange: (filter: LightFilter) => void;
 }
 
+export function LightFilterSheet({
+  filter,
+  onChange,
+  onClose,
+}: LightFilterChipProps & { onClose: () => void }) {
+  return (
+    <OptionSheet
+      visible
+      title="Compare by"
+      options={Object.values(OPTIONS)}
+      value={filter}
+      onSelect={onChange}
+      onClose={onClose}
+    />
+  );
+}
+
 export function LightFilterChip({ filter, onChange }: LightFilterChipProps) {
   const [isOpen, setIsOpen] = useState(false);
   const { label } = OPTIONS[filter];
@@ -45,14 +62,9 @@ export function LightFilterChip({ filter, onChange }: LightFilterChipProps) {
         trailingIcon={ChevronDown}
         onPress={() => setIsOpen(true)}
       />
-      <OptionSheet
-        visible={isOpen}
-        title="Compare by"
-        options={Object.values(OPTIONS)}
-        value={filter}
-        onSelect={onChange}
-        onClose={() => setIsOpen(false)}
-      />
+      {isOpen && (
+        <LightFilterSheet filter={filter} onChange={onChange} onClose={() => setIsOpen(false)} />
+      )}
     </>
   );
 }

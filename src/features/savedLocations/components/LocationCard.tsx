@@ -4,6 +4,7 @@ import { useReorderableDrag } from 'react-native-reorderable-list';
 import styled from 'styled-components/native';
 import type { Location } from '../../../api/generated';
 import {
+  AdaptiveRow,
   Card,
   Column,
   IconButton,
@@ -72,7 +73,7 @@ export function LocationCard({
         onPress={() => onOpen(location)}
       >
         <Column flex={!isStacked}>
-          <Text variant="heading" numberOfLines={2}>
+          <Text variant="heading" numberOfLines={isStacked ? 3 : 2}>
             {location.name}
           </Text>
           <Text variant="small" color="textMuted">
@@ -86,24 +87,26 @@ export function LocationCard({
           <SkeletonBlock width={42} height={30} />
         )}
       </Summary>
-      <IconButton
-        icon={Ellipsis}
-        label={`Edit ${location.name}`}
-        color="textMuted"
-        onPress={() => onOpenMenu(location)}
-      />
-      <IconButton
-        icon={GripVertical}
-        label={`Drag to reorder ${location.name}`}
-        color="textMuted"
-        // A screen reader reorders with the row's actions instead.
-        accessibilityElementsHidden
-        importantForAccessibility="no-hide-descendants"
-        onPressIn={() => {
-          haptics.playFeedback('selection');
-          startDrag();
-        }}
-      />
+      <AdaptiveRow>
+        <IconButton
+          icon={Ellipsis}
+          label={`Edit ${location.name}`}
+          color="textMuted"
+          onPress={() => onOpenMenu(location)}
+        />
+        <IconButton
+          icon={GripVertical}
+          label={`Drag to reorder ${location.name}`}
+          color="textMuted"
+          // A screen reader reorders with the row's actions instead.
+          accessibilityElementsHidden
+          importantForAccessibility="no-hide-descendants"
+          onPressIn={() => {
+            haptics.playFeedback('selection');
+            startDrag();
+          }}
+        />
+      </AdaptiveRow>
     </Container>
   );
 }

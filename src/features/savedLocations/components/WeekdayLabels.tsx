@@ -1,25 +1,32 @@
-import { Column, Row, Text } from '../../../components/ui';
+import { Column, Row, Text, useIsStacked } from '../../../components/ui';
 import { formatDate } from '../../../domain/time';
 import { listWeekDates } from '../comparison';
 
-/** Seven columns leave no room for larger text on a 320 pt screen. */
-export const GRID_MAX_FONT_SCALE = 1.15;
-
 export function WeekdayLabels({ firstDate, today }: { firstDate: string; today: string }) {
+  const isStacked = useIsStacked();
+
+  function formatLabel(date: string): string {
+    const weekday = formatDate(date, 'weekday');
+    // With large text, a column has room for two letters.
+    if (isStacked) {
+      return weekday.slice(0, 2);
+    }
+    return date === today ? 'Today' : weekday;
+  }
+
   return (
     <Row aria-hidden>
       {listWeekDates(firstDate).map(date => (
         <Column key={date} flex>
           <Text
             variant="caption"
-            weight="semibold"
-            color="textMuted"
+            weight={date === today ? 'bold' : 'semibold'}
+            color={date === today ? 'text' : 'textMuted'}
             align="center"
             numberOfLines={1}
             adjustsFontSizeToFit
-            maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
           >
-            {date === today ? 'Today' : formatDate(date, 'weekday')}
+            {formatLabel(date)}
           </Text>
         </Column>
       ))}

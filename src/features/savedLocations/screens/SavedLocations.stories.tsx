@@ -11,6 +11,7 @@ import { noop } from '../../../../dev/fixtures/noop';
 import { HOUR_MS } from '../../../domain/time';
 import { buildRows } from '../comparison';
 import { DeleteLocationDialog } from '../components/DeleteLocationDialog';
+import { LightFilterSheet } from '../components/LightFilterChip';
 import { LocationMenu } from '../components/LocationMenu';
 import { RenameLocationDialog } from '../components/RenameLocationDialog';
 import type { LightFilter } from '../dayCells';
@@ -48,6 +49,7 @@ const worldRows = buildSampleRows({
   ],
 });
 const staleRows = buildSampleRows({ fetchedAt: FORECAST_NOW - 8 * HOUR_MS });
+const longNameLocation = { ...bakerBeach, name: LONG_TEXT.placeName };
 const errorMessage = 'The server took too long to answer. Try again.';
 
 function limitLoadedForecasts(forecastCount: number, hasFailed: boolean) {
@@ -98,6 +100,7 @@ export const Offline: Story = { args: { rows: [], errorMessage, isOnline: false 
 
 export const Compare: Story = { args: { mode: 'compare' } };
 export const CompareAcrossZones: Story = { args: { mode: 'compare', rows: worldRows.slice(1) } };
+export const CompareLongName: Story = { args: { mode: 'compare', rows: worldRows.slice(2) } };
 export const CompareArriving: Story = {
   args: { mode: 'compare', rows: limitLoadedForecasts(2, false) },
 };
@@ -112,6 +115,10 @@ export const CompareNights: Story = {
 
 export const CompareAstro: Story = {
   args: { mode: 'compare', rows: buildSampleRows({ profile: ASTRO_PROFILE }) },
+};
+
+export const LightFilters: Story = {
+  render: () => <LightFilterSheet filter="sunset" onChange={noop} onClose={noop} />,
 };
 
 export const Menu: Story = {
@@ -130,12 +137,14 @@ export const Rename: Story = {
   render: () => <RenameLocationDialog location={bakerBeach} onClose={noop} />,
 };
 
+export const RenameLongName: Story = {
+  render: () => <RenameLocationDialog location={longNameLocation} onClose={noop} />,
+};
+
 export const Delete: Story = {
   render: () => <DeleteLocationDialog location={bakerBeach} onClose={noop} />,
 };
 
 export const DeleteLongName: Story = {
-  render: () => (
-    <DeleteLocationDialog location={{ ...bakerBeach, name: LONG_TEXT.placeName }} onClose={noop} />
-  ),
+  render: () => <DeleteLocationDialog location={longNameLocation} onClose={noop} />,
 };

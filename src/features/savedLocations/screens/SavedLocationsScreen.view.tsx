@@ -1,13 +1,10 @@
-import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import Plus from 'lucide-react-native/icons/plus';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Attribution as AttributionSource, Location } from '../../../api/generated';
 import { PendingList } from '../../../components/PendingList';
 import {
   Attribution,
-  Banner,
   Chip,
   EmptyState,
   IconButton,
@@ -18,6 +15,7 @@ import {
 } from '../../../components/ui';
 import type { ComparisonRow } from '../comparison';
 import { CompareGrid } from '../components/CompareGrid';
+import { ConnectionBanner } from '../components/ConnectionBanner';
 import { LightFilterChip } from '../components/LightFilterChip';
 import type { LocationHandlers } from '../components/LocationCard';
 import { LocationList } from '../components/LocationList';
@@ -101,14 +99,18 @@ function Locations(props: SavedLocationsViewProps) {
       <Text variant="caption" color="textMuted" align="center">
         {mode === 'list'
           ? 'Best scores for the rest of today.'
-          : 'A filled score is that location’s best day.\nTap any score for its hours.'}
+          : 'A filled score is that location’s best day, and a triangle marks a warning. Tap any score for its hours.'}
       </Text>
       <Attribution sources={props.attributions} />
     </Footer>
   );
+  const header = (
+    <ConnectionBanner isOnline={isOnline} errorMessage={errorMessage} onRetry={onRefresh} />
+  );
+  const listProps = { rows, now, header, footer, isRefreshing: props.isRefreshing, onRefresh };
   return (
     <>
-      <Row wrap justify="space-between">
+      <Row wrap gap="xs" justify="space-between">
         <Row role="radiogroup" aria-label="View" gap="sm">
           <Chip
             role="radio"
@@ -134,29 +136,10 @@ function Locations(props: SavedLocationsViewProps) {
         )}
       </Row>
 
-      {!isOnline && (
-        <Banner
-          tone="neutral"
-          icon={WifiOff}
-          title="Offline"
-          message="Showing the last forecasts received."
-        />
-      )}
-      {isOnline && errorMessage ? (
-        <Banner
-          tone="warning"
-          icon={CloudAlert}
-          message={errorMessage}
-          action={{ label: 'Retry', onPress: onRefresh }}
-        />
-      ) : null}
-
       <ListArea $bottomInset={insets.bottom}>
         {mode === 'list' ? (
           <LocationList
-            rows={rows}
-            now={now}
-            footer={footer}
+            {...listProps}
             onOpen={props.onOpen}
             onOpenMenu={props.onOpenMenu}
             onAction={props.onAction}
@@ -164,12 +147,8 @@ function Locations(props: SavedLocationsViewProps) {
           />
         ) : (
           <CompareGrid
-            rows={rows}
-            now={now}
+            {...listProps}
             note={filter === 'night' && !props.scoresNightLight ? NIGHT_NOTE : undefined}
-            footer={footer}
-            isRefreshing={props.isRefreshing}
-            onRefresh={onRefresh}
             onOpenDay={props.onOpenDay}
           />
         )}

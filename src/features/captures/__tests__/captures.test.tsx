@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent, within } from '@testing-library/react-native';
 import { fakeViewCapture } from '../../../../dev/fakes/viewCapture';
 import { buildCapture } from '../../../../dev/fixtures/captures';
 import { buildShoot } from '../../../../dev/fixtures/shoots';
@@ -26,6 +26,11 @@ async function openStoredCapture(shoots = [buildShoot(schedule)]) {
     services: { viewCapture },
   });
   await pressButton('Capture of Baker Beach, Oct 14 · Sunset');
+}
+
+/** A closed sheet stays mounted in Jest, where its exit animation never ends. */
+function withinLastSheet(title: string) {
+  return within(screen.getAllByLabelText(title).at(-1) ?? screen.root);
 }
 
 beforeEach(async () => {
@@ -74,6 +79,22 @@ test('a failed upload shows its cause and keeps the capture', async () => {
 
   expect(await screen.findByText(/^No connection/)).toBeOnTheScreen();
   expect(await readStoredImage(capture.id)).toBe(IMAGE_URI);
+});
+
+test('a failed upload is not shown again in the next attempt', async () => {
+  await openStoredCapture();
+  await pressButton('Attach to a shoot');
+  await pressButton(/Engagement session/);
+  await screen.findByText('Not attached');
+
+  await userEvent.press(
+    withinLastSheet('Attach to a shoot').getByRole('button', { name: 'Close' }),
+  );
+  await userEvent.press(
+    withinLastSheet('Baker Beach').getByRole('button', { name: 'Attach to a shoot' }),
+  );
+
+  expect(withinLastSheet('Attach to a shoot').queryByText('Not attached')).toBeNull();
 });
 
 test('deleting the last capture shows the empty state', async () => {

@@ -1,5 +1,5 @@
 import styled from 'styled-components/native';
-import { Row, Text, Touchable, useWidthClass } from '../../../components/ui';
+import { joinPhrases, Row, Text, Touchable, useWidthClass } from '../../../components/ui';
 import type { CaptureItem } from '../hooks/useCaptureItems';
 import { CaptureImage } from './CaptureImage';
 
@@ -24,11 +24,11 @@ export function CaptureGrid({ items, disabled, onSelect }: CaptureGridProps) {
           onPress={() => onSelect(item)}
         >
           <CaptureImage imageUri={item.imageUri} height={THUMBNAIL_HEIGHT} isThumbnail />
-          <Name variant="caption" weight="semibold" numberOfLines={1}>
+          <Name variant="caption" weight="semibold" numberOfLines={2}>
             {item.capture.locationName}
           </Name>
           <Text variant="caption" color="textMuted">
-            {item.timeLabel}
+            {joinPhrases(item.timeLabel)}
           </Text>
         </Cell>
       ))}

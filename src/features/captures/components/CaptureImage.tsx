@@ -8,7 +8,7 @@ import type { CaptureItem } from '../hooks/useCaptureItems';
 interface CaptureImageProps {
   imageUri: CaptureItem['imageUri'];
   height: number;
-  /** A thumbnail is cropped and takes the theme's tint. */
+  /** A thumbnail is cropped to fill its frame. */
   isThumbnail?: boolean;
 }
 
@@ -28,7 +28,7 @@ export function CaptureImage({ imageUri, height, isThumbnail }: CaptureImageProp
           style={StyleSheet.absoluteFill}
         />
       ) : null}
-      {isThumbnail && imageUri ? <ThemeTint /> : null}
+      {imageUri ? <ThemeTint /> : null}
     </Frame>
   );
 }

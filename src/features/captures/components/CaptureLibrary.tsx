@@ -1,32 +1,54 @@
 import { useNavigation } from '@react-navigation/native';
-import Paperclip from 'lucide-react-native/icons/paperclip';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import type { Shoot } from '../../../api/generated';
-import { ConfirmRequestDialog } from '../../../components/ConfirmRequestDialog';
-import { Button, Column, IconButton, Row } from '../../../components/ui';
+import type { ScoutCapture, Shoot } from '../../../api/generated';
 import { isShootActive } from '../../../domain/shoots';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useNow } from '../../../hooks/useNow';
 import { useAttachCapture } from '../hooks/useAttachCapture';
 import { useStoredCaptureItems } from '../hooks/useCaptureItems';
 import { deleteStoredCapture } from '../useCaptureStore';
+import { DeleteCaptureDialog } from './CaptureDialogs';
 import { CaptureListSheet } from './CaptureListSheet';
 import { CaptureSheet } from './CaptureSheet';
 import { ShootPickerSheet } from './ShootPickerSheet';
+import { StoredCaptureActions } from './StoredCaptureActions';
 
 type Selection = { captureId: string; step: 'view' | 'attach' | 'delete' };
 
+interface AttachCaptureSheetProps {
+  capture: ScoutCapture;
+  shoots: Shoot[];
+  /** Called after attaching, and before leaving to plan a shoot. */
+  onFinish: () => void;
+  onCancel: () => void;
+}
+
+function AttachCaptureSheet({ capture, shoots, onFinish, onCancel }: AttachCaptureSheetProps) {
+  const navigation = useNavigation();
+  const now = useNow();
+  const upload = useAttachCapture(onFinish);
+  return (
+    <ShootPickerSheet
+      shoots={shoots
+        .filter(shoot => shoot.canEdit && isShootActive(shoot, now))
+        .sort((first, second) => Date.parse(first.start) - Date.parse(second.start))}
+      upload={upload}
+      onSelect={shoot => upload.submit({ capture, shootId: shoot.id })}
+      onPlanShoot={() => {
+        onFinish();
+        navigation.navigate('ShootEditor');
+      }}
+      onClose={onCancel}
+    />
+  );
+}
+
 /** The sheets in which the user views, deletes and attaches this phone's captures. */
 export function CaptureLibrary({ shoots, onClose }: { shoots: Shoot[]; onClose: () => void }) {
-  const navigation = useNavigation();
   const { id: userId } = useCurrentUser();
-  const now = useNow();
   const items = useStoredCaptureItems();
-  const upload = useAttachCapture(onClose);
   const [selection, setSelection] = useState<Selection>();
   const item = items.find(({ capture }) => capture.id === selection?.captureId);
-  const showList = () => setSelection(undefined);
 
   if (!selection || !item) {
     return (
@@ -40,31 +62,24 @@ export function CaptureLibrary({ shoots, onClose }: { shoots: Shoot[]; onClose: 
     );
   }
 
+  const showStep = (step: Selection['step']) => setSelection({ ...selection, step });
+
   if (selection.step === 'attach') {
     return (
-      <ShootPickerSheet
-        shoots={shoots
-          .filter(shoot => shoot.canEdit && isShootActive(shoot, now))
-          .sort((a, b) => Date.parse(a.start) - Date.parse(b.start))}
-        upload={upload}
-        onSelect={shoot => upload.submit({ capture: item.capture, shootId: shoot.id })}
-        onPlanShoot={() => {
-          onClose();
-          navigation.navigate('ShootEditor');
-        }}
-        onClose={showList}
+      <AttachCaptureSheet
+        capture={item.capture}
+        shoots={shoots}
+        onFinish={onClose}
+        onCancel={() => showStep('view')}
       />
     );
   }
 
   if (selection.step === 'delete') {
     return (
-      <ConfirmRequestDialog
-        title="Delete this capture?"
-        message="It stays in your photo library and on any shoot you attached it to."
-        confirmLabel="Delete"
+      <DeleteCaptureDialog
         onConfirm={() => deleteStoredCapture(userId, selection.captureId)}
-        onClose={showList}
+        onClose={() => showStep('view')}
       />
     );
   }
@@ -73,23 +88,12 @@ export function CaptureLibrary({ shoots, onClose }: { shoots: Shoot[]; onClose: 
     <CaptureSheet
       item={item}
       footer={
-        <Row gap="sm">
-          <IconButton
-            icon={Trash}
-            label="Delete capture"
-            color="danger"
-            onPress={() => setSelection({ ...selection, step: 'delete' })}
-          />
-          <Column flex>
-            <Button
-              label="Attach to a shoot"
-              icon={Paperclip}
-              onPress={() => setSelection({ ...selection, step: 'attach' })}
-            />
-          </Column>
-        </Row>
+        <StoredCaptureActions
+          onDelete={() => showStep('delete')}
+          onAttach={() => showStep('attach')}
+        />
       }
-      onClose={showList}
+      onClose={() => setSelection(undefined)}
     />
   );
 }

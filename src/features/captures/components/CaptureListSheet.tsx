@@ -1,9 +1,9 @@
 import Aperture from 'lucide-react-native/icons/aperture';
-import { EmptyState, Sheet, Text, type Action } from '../../../components/ui';
+import { EmptyState, Text, type Action } from '../../../components/ui';
 import type { CaptureItem } from '../hooks/useCaptureItems';
 import { MAX_STORED_CAPTURES } from '../useCaptureStore';
 import { CaptureGrid } from './CaptureGrid';
-import { UploadStatus, type UploadState } from './UploadStatus';
+import { UploadSheet, type UploadState } from './UploadSheet';
 
 interface CaptureListSheetProps {
   title: string;
@@ -23,7 +23,7 @@ export function CaptureListSheet({
   ...sheetProps
 }: CaptureListSheetProps) {
   return (
-    <Sheet visible {...sheetProps}>
+    <UploadSheet upload={upload} {...sheetProps}>
       {items.length === 0 ? (
         <EmptyState
           icon={Aperture}
@@ -33,7 +33,6 @@ export function CaptureListSheet({
         />
       ) : (
         <>
-          <UploadStatus {...upload} />
           <CaptureGrid items={items} disabled={upload?.isPending} onSelect={onSelect} />
           <Text variant="caption" color="textMuted">
             Sunslate keeps your latest {MAX_STORED_CAPTURES}. The originals are in your photo
@@ -41,6 +40,6 @@ export function CaptureListSheet({
           </Text>
         </>
       )}
-    </Sheet>
+    </UploadSheet>
   );
 }

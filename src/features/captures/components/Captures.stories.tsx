@@ -1,12 +1,15 @@
 import type { Meta, StoryObj } from '@storybook/react-native';
 import { captureItems } from '../../../../dev/fixtures/captures';
+import { LONG_TEXT } from '../../../../dev/fixtures/longText';
 import { noop } from '../../../../dev/fixtures/noop';
 import { clearShoot, wetShoot } from '../../../../dev/fixtures/shoots';
 import { Button, Screen } from '../../../components/ui';
+import { DeleteCaptureDialog, RemoveCaptureDialog } from './CaptureDialogs';
 import { CaptureListSheet } from './CaptureListSheet';
 import { CaptureSheet } from './CaptureSheet';
 import { ShootCapturesView } from './ShootCaptures.view';
 import { ShootPickerSheet } from './ShootPickerSheet';
+import { StoredCaptureActions } from './StoredCaptureActions';
 
 const meta: Meta<typeof ShootCapturesView> = {
   title: 'SunScout/Captures',
@@ -28,6 +31,18 @@ const listProps = {
   emptyAction: { label: 'Open SunScout', onPress: noop },
 };
 const pickerProps = { ...handlers, shoots: [wetShoot, clearShoot], onPlanShoot: noop };
+const dialogProps = { onConfirm: async () => {}, onClose: noop };
+const [firstItem] = captureItems;
+const longNameItem = {
+  ...firstItem,
+  capture: { ...firstItem.capture, locationName: LONG_TEXT.placeName },
+};
+const longNameShoot = {
+  ...wetShoot,
+  title: LONG_TEXT.shootTitle,
+  location: { ...wetShoot.location, name: LONG_TEXT.placeName },
+};
+const removeButton = <Button label="Remove from shoot" variant="dangerTinted" />;
 
 export const OnShoot: Story = {};
 export const OnShootWithoutImages: Story = {
@@ -54,12 +69,36 @@ export const Uploading: Story = {
 export const Detail: Story = {
   render: () => (
     <CaptureSheet
-      item={captureItems[0]}
-      uploaderName="Maya Lindqvist"
-      footer={<Button label="Remove from shoot" variant="dangerTinted" />}
-      onClose={handlers.onClose}
+      item={firstItem}
+      footer={<StoredCaptureActions onDelete={noop} onAttach={noop} />}
+      onClose={noop}
     />
   ),
+};
+export const DetailLongNames: Story = {
+  render: () => (
+    <CaptureSheet
+      item={longNameItem}
+      uploaderName={LONG_TEXT.displayName}
+      footer={removeButton}
+      onClose={noop}
+    />
+  ),
+};
+export const DetailFailed: Story = {
+  render: () => (
+    <CaptureSheet
+      item={{ ...firstItem, imageUri: null }}
+      uploaderName="Maya Lindqvist"
+      footer={removeButton}
+      onClose={noop}
+    />
+  ),
+};
+export const Delete: Story = { render: () => <DeleteCaptureDialog {...dialogProps} /> };
+export const Remove: Story = { render: () => <RemoveCaptureDialog {...dialogProps} /> };
+export const ShootsLongNames: Story = {
+  render: () => <ShootPickerSheet {...pickerProps} shoots={[longNameShoot, clearShoot]} />,
 };
 export const UploadRefused: Story = {
   render: () => (

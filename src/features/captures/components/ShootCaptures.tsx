@@ -3,12 +3,12 @@ import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { removeCapture, type ShootCapture } from '../../../api/generated';
 import { queryClient } from '../../../api/queryClient';
-import { ConfirmRequestDialog } from '../../../components/ConfirmRequestDialog';
 import { Button } from '../../../components/ui';
 import { useLoadState } from '../../../hooks/useLoadState';
 import { useAttachCapture } from '../hooks/useAttachCapture';
 import { useCaptureItems, useStoredCaptureItems } from '../hooks/useCaptureItems';
 import { getShootCapturesQuery } from '../queries';
+import { RemoveCaptureDialog } from './CaptureDialogs';
 import { CaptureListSheet } from './CaptureListSheet';
 import { CaptureSheet } from './CaptureSheet';
 import { ShootCapturesView } from './ShootCaptures.view';
@@ -51,15 +51,7 @@ function AttachedCaptureSheet({ shootId, entry, onClose }: SheetProps & { entry:
   }
 
   if (isRemoving) {
-    return (
-      <ConfirmRequestDialog
-        title="Remove this capture?"
-        message="Nobody will see it on this shoot any more."
-        confirmLabel="Remove"
-        onConfirm={handleRemove}
-        onClose={onClose}
-      />
-    );
+    return <RemoveCaptureDialog onConfirm={handleRemove} onClose={onClose} />;
   }
   const removeButton = (
     <Button label="Remove from shoot" variant="dangerTinted" onPress={() => setIsRemoving(true)} />

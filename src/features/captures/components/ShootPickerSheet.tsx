@@ -1,8 +1,8 @@
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { Shoot } from '../../../api/generated';
-import { EmptyState, ListGroup, ListRow, Sheet } from '../../../components/ui';
+import { EmptyState, ListGroup, ListRow } from '../../../components/ui';
 import { formatDate, getLocalDate } from '../../../domain/time';
-import { UploadStatus, type UploadState } from './UploadStatus';
+import { UploadSheet, type UploadState } from './UploadSheet';
 
 interface ShootPickerSheetProps {
   shoots: Shoot[];
@@ -24,8 +24,7 @@ export function ShootPickerSheet({
   onClose,
 }: ShootPickerSheetProps) {
   return (
-    <Sheet visible title="Attach to a shoot" onClose={onClose}>
-      <UploadStatus {...upload} />
+    <UploadSheet upload={upload} title="Attach to a shoot" onClose={onClose}>
       {shoots.length === 0 ? (
         <EmptyState
           icon={CalendarPlus}
@@ -40,12 +39,13 @@ export function ShootPickerSheet({
               key={shoot.id}
               title={shoot.title}
               subtitle={describeShoot(shoot)}
+              accessory="none"
               disabled={upload?.isPending}
               onPress={() => onSelect(shoot)}
             />
           ))}
         </ListGroup>
       )}
-    </Sheet>
+    </UploadSheet>
   );
 }

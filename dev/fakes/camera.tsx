@@ -13,7 +13,13 @@ const permissionControl = defineControl('Camera permission', ['granted', 'denied
 const hardwareControl = defineControl('Camera', ['three lenses', 'one lens', 'busy', 'none']);
 
 export function buildLens(magnification: number): Lens {
-  return { magnification, focalLength: 26 * magnification, deviceId: 'back', zoom: magnification };
+  return {
+    phoneModel: 'iPhone 15 Pro',
+    magnification,
+    focalLength: 26 * magnification,
+    deviceId: 'back',
+    zoom: magnification,
+  };
 }
 
 function DrawnPreview({ lens, isActive, onError, ref }: CameraPreviewProps) {

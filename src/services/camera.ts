@@ -1,6 +1,8 @@
 import type { ComponentType, Ref } from 'react';
 
 export interface Lens {
+  /** Such as "iPhone 15 Pro". Undefined when the system does not name the phone. */
+  phoneModel?: string;
   /** Relative to the main camera, as the lens switch shows it. */
   magnification: number;
   /** The 35 mm equivalent in millimetres, including `zoom`. */

@@ -41,6 +41,8 @@ export function NativeCameraPreview({ lens, isActive, onError, ref }: CameraPrev
         // CameraX refuses a zoom while it is stopped, and resets the zoom when it stops.
         zoom={isRunning ? lens.zoom : undefined}
         resizeMode="cover"
+        // Night Vision's tint cannot blend with the SurfaceView that Android uses by default.
+        implementationMode="compatible"
         orientationSource="interface"
         onStarted={() => setIsRunning(true)}
         onStopped={() => setIsRunning(false)}

@@ -3,6 +3,7 @@ import { check, PERMISSIONS, request, RESULTS } from 'react-native-permissions';
 import { VisionCamera, type CameraDevice } from 'react-native-vision-camera';
 import type { Camera, Lens } from '../camera';
 import { NativeCameraPreview } from './NativeCameraPreview';
+import { getPhoneModel } from './phoneModel';
 
 /** The 35 mm equivalent of a typical main camera, for a device that does not report its own. */
 const DEFAULT_FOCAL_LENGTH = 26;
@@ -16,7 +17,13 @@ function getFocalLength(device: CameraDevice): number {
 }
 
 function createLens(device: CameraDevice, magnification: number, zoom: number): Lens {
-  return { magnification, focalLength: getFocalLength(device) * zoom, deviceId: device.id, zoom };
+  return {
+    phoneModel: getPhoneModel(),
+    magnification,
+    focalLength: getFocalLength(device) * zoom,
+    deviceId: device.id,
+    zoom,
+  };
 }
 
 /** Android reaches its ultra-wide lens by a zoom below 1, and iOS lists it as another device. */

@@ -16,6 +16,7 @@ import { ToastHost } from '../../../components/ui';
 import { savedLocationsQuery } from '../../../hooks/useSavedLocations';
 import type { Services } from '../../../services';
 import type { CameraPreviewProps } from '../../../services/camera';
+import { deviceStorage } from '../../../store/storage';
 import { selectCaptures, useCaptureStore } from '../../captures/useCaptureStore';
 import { SunScoutScreen } from '..';
 
@@ -180,6 +181,39 @@ test('a capture at sunset is recorded with that event', async () => {
   expect(listCaptures()).toMatchObject([
     { lat: 37.7936, eventType: 'sunset', eventTime: expect.stringMatching(/^2027-10-13T01:3/) },
   ]);
+});
+
+test('switching the lens shows its focal length beside the phone’s model', async () => {
+  await openSunScout();
+
+  await userEvent.press(screen.getByRole('radio', { name: '2×' }));
+
+  expect(screen.getByText('iPhone 15 Pro · 52 mm')).toBeOnTheScreen();
+});
+
+test('the scouting image names the phone and the lens', async () => {
+  await openSunScout();
+
+  await pressButton('Capture');
+
+  expect(await screen.findByText('iPhone 15 Pro · 1× · 26 mm')).toBeOnTheScreen();
+});
+
+test('a saved photo is reported as saved when the app’s copy cannot be stored', async () => {
+  await openSunScout();
+  const { setItem } = deviceStorage;
+  const setItemSpy = jest
+    .spyOn(deviceStorage, 'setItem')
+    .mockImplementation((key, value) =>
+      key.startsWith('scoutCaptureImage:')
+        ? Promise.reject(new Error('The disk is full.'))
+        : setItem(key, value),
+    );
+
+  await capturePhoto();
+
+  expect(await screen.findByText('Saved to your photo library')).toBeOnTheScreen();
+  setItemSpy.mockRestore();
 });
 
 test('capture works under the midnight sun', async () => {

@@ -53,7 +53,7 @@ export function Alignment({ body, attitudeStore, focalLength, size, onDone }: Al
             ? 'Watch the screen only. Looking at the sun can damage your eyes.'
             : 'Step away from cars, tripods and magnetic cases first.'}
         </HudText>
-        <Row justify="space-between">
+        <Row wrap justify="space-between">
           <TextButton
             label="Reset"
             color="onSky"

@@ -1,7 +1,6 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
-import styled, { useTheme } from 'styled-components/native';
+import { useTheme } from 'styled-components/native';
 import { useStore } from 'zustand';
 import { getCompassPoint } from '../../../domain/geo';
 import {
@@ -27,6 +26,8 @@ const MIN_ALTITUDE = -8;
 const CARDINAL_AZIMUTHS = [0, 90, 180, 270];
 const TICK_AZIMUTHS = Array.from({ length: 72 }, (_, index) => index * 5);
 const WEDGE_HALF_ANGLE = 20;
+/** A smaller diagram labels every sixth hour instead of every third. */
+const MIN_DETAILED_DIAMETER = 260;
 
 interface Dial {
   centre: Point;
@@ -75,14 +76,11 @@ interface CompassDiagramProps {
   scene: Scene;
   /** Adds a wedge in the direction that the phone faces. */
   attitudeStore?: AttitudeStore;
+  diameter: number;
 }
 
 /** The sky seen from above: north is up, the rim is the horizon and the centre is overhead. */
-export function CompassDiagram({
-  scene,
-  attitudeStore,
-  diameter,
-}: CompassDiagramProps & { diameter: number }) {
+export function CompassDiagram({ scene, attitudeStore, diameter }: CompassDiagramProps) {
   const { colors } = useTheme();
   const { place, path, marker } = scene;
   const { formatHour } = useFormatters(place.timezone);
@@ -106,8 +104,9 @@ export function CompassDiagram({
   const eventRays = path.events.map(({ direction }) =>
     traceRay(dial, toSkyPosition(direction).azimuth),
   );
+  const labelStepHours = diameter < MIN_DETAILED_DIAMETER ? 6 : 3;
   const labelledHours = path.hours.filter(
-    ({ time }) => getLocalTime(time, place.timezone).hour % 3 === 0,
+    ({ time }) => getLocalTime(time, place.timezone).hour % labelStepHours === 0,
   );
 
   return (
@@ -164,29 +163,7 @@ export function CompassDiagram({
   );
 }
 
-/** The largest diagram that fits the free space of its parent. */
-export function FittedCompassDiagram(props: CompassDiagramProps) {
-  const [diameter, setDiameter] = useState(280);
-  return (
-    <FreeSpace
-      onLayout={({ nativeEvent: { layout } }) =>
-        setDiameter(Math.max(4 * RIM_WIDTH, Math.min(layout.width, layout.height)))
-      }
-    >
-      <CompassDiagram {...props} diameter={diameter} />
-    </FreeSpace>
-  );
-}
-
 const styles = StyleSheet.create({
   marker: { transform: [{ scale: 0.6 }] },
   dimmed: { opacity: 0.45 },
 });
-
-// The round diagram leaves its corner free for the button in the row below.
-const FreeSpace = styled.View`
-  flex: 1;
-  margin-bottom: -${({ theme }) => theme.sizes.touchTarget}px;
-  align-items: center;
-  justify-content: center;
-`;

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
-import { Column, Row } from '../../../components/ui';
+import styled from 'styled-components/native';
+import { Column, Row, useIsStacked } from '../../../components/ui';
 import { describeEventTimes } from '../../../domain/scout';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { Scene } from '../types';
@@ -8,23 +9,32 @@ import { HudText } from './Hud';
 /** The rises and sets of the scene's date, side by side. */
 export function EventTimes({ scene: { place, path, marker } }: { scene: Scene }) {
   const { clock } = useFormatters(place.timezone);
+  const isStacked = useIsStacked();
   const times = useMemo(
     () => describeEventTimes(marker.body, place, path.localDate, clock),
     [marker.body, place, path.localDate, clock],
   );
   return (
-    <Row gap="xs" align="flex-start">
+    <Row wrap gap={isStacked ? 'sm' : 'xs'} align="flex-start">
       {times.map(({ label, value, detail }) => (
-        <Column key={label + value} accessible flex align="center">
+        <Cell key={label + value} accessible align="center" $isStacked={isStacked}>
           <HudText variant="caption" color="onSkyGolden">
             {label}
           </HudText>
           <HudText align="center">{value}</HudText>
-          <HudText variant="caption" color="onSkyMuted">
-            {detail}
-          </HudText>
-        </Column>
+          {detail && (
+            <HudText variant="caption" color="onSkyMuted">
+              {detail}
+            </HudText>
+          )}
+        </Cell>
       ))}
     </Row>
   );
 }
+
+// With large text, two cells fit on a line.
+const Cell = styled(Column)<{ $isStacked: boolean }>`
+  flex-grow: 1;
+  flex-basis: ${({ $isStacked }) => ($isStacked ? '40%' : '0%')};
+`;

@@ -1,24 +1,28 @@
-import type { ComponentProps } from 'react';
-import { useWindowDimensions } from 'react-native';
-import styled, { css } from 'styled-components/native';
-import { Icon, Row, Text, Touchable, type IconComponent } from '../../../components/ui';
+import { useMemo, type ComponentProps, type PropsWithChildren } from 'react';
+import styled, { css, ThemeProvider, useTheme } from 'styled-components/native';
+import {
+  Icon,
+  Row,
+  Text,
+  Touchable,
+  useIsStacked,
+  type IconComponent,
+} from '../../../components/ui';
 import type { TouchableProps } from '../../../components/ui/Touchable';
 import { withOpacity } from '../../../theme';
+import { limitFontScale } from '../limitFontScale';
 
 /** The controls share the screen with the camera's image, so their text grows less than elsewhere. */
 const MAX_FONT_SCALE = 1.3;
-/** The controls fill a screen of this width at the default text size. */
-const MIN_SCREEN_WIDTH = 320;
 
-/** Returns the largest font scale at which the controls fit the screen. */
-export function useMaxHudFontScale(): number {
-  const { width } = useWindowDimensions();
-  return Math.max(1, Math.min(MAX_FONT_SCALE, width / MIN_SCREEN_WIDTH));
+export function HudThemeProvider({ children }: PropsWithChildren) {
+  const theme = useTheme();
+  const hudTheme = useMemo(() => limitFontScale(theme, MAX_FONT_SCALE), [theme]);
+  return <ThemeProvider theme={hudTheme}>{children}</ThemeProvider>;
 }
 
 export function HudText(props: ComponentProps<typeof Text>) {
-  const maxFontScale = useMaxHudFontScale();
-  return <Text variant="label" color="onSky" maxFontSizeMultiplier={maxFontScale} {...props} />;
+  return <Text variant="label" color="onSky" {...props} />;
 }
 
 const panelStyle = css`
@@ -29,6 +33,15 @@ const panelStyle = css`
 
 export const HudPanel = styled.View`
   ${panelStyle}
+`;
+
+/** The line of detail at the bottom of a HudPanel. */
+export const HudCaption = styled(HudText).attrs({
+  variant: 'caption',
+  color: 'onSkyMuted',
+  align: 'center',
+})`
+  padding: 0 ${({ theme }) => `${theme.spacing.md}px ${theme.spacing.sm}px`};
 `;
 
 export const HudTarget = styled(Touchable)`
@@ -48,11 +61,13 @@ interface HudButtonProps extends Omit<TouchableProps, 'children'> {
   isHighlighted?: boolean;
 }
 
+/** With large text, a button that has a label drops its icon to make room. */
 export function HudButton({ icon, label, isHighlighted, ...touchableProps }: HudButtonProps) {
+  const isStacked = useIsStacked();
   const color = isHighlighted ? 'onSkyGolden' : 'onSky';
   return (
     <Pill {...touchableProps}>
-      <Icon icon={icon} size={label ? 16 : 20} color={color} />
+      {!(label && isStacked) && <Icon icon={icon} size={label ? 16 : 20} color={color} />}
       {label ? (
         <HudText color={color} numberOfLines={1}>
           {label}
@@ -69,9 +84,11 @@ interface HudSwitchProps<Value> {
   onChange: (value: Value) => void;
 }
 
+/** Put it in a HudPanel. */
 export function HudSwitch<Value>({ label, options, value, onChange }: HudSwitchProps<Value>) {
+  const isStacked = useIsStacked();
   return (
-    <SwitchTrack role="radiogroup" aria-label={label}>
+    <SwitchTrack justify="center" role="radiogroup" aria-label={label}>
       {options.map(option => {
         const isChecked = option.value === value;
         const color = isChecked ? 'onSkyGolden' : 'onSky';
@@ -82,7 +99,7 @@ export function HudSwitch<Value>({ label, options, value, onChange }: HudSwitchP
             aria-checked={isChecked}
             onPress={() => onChange(option.value)}
           >
-            {option.icon && <Icon icon={option.icon} size={16} color={color} />}
+            {option.icon && !isStacked && <Icon icon={option.icon} size={16} color={color} />}
             <HudText color={color}>{option.label}</HudText>
             {isChecked && <SelectionMark />}
           </HudTarget>
@@ -97,13 +114,12 @@ const Pill = styled(HudTarget)`
 `;
 
 const SwitchTrack = styled(Row)`
-  ${panelStyle}
-  padding: 0 6px;
+  padding: 0 ${({ theme }) => theme.spacing.xs}px;
 `;
 
 const SelectionMark = styled.View`
   position: absolute;
-  bottom: 6px;
+  bottom: 7px;
   width: 14px;
   height: 2px;
   border-radius: 1px;

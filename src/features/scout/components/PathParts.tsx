@@ -24,7 +24,7 @@ export function Anchor({
 }
 
 export function PathSegment({ style, pathData }: { style: SegmentStyle; pathData: string }) {
-  const { colors, lightPhases } = useTheme();
+  const { colors, lightPhases, map } = useTheme();
   if (!pathData) {
     return null;
   }
@@ -44,11 +44,11 @@ export function PathSegment({ style, pathData }: { style: SegmentStyle; pathData
   const strokeWidth = style === 'plain' ? 3 : 5.5;
   return (
     <>
-      {/* The outline keeps the line visible against white cloud. */}
+      {/* The outline keeps the line visible against white cloud, and against a tinted image. */}
       <Path
         {...line}
         stroke={colors.onSkyInverse}
-        strokeOpacity={0.2}
+        strokeOpacity={map.tint ? 0.9 : 0.2}
         strokeWidth={strokeWidth + 2.5}
       />
       <Path

@@ -11,7 +11,8 @@ import type { Lens } from '../../../services/camera';
 import type { AttitudeStore } from '../attitudeStore';
 import type { CountdownTarget } from '../hooks/useCountdown';
 import type { Scene, SheetName } from '../types';
-import { HudButton, HudSwitch } from './Hud';
+import { HudButton } from './Hud';
+import { LensPanel } from './LensPanel';
 import { TimeBar } from './TimeBar';
 
 export interface ScoutControlsProps {
@@ -41,17 +42,7 @@ function CameraTools({ lenses, lens, attitudeStore, onChangeLens, onAlign }: Sco
   }
   return (
     <>
-      {lenses.length > 1 && (
-        <HudSwitch
-          label="Lens"
-          options={lenses.map(({ magnification }) => ({
-            value: magnification,
-            label: `${magnification}×`,
-          }))}
-          value={lens.magnification}
-          onChange={onChangeLens}
-        />
-      )}
+      <LensPanel lenses={lenses} lens={lens} onChange={onChangeLens} />
       <HudButton
         icon={Crosshair}
         aria-label="Align the path"
@@ -69,7 +60,7 @@ export function ScoutControls(props: ScoutControlsProps) {
 
   return (
     <Column gap="sm">
-      <Row justify="space-between">
+      <Row gap="xs" align="flex-end" justify="space-between">
         <HudButton icon={Images} aria-label="Captures" onPress={() => onOpenSheet('captures')} />
         <CameraTools {...props} />
       </Row>

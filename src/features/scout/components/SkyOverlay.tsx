@@ -74,7 +74,7 @@ function TurnArrow({ name, angle, size }: { name: string; angle: number; size: S
           role="img"
           aria-label={`${name} is out of view. Turn ${TURN_DIRECTIONS[Math.round(angle / 90) % 4]}.`}
         >
-          <Icon icon={ArrowUp} size={22} color="onSkyInverse" />
+          <Icon fixed icon={ArrowUp} size={22} color="onSkyInverse" />
         </ArrowDisc>
       </Anchor>
       <Anchor point={{ x: point.x, y: point.y + LABEL_OFFSET_Y }}>

@@ -21,11 +21,14 @@ export function SunWarning({ onDismiss }: { onDismiss: () => void }) {
 }
 
 const Target = styled(HudTarget)`
+  max-width: 100%;
   align-self: center;
+  padding: 0;
   margin-top: -${({ theme }) => theme.spacing.md}px;
 `;
 
 const Pill = styled(HudPanel)`
+  flex-shrink: 1;
   flex-direction: row;
   align-items: center;
   gap: 6px;

@@ -1,14 +1,13 @@
 import Calendar from 'lucide-react-native/icons/calendar';
-import { useWindowDimensions } from 'react-native';
 import styled, { ThemeProvider, useTheme } from 'styled-components/native';
-import { Column, Icon, Row } from '../../../components/ui';
+import { Column, Icon, Row, useFontScale, useIsStacked } from '../../../components/ui';
 import { Slider } from '../../../components/ui/Slider';
 import { describeMarker } from '../../../domain/scout';
 import { formatDayLabel, getLocalDate, MINUTE_MS } from '../../../domain/time';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { withOpacity } from '../../../theme';
 import type { Scene } from '../types';
-import { HudPanel, HudTarget, HudText, useMaxHudFontScale } from './Hud';
+import { HudCaption, HudPanel, HudTarget, HudText } from './Hud';
 
 /** A constant width keeps the slider still while the time changes. */
 const CLOCK_WIDTH = 68;
@@ -27,7 +26,8 @@ export function TimeBar({
   onPickDate,
 }: TimeBarProps) {
   const theme = useTheme();
-  const fontScale = Math.min(useWindowDimensions().fontScale, useMaxHudFontScale());
+  const fontScale = useFontScale();
+  const isStacked = useIsStacked();
   const { formatTime, formatZoneLabel } = useFormatters(place.timezone);
   const dayLabel = formatDayLabel(path.localDate, getLocalDate(now, place.timezone), 'monthDay');
   const zoneLabel = formatZoneLabel(marker.time);
@@ -37,13 +37,21 @@ export function TimeBar({
     primary: theme.colors.onSkyGolden,
     track: withOpacity(theme.colors.onSky, 0.25),
   };
+  const clock = (
+    <HudText align={isStacked ? 'left' : 'right'} style={{ minWidth: CLOCK_WIDTH * fontScale }}>
+      {formatTime(marker.time)}
+    </HudText>
+  );
 
   return (
-    <Panel>
-      <Row gap="xs">
+    <HudPanel>
+      <Controls gap="xs" $isStacked={isStacked}>
         <HudTarget aria-label={`Date, ${dayLabel}`} onPress={onPickDate}>
           <Icon icon={Calendar} size={16} color="onSky" />
-          <HudText>{dayLabel}</HudText>
+          <Column>
+            <HudText>{dayLabel}</HudText>
+            {isStacked && clock}
+          </Column>
         </HudTarget>
         <Column flex>
           <ThemeProvider theme={{ ...theme, colors: sliderColors }}>
@@ -57,22 +65,16 @@ export function TimeBar({
             />
           </ThemeProvider>
         </Column>
-        <HudText align="right" style={{ minWidth: CLOCK_WIDTH * fontScale }}>
-          {formatTime(marker.time)}
-        </HudText>
-      </Row>
-      <Caption variant="caption" color="onSkyMuted" align="center">
+        {!isStacked && clock}
+      </Controls>
+      <HudCaption>
         {describeMarker(marker)}
         {zoneLabel && `\n${zoneLabel}`}
-      </Caption>
-    </Panel>
+      </HudCaption>
+    </HudPanel>
   );
 }
 
-const Panel = styled(HudPanel)`
-  padding: 0 14px ${({ theme }) => `${theme.spacing.sm}px ${theme.spacing.sm}px`};
-`;
-
-const Caption = styled(HudText)`
-  margin-top: -6px;
+const Controls = styled(Row)<{ $isStacked: boolean }>`
+  margin: ${({ $isStacked }) => ($isStacked ? '4px 14px 0 8px' : '0 14px -6px 8px')};
 `;

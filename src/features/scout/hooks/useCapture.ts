@@ -52,7 +52,7 @@ export function useCapture(attitudeStore: AttitudeStore, onViewCaptures: () => v
     // The attitude is read at the shutter, because the phone moves while the photo is processed.
     const attitude = getTrueAttitude(attitudeStore.getState());
     const uri = await previewRef.current.takePhoto();
-    return { uri, viewpoint: attitude && createViewpoint(attitude, lens.focalLength, size) };
+    return { uri, lens, viewpoint: attitude && createViewpoint(attitude, lens.focalLength, size) };
   }
 
   function reportFailure(advice: string, action?: Action) {
@@ -84,12 +84,13 @@ export function useCapture(attitudeStore: AttitudeStore, onViewCaptures: () => v
     };
     const copyUri = await viewCapture.captureToDataUri(view, copySize);
     await photoLibrary.savePhoto(await viewCapture.captureToFile(view));
-    await recordCapture(userId, buildCapture(scene), copyUri);
+    // The photo is saved by now, also when the app's own copy cannot be stored.
+    const [copy] = await Promise.allSettled([recordCapture(userId, buildCapture(scene), copyUri)]);
     haptics.playFeedback('success');
     showToast({
       tone: 'success',
       message: 'Saved to your photo library',
-      action: { label: 'View', onPress: onViewCaptures },
+      action: copy.status === 'fulfilled' ? { label: 'View', onPress: onViewCaptures } : undefined,
     });
   }
 

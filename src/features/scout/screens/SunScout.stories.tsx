@@ -5,23 +5,17 @@ import { drawScene, toSvgDataUri } from '../../../../dev/fakes/cameraScene';
 import { buildAttitude, type Pose } from '../../../../dev/fixtures/attitude';
 import { FORECAST_NOW } from '../../../../dev/fixtures/forecast';
 import { bakerBeach } from '../../../../dev/fixtures/locations';
+import { LONG_TEXT } from '../../../../dev/fixtures/longText';
 import { noop } from '../../../../dev/fixtures/noop';
-import type { Place } from '../../../api/generated';
+import { buildScene } from '../../../../dev/fixtures/scene';
 import { createViewpoint } from '../../../domain/projection';
-import {
-  buildSkyMarker,
-  buildSkyPath,
-  findUpcomingEvents,
-  getTracedRange,
-  type SkyBody,
-} from '../../../domain/scout';
-import { getLocalDate } from '../../../domain/time';
+import { findUpcomingEvents } from '../../../domain/scout';
+import { DAY_MS } from '../../../domain/time';
 import { createAttitudeStore } from '../attitudeStore';
 import { CaptureCanvas } from '../components/CaptureCanvas';
 import { CountdownSheetView } from '../components/CountdownSheet.view';
 import { DateSheet } from '../components/DateSheet';
 import { CameraNotice, NoPlaceNotice } from '../components/ScoutNotices';
-import type { Scene } from '../types';
 import { SunScoutView, type SunScoutViewProps } from './SunScoutScreen.view';
 
 const SUNSET = Date.parse('2027-10-12T18:37-07:00');
@@ -32,16 +26,14 @@ const TROMSO = {
   timezone: 'Europe/Oslo',
 };
 
-function buildScene(body: SkyBody, time: number, place: Place = bakerBeach): Scene {
-  const localDate = getLocalDate(time, place.timezone);
-  const path = buildSkyPath(body, place, localDate, getTracedRange(body, place, time));
-  return { place, path, marker: buildSkyMarker(body, place, time) };
-}
-
 function PosedView({ pose, ...props }: SunScoutViewProps & { pose: Pose }) {
   const attitude = buildAttitude(pose);
   const viewpoint = createViewpoint(attitude, props.lens?.focalLength ?? 26, useWindowDimensions());
-  const photo = props.lens && { uri: toSvgDataUri(drawScene(viewpoint)), viewpoint };
+  const photo = props.lens && {
+    uri: toSvgDataUri(drawScene(viewpoint)),
+    lens: props.lens,
+    viewpoint,
+  };
   return (
     <SunScoutView
       {...props}
@@ -59,6 +51,11 @@ function PosedView({ pose, ...props }: SunScoutViewProps & { pose: Pose }) {
 const sunsetScene = buildScene('sun', SUNSET);
 const moonScene = buildScene('moon', SUNSET);
 const target = { title: 'Sunset', detail: 'Baker Beach · 6:37 PM', time: SUNSET, isRunning: true };
+const longNameLens = { ...buildLens(1), phoneModel: 'Motorola moto g stylus 5G (2024)' };
+const longNameArgs = {
+  scene: buildScene('sun', SUNSET + DAY_MS, { ...bakerBeach, name: LONG_TEXT.placeName }),
+  lens: longNameLens,
+};
 const compassArgs = { showsCompass: true, lens: undefined };
 const noticeProps = {
   onOpenSettings: noop,
@@ -97,6 +94,8 @@ export const UltraWideRolled: Story = {
     countdownTarget: target,
   },
 };
+export const LongNames: Story = { args: longNameArgs };
+export const OneLens: Story = { args: { lenses: [buildLens(1)] } };
 export const Moon: Story = { args: { scene: moonScene, pose: { azimuth: 99, altitude: 8 } } };
 export const SunOutOfView: Story = { args: { pose: { azimuth: 108, altitude: 7 } } };
 export const Aligning: Story = {
@@ -115,6 +114,7 @@ export const MidnightSun: Story = {
   args: { ...compassArgs, scene: buildScene('sun', Date.parse('2027-07-16T20:30Z'), TROMSO) },
 };
 export const SavedImage: Story = { args: { isCapturing: true } };
+export const SavedImageLongNames: Story = { args: { ...longNameArgs, isCapturing: true } };
 export const SavedDiagram: Story = {
   args: { ...compassArgs, scene: moonScene, isCapturing: true },
 };
@@ -123,6 +123,26 @@ export const PickingDate: Story = {
 };
 export const Countdown: Story = {
   args: { children: <CountdownSheetView {...countdownProps} target={target} /> },
+};
+export const CountdownReminder: Story = {
+  args: {
+    children: (
+      <CountdownSheetView
+        {...countdownProps}
+        target={{
+          title: 'Sunrise',
+          detail: `${LONG_TEXT.placeName} · 7:16 AM`,
+          time: Date.parse('2027-10-13T07:16-07:00'),
+          isRunning: false,
+        }}
+      />
+    ),
+  },
+};
+export const CountdownWithoutEvents: Story = {
+  args: {
+    children: <CountdownSheetView {...countdownProps} events={[]} timezone={TROMSO.timezone} />,
+  },
 };
 export const CountdownDenied: Story = {
   args: { children: <CountdownSheetView {...countdownProps} failure="denied" /> },

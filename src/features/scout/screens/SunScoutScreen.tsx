@@ -74,13 +74,18 @@ function Scout({ place, currentPlace, cameraAccess, isActive, onPickPlace }: Sco
     }
   }
 
+  function showCompass() {
+    setIsAligning(false);
+    setPrefersCompass(true);
+  }
+
   if (!showsCompass && (status === 'denied' || status === 'failed')) {
     return (
       <CameraNotice
         status={status}
         onOpenSettings={() => systemSettings.openAppSettings()}
         onRetry={cameraAccess.retry}
-        onShowCompass={() => setPrefersCompass(true)}
+        onShowCompass={showCompass}
       />
     );
   }

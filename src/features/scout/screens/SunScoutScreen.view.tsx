@@ -4,14 +4,14 @@ import Sun from 'lucide-react-native/icons/sun';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ThemeTint } from '../../../components/ThemeTint';
 import { Column, Row } from '../../../components/ui';
 import type { Size } from '../../../domain/projection';
 import { BODY_LABELS, type SkyBody } from '../../../domain/scout';
 import { Alignment } from '../components/Alignment';
-import { FittedCompassDiagram } from '../components/CompassDiagram';
-import { EventTimes } from '../components/EventTimes';
+import { CompassPanel } from '../components/CompassPanel';
 import { HeadingTape } from '../components/HeadingTape';
-import { HudSwitch, HudText } from '../components/Hud';
+import { HudPanel, HudSwitch, HudText, HudThemeProvider } from '../components/Hud';
 import { ScoutControls, type ScoutControlsProps } from '../components/ScoutControls';
 import { LiveSkyOverlay } from '../components/SkyOverlay';
 import { SunWarning } from '../components/SunWarning';
@@ -33,17 +33,24 @@ export interface SunScoutViewProps
   onCapture: (size: Size) => void;
 }
 
-function CompassPanel({ scene, attitudeStore, missingHardware }: SunScoutViewProps) {
+function SceneBar({ scene: { place, marker }, onPickPlace, onChangeBody }: SunScoutViewProps) {
   return (
-    <Column flex gap="sm">
-      <EventTimes scene={scene} />
-      {missingHardware && (
-        <HudText variant="caption" color="onSkyMuted" align="center">
-          Shown from above, as this phone has no {missingHardware}.
-        </HudText>
-      )}
-      <FittedCompassDiagram scene={scene} attitudeStore={attitudeStore} />
-    </Column>
+    <Row gap="md" justify="space-between">
+      <PlaceButton
+        icon={MapPin}
+        label={place.name}
+        aria-label={`Place, ${place.name}`}
+        onPress={onPickPlace}
+      />
+      <HudPanel>
+        <HudSwitch
+          label="Path"
+          options={BODY_OPTIONS}
+          value={marker.body}
+          onChange={onChangeBody}
+        />
+      </HudPanel>
+    </Row>
   );
 }
 
@@ -58,44 +65,34 @@ export function SunScoutView(props: SunScoutViewProps) {
   return (
     <Viewport sky="night" ridgeHeight={0} onLayout={event => setSize(event.nativeEvent.layout)}>
       {props.preview}
+      {lens && <ThemeTint />}
       {optics && <LiveSkyOverlay {...optics} scene={scene} />}
-      <Chrome flex gap="md" $topInset={insets.top}>
-        <Row gap="md" justify="space-between">
-          <PlaceButton
-            icon={MapPin}
-            label={scene.place.name}
-            aria-label={`Place, ${scene.place.name}`}
-            onPress={props.onPickPlace}
-          />
-          <HudSwitch
-            label="Path"
-            options={BODY_OPTIONS}
-            value={body}
-            onChange={props.onChangeBody}
-          />
-        </Row>
-        {optics && <HeadingTape attitudeStore={attitudeStore} width={size.width} />}
-        {optics && props.isAligning ? (
-          <Alignment {...optics} body={body} onDone={props.onFinishAligning} />
-        ) : (
-          <>
-            <Column flex>
-              {optics && body === 'sun' && !isWarningDismissed && (
-                <SunWarning onDismiss={() => setIsWarningDismissed(true)} />
-              )}
-              {showsCompass && <CompassPanel {...props} />}
-              {!showsCompass && !lens && (
-                <Column flex justify="center">
-                  <HudText color="onSkyMuted" align="center">
-                    Starting the camera…
-                  </HudText>
-                </Column>
-              )}
-            </Column>
-            <ScoutControls {...props} onCapture={() => props.onCapture(size)} />
-          </>
-        )}
-      </Chrome>
+      <HudThemeProvider>
+        <Chrome flex gap="md" $topInset={insets.top}>
+          {!props.isAligning && <SceneBar {...props} />}
+          {optics && <HeadingTape attitudeStore={attitudeStore} width={size.width} />}
+          {optics && props.isAligning ? (
+            <Alignment {...optics} body={body} onDone={props.onFinishAligning} />
+          ) : (
+            <>
+              <Column flex>
+                {optics && body === 'sun' && !isWarningDismissed && (
+                  <SunWarning onDismiss={() => setIsWarningDismissed(true)} />
+                )}
+                {showsCompass && <CompassPanel {...props} />}
+                {!showsCompass && !lens && (
+                  <Column flex justify="center">
+                    <HudText color="onSkyMuted" align="center">
+                      Starting the camera…
+                    </HudText>
+                  </Column>
+                )}
+              </Column>
+              <ScoutControls {...props} onCapture={() => props.onCapture(size)} />
+            </>
+          )}
+        </Chrome>
+      </HudThemeProvider>
       {props.children}
     </Viewport>
   );

@@ -11,6 +11,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('@react-native-google-signin/google-signin', () => ({}));
 jest.mock('react-native-background-fetch', () => ({}));
 jest.mock('react-native-config', () => ({}));
+jest.mock('react-native-device-info', () => ({}));
 jest.mock('react-native-geolocation-service', () => ({}));
 jest.mock('react-native-haptic-feedback', () => ({}));
 jest.mock('react-native-keychain', () => ({}));

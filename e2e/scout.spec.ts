@@ -87,7 +87,7 @@ test('an attached capture appears on another phone, which removes it', async ({
 
 test('dragging the path corrects the heading', async ({ page }) => {
   await openSunScout(page, { account: await createAccount(), controls: { 'Phone tilt': '0°' } });
-  await expect(page.getByText(/^25[23]° W$/)).toBeVisible();
+  await expect(page.getByText(/^25[23]°\sW$/)).toBeVisible();
   await getButton(page, 'Align the path').click();
   await expect(page.getByText(/Looking at the sun can damage your eyes/)).toBeVisible();
 
@@ -97,7 +97,7 @@ test('dragging the path corrects the heading', async ({ page }) => {
   await page.mouse.move(95, 380, { steps: 25 });
   await page.mouse.up();
 
-  await expect(page.getByText(/^26[23]° W$/)).toBeVisible();
+  await expect(page.getByText(/^26[23]°\sW$/)).toBeVisible();
 });
 
 test('the camera and the sensors stop behind another tab', async ({ page }) => {

@@ -1,4 +1,5 @@
 import { queryClient } from './api/queryClient';
+import { restoreForecasts } from './api/queryPersistence';
 import { calendarFeedQuery, syncCalendars } from './features/calendar';
 import { deliverNotices, startNotificationCleanup, syncReminders } from './features/notifications';
 import { applyQueuedEdits, shootListQuery } from './features/shoots';
@@ -22,6 +23,7 @@ async function refreshInBackground(services: Services): Promise<void> {
     queryClient.fetchQuery({ ...notificationSettingsQuery, ...FETCH_OPTIONS }),
     queryClient.fetchQuery({ ...calendarFeedQuery, ...FETCH_OPTIONS }),
   ]);
+  await restoreForecasts();
   const shoots = applyQueuedEdits(serverShoots, user);
   await Promise.all([
     syncReminders(services, shoots, settings),

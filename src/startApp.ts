@@ -1,9 +1,13 @@
+import { queryClient } from './api/queryClient';
+import { restoreQuery } from './api/queryPersistence';
 import { startApi } from './api/startApi';
 import { useChatStore } from './features/assistant';
 import { useCalendarSyncStore } from './features/calendar';
 import { useCaptureStore } from './features/captures';
 import { useCountdownStore } from './features/scout';
 import { useEditQueueStore } from './features/shoots';
+import { getForecastQuery } from './hooks/useForecast';
+import { savedLocationsQuery } from './hooks/useSavedLocations';
 import type { Services } from './services';
 import { useSelectedPlaceStore } from './store/useSelectedPlaceStore';
 import { useThemeStore } from './store/useThemeStore';
@@ -22,12 +26,22 @@ const PERSISTED_STORES = [
 
 let startup: Promise<void> | undefined;
 
+function restoreSelectedForecast(): Promise<void> {
+  const savedLocations = queryClient.getQueryData(savedLocationsQuery.queryKey);
+  const place = useSelectedPlaceStore.getState().place ?? savedLocations?.[0];
+  return restoreQuery(getForecastQuery(place).queryKey);
+}
+
 async function restoreApp(services: Services): Promise<void> {
   await Promise.all(PERSISTED_STORES.map(store => store.persist.rehydrate()));
   await startApi(services);
+  await Promise.allSettled([restoreSelectedForecast()]);
 }
 
-/** Restores everything stored on the phone, once per process. The UI and background tasks await it. */
+/**
+ * Restores everything stored on the phone but the forecasts of unselected places, once per process.
+ * The UI and background tasks await it.
+ */
 export function startApp(services: Services): Promise<void> {
   startup ??= restoreApp(services);
   return startup;

@@ -4,7 +4,11 @@ import type { Services } from '../services';
 import { useSessionStore } from '../store/useSessionStore';
 import { installAuthInterceptors } from './authentication';
 import { httpClient } from './httpClient';
-import { clearQueryCache, restoreQueryCache, startQueryPersistence } from './queryPersistence';
+import {
+  clearQueryCache,
+  restoreQueriesExceptForecasts,
+  startQueryPersistence,
+} from './queryPersistence';
 import { restoreSession, startSessionPersistence } from './session';
 
 /** Configures the HTTP client and restores the session and the cache. Call it once. */
@@ -17,7 +21,7 @@ export async function startApi({ apiUrl, connectivity, tokenVault }: Services): 
   // With unreadable storage the app starts signed out, or with an empty cache.
   await Promise.allSettled([restoreSession(tokenVault)]);
   const isSignedIn = useSessionStore.getState().session !== null;
-  await Promise.allSettled([isSignedIn ? restoreQueryCache() : clearQueryCache()]);
+  await Promise.allSettled([isSignedIn ? restoreQueriesExceptForecasts() : clearQueryCache()]);
   startSessionPersistence(tokenVault);
   startQueryPersistence();
 }

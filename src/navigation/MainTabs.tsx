@@ -21,10 +21,10 @@ export function MainTabs() {
   return (
     <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
       <Tabs.Screen name="Forecast" component={ForecastScreen} />
-      <Tabs.Screen name="MyShoots" component={MyShootsScreen} />
-      <Tabs.Screen name="SunScout" component={SunScoutScreen} />
-      <Tabs.Screen name="Tools" component={ToolsScreen} />
-      <Tabs.Screen name="Settings" component={SettingsScreen} />
+      <Tabs.Screen name="MyShoots" getComponent={() => MyShootsScreen} />
+      <Tabs.Screen name="SunScout" getComponent={() => SunScoutScreen} />
+      <Tabs.Screen name="Tools" getComponent={() => ToolsScreen} />
+      <Tabs.Screen name="Settings" getComponent={() => SettingsScreen} />
     </Tabs.Navigator>
   );
 }

@@ -30,6 +30,7 @@ import { RootStack } from './RootStack';
 // A native iOS modal would cover sheets and toasts, so these screens only animate like one.
 const modalOptions = { animation: 'slide_from_bottom' } as const;
 
+// Metro evaluates a module on first use, so getComponent keeps unopened screens out of the launch.
 export function SignedInStack() {
   const { onboarded } = useCurrentUser();
   return (
@@ -39,41 +40,48 @@ export function SignedInStack() {
         {onboarded ? (
           <>
             <RootStack.Screen name="Main" component={MainTabs} />
-            <RootStack.Screen name="Day" component={DayScreen} />
-            <RootStack.Screen name="LocationSearch" component={LocationSearchScreen} />
-            <RootStack.Screen name="SavedLocations" component={SavedLocationsScreen} />
-            <RootStack.Screen name="ShootDetail" component={ShootDetailScreen} />
+            <RootStack.Screen name="Day" getComponent={() => DayScreen} />
+            <RootStack.Screen name="LocationSearch" getComponent={() => LocationSearchScreen} />
+            <RootStack.Screen name="SavedLocations" getComponent={() => SavedLocationsScreen} />
+            <RootStack.Screen name="ShootDetail" getComponent={() => ShootDetailScreen} />
             <RootStack.Screen
               name="ShootEditor"
-              component={ShootEditorScreen}
+              getComponent={() => ShootEditorScreen}
               options={modalOptions}
             />
-            <RootStack.Screen name="Categories" component={CategoriesScreen} />
-            <RootStack.Screen name="Boards" component={BoardsScreen} />
-            <RootStack.Screen name="BoardDetail" component={BoardDetailScreen} />
-            <RootStack.Screen name="JoinBoard" component={JoinBoardScreen} />
-            <RootStack.Screen name="Assistant" component={AssistantScreen} />
-            <RootStack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
-            <RootStack.Screen name="CalendarSync" component={CalendarSyncScreen} />
+            <RootStack.Screen name="Categories" getComponent={() => CategoriesScreen} />
+            <RootStack.Screen name="Boards" getComponent={() => BoardsScreen} />
+            <RootStack.Screen name="BoardDetail" getComponent={() => BoardDetailScreen} />
+            <RootStack.Screen name="JoinBoard" getComponent={() => JoinBoardScreen} />
+            <RootStack.Screen name="Assistant" getComponent={() => AssistantScreen} />
+            <RootStack.Screen
+              name="NotificationSettings"
+              getComponent={() => NotificationSettingsScreen}
+            />
+            <RootStack.Screen name="CalendarSync" getComponent={() => CalendarSyncScreen} />
             <RootStack.Screen
               name="Radar"
-              component={RadarScreen}
+              getComponent={() => RadarScreen}
               options={{ fullScreenGestureEnabled: false }}
             />
-            <RootStack.Screen name="Aurora" component={AuroraScreen} />
-            <RootStack.Screen name="SeasonalPlanner" component={SeasonalPlannerScreen} />
-            <RootStack.Screen name="Tide" component={TideScreen} />
-            <RootStack.Screen name="Preferences" component={PreferencesScreen} />
-            <RootStack.Screen name="Appearance" component={AppearanceScreen} />
-            <RootStack.Screen name="Account" component={AccountScreen} />
-            <RootStack.Screen name="ChangePassword" component={ChangePasswordScreen} />
-            <RootStack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
-            <RootStack.Screen name="DataCredits" component={DataCreditsScreen} />
-            <RootStack.Screen name="Disclaimer" component={DisclaimerScreen} />
-            <RootStack.Screen name="Paywall" component={PaywallScreen} options={modalOptions} />
+            <RootStack.Screen name="Aurora" getComponent={() => AuroraScreen} />
+            <RootStack.Screen name="SeasonalPlanner" getComponent={() => SeasonalPlannerScreen} />
+            <RootStack.Screen name="Tide" getComponent={() => TideScreen} />
+            <RootStack.Screen name="Preferences" getComponent={() => PreferencesScreen} />
+            <RootStack.Screen name="Appearance" getComponent={() => AppearanceScreen} />
+            <RootStack.Screen name="Account" getComponent={() => AccountScreen} />
+            <RootStack.Screen name="ChangePassword" getComponent={() => ChangePasswordScreen} />
+            <RootStack.Screen name="DeleteAccount" getComponent={() => DeleteAccountScreen} />
+            <RootStack.Screen name="DataCredits" getComponent={() => DataCreditsScreen} />
+            <RootStack.Screen name="Disclaimer" getComponent={() => DisclaimerScreen} />
+            <RootStack.Screen
+              name="Paywall"
+              getComponent={() => PaywallScreen}
+              options={modalOptions}
+            />
           </>
         ) : (
-          <RootStack.Screen name="Onboarding" component={OnboardingScreen} />
+          <RootStack.Screen name="Onboarding" getComponent={() => OnboardingScreen} />
         )}
       </RootStack.Navigator>
     </>

@@ -10,9 +10,9 @@ export function SignedOutStack() {
   return (
     <RootStack.Navigator screenOptions={{ headerShown: false }}>
       <RootStack.Screen name="SignIn" component={SignInScreen} />
-      <RootStack.Screen name="CreateAccount" component={CreateAccountScreen} />
-      <RootStack.Screen name="ResetPassword" component={ResetPasswordScreen} />
-      <RootStack.Screen name="LinkGoogle" component={LinkGoogleScreen} />
+      <RootStack.Screen name="CreateAccount" getComponent={() => CreateAccountScreen} />
+      <RootStack.Screen name="ResetPassword" getComponent={() => ResetPasswordScreen} />
+      <RootStack.Screen name="LinkGoogle" getComponent={() => LinkGoogleScreen} />
     </RootStack.Navigator>
   );
 }

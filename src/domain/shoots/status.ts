@@ -17,12 +17,16 @@ export function toTimeRange(range: { start: Instant; end: Instant }): TimeRange 
   return { start: toMillis(range.start), end: toMillis(range.end) };
 }
 
+function isShootDone(shoot: ScheduledShoot, now: number): boolean {
+  return shoot.savedAsDone || now >= toMillis(shoot.end) + HOUR_MS;
+}
+
 /** A shoot is 'today' from midnight at its location until one hour after its end. */
 export function getShootStatus(shoot: ScheduledShoot, now: number): ShootStatus {
   if (shoot.status === 'cancelled') {
     return 'cancelled';
   }
-  if (shoot.savedAsDone || now >= toMillis(shoot.end) + HOUR_MS) {
+  if (isShootDone(shoot, now)) {
     return 'done';
   }
   const { timezone } = shoot.location;
@@ -30,8 +34,7 @@ export function getShootStatus(shoot: ScheduledShoot, now: number): ShootStatus 
 }
 
 export function isShootActive(shoot: ScheduledShoot, now: number): boolean {
-  const status = getShootStatus(shoot, now);
-  return status === 'upcoming' || status === 'today';
+  return shoot.status !== 'cancelled' && !isShootDone(shoot, now);
 }
 
 /** Whether `shoot` is active and near enough that a forecast may give it a score. */

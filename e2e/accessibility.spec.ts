@@ -2,9 +2,11 @@ import type { Page } from '@playwright/test';
 import axe from 'axe-core';
 import { startStaticPreview } from '../dev/browser/staticPreview';
 import { openStories, showStory } from '../dev/browser/storiesPage';
+import type { ThemeName } from '../src/theme';
 import { expect, test } from './support';
 
-const ALL_STORIES_TIMEOUT_MS = 15 * 60 * 1000;
+const THEME_NAMES = (process.env.STORY_THEMES ?? 'light').split(',') as ThemeName[];
+const TIMEOUT_PER_THEME_MS = 15 * 60 * 1000;
 /** A story mostly waits to settle, so several pages check stories concurrently. */
 const PAGE_COUNT = 4;
 
@@ -28,15 +30,19 @@ async function checkStories(page: Page, previewUrl: string, pageIndex: number): 
 
   const violations: string[] = [];
   for (const storyId of storyIds.filter((_, index) => index % PAGE_COUNT === pageIndex)) {
-    await showStory(page, storyId, 'light');
-    const storyViolations = await findSeriousViolations(page);
-    violations.push(...storyViolations.map(violation => `${storyId}: ${violation}`));
+    for (const themeName of THEME_NAMES) {
+      await showStory(page, storyId, themeName);
+      const storyViolations = await findSeriousViolations(page);
+      violations.push(
+        ...storyViolations.map(violation => `${storyId}, ${themeName}: ${violation}`),
+      );
+    }
   }
   return violations;
 }
 
 test('no story has a serious or critical accessibility violation', async ({ context }) => {
-  test.setTimeout(ALL_STORIES_TIMEOUT_MS);
+  test.setTimeout(THEME_NAMES.length * TIMEOUT_PER_THEME_MS);
   const preview = await startStaticPreview('stories');
 
   const violationsByPage = await Promise.all(

@@ -69,7 +69,7 @@ describe('header', () => {
       getWeather: () => ({ cloud: 0, precipProb: 0 }),
     });
 
-    expect(screen.getByText(/^Tue 0\d:00/)).toBeOnTheScreen();
+    expect(screen.getByText(/^0\d:00.* Tue$/)).toBeOnTheScreen();
   });
 
   it('names the warning of the current hour instead of a rating', () => {
@@ -110,7 +110,7 @@ describe('Hourly', () => {
   it('announces rain that starts within two hours', () => {
     renderHome();
 
-    expect(screen.getByText('Rain likely from 15:00 until 16:00')).toBeOnTheScreen();
+    expect(screen.getByText('Rain likely 15:00 – 16:00')).toBeOnTheScreen();
   });
 
   it('does not announce rain that starts later', () => {
@@ -159,7 +159,7 @@ describe('Hourly', () => {
       getWeather: () => ({ cloud: 0, precipProb: 0 }),
     });
 
-    expect(getMilkyWayCard()).toHaveTextContent(/Today2\d:\d\d.*Scores \d+$/);
+    expect(getMilkyWayCard()).toHaveTextContent(/Tonight2\d:\d\d.*Scores \d+$/);
   });
 
   it('plans a Milky Way night as an astro shoot', () => {
@@ -266,6 +266,14 @@ describe('7-day', () => {
       'Wed 29',
       'Thu 30',
     ]);
+  });
+
+  it('names the moon of an astro window', () => {
+    const getWeather = () => ({ cloud: 0, precipProb: 0 });
+
+    renderHome({ profile: ASTRO_PROFILE, now: AUGUST_NEW_MOON, getWeather }, { tab: 'Week' });
+
+    expect(screen.getByLabelText(/^Tonight, .* · No moon,/)).toBeOnTheScreen();
   });
 
   it("plans a day's best window", () => {

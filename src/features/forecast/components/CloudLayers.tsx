@@ -1,11 +1,12 @@
 import styled from 'styled-components/native';
-import { Card, Column, Row, Text } from '../../../components/ui';
+import { AdaptiveRow, Card, Column, Text, useIsStacked } from '../../../components/ui';
 import type { WeatherHour } from '../../../domain/scoring';
 import { formatPercent } from '../../../domain/units';
 import { Meter } from './Meter';
 
 /** Renders nothing when the provider reports no layers. */
 export function CloudLayers({ weather }: { weather: WeatherHour }) {
+  const isStacked = useIsStacked();
   const layers = [
     { label: 'Low cloud', percent: weather.cloudLow },
     { label: 'Mid cloud', percent: weather.cloudMid },
@@ -16,9 +17,9 @@ export function CloudLayers({ weather }: { weather: WeatherHour }) {
   }
   return (
     <Tile>
-      <Row gap="lg">
+      <AdaptiveRow gap="lg">
         {layers.map(({ label, percent }) => (
-          <Column key={label} accessible flex gap="xs">
+          <Column key={label} accessible flex={!isStacked} gap="xs">
             <Text variant="caption" color="textMuted">
               {label}
             </Text>
@@ -28,7 +29,7 @@ export function CloudLayers({ weather }: { weather: WeatherHour }) {
             <Meter percent={percent ?? 0} color="primary" />
           </Column>
         ))}
-      </Row>
+      </AdaptiveRow>
     </Tile>
   );
 }

@@ -20,6 +20,9 @@ import type { DayListProps } from '../types';
 import { describeDay, formatDayName, formatWindow, summarizeDay } from '../utils/dayText';
 import { getWeatherIcon } from '../utils/weatherAppearance';
 
+/** Keeps a date such as "Wed, Oct 20" on one line beside the score. */
+const MAX_NAME_FONT_SCALE = 1.5;
+
 interface DayRowProps extends DayListProps {
   day: DaySummary;
   showSparkline?: boolean;
@@ -56,7 +59,9 @@ export function DayRow({
         {!isStacked && <Icon icon={peakHour ? getWeatherIcon(peakHour) : Minus} size={22} />}
         <Column flex>
           <Row gap="sm" justify="space-between" align="flex-end">
-            <Text variant="heading">{name}</Text>
+            <Text variant="heading" maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}>
+              {name}
+            </Text>
             {showSparkline && (
               <Sparkline aria-hidden>
                 <ScoreBars
@@ -79,7 +84,7 @@ export function DayRow({
           <ScoreBadge score={score} muted={isStale || !bestWindow} />
           {!bestWindow && (
             <ChevronCell>
-              <Icon icon={ChevronRight} size={18} />
+              <Icon fixed icon={ChevronRight} size={18} />
             </ChevronCell>
           )}
         </Row>
@@ -96,14 +101,14 @@ export function DayRow({
   );
 }
 
-const TRAILING_WIDTH = 52;
+const TRAILING_WIDTH = 46;
 
 const DayButton = styled(Touchable)`
   flex: 1;
   flex-direction: row;
   align-items: center;
-  gap: ${({ theme }) => theme.spacing.md}px;
-  padding: 10px 0 10px ${({ theme }) => theme.spacing.lg}px;
+  gap: 10px;
+  padding: 10px 0 10px 14px;
 `;
 
 const Sparkline = styled.View`

@@ -1,12 +1,17 @@
 import type { ReactNode } from 'react';
-import { RefreshControl } from 'react-native';
 import Animated, {
   useAnimatedScrollHandler,
   useAnimatedStyle,
   useSharedValue,
 } from 'react-native-reanimated';
 import { useTheme } from 'styled-components/native';
-import { Attribution, ErrorState, ListSkeleton, OfflineState } from '../../../components/ui';
+import {
+  Attribution,
+  ErrorState,
+  ListSkeleton,
+  OfflineState,
+  RefreshControl,
+} from '../../../components/ui';
 import { useSubmission } from '../../../hooks/useSubmission';
 import type { SkyName } from '../../../theme';
 import type { LoadedForecast, PlaceForecast } from '../types';
@@ -84,8 +89,6 @@ export function ForecastPage({
             refreshing={isRefreshing}
             onRefresh={refreshForecast}
             tintColor={colors.onSky}
-            colors={[colors.primary]}
-            progressBackgroundColor={colors.surface}
             progressViewOffset={topInset}
             style={styles.refreshControl}
           />

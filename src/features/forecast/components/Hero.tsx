@@ -12,6 +12,9 @@ import {
 import type { PlanHandler } from '../types';
 import type { Headline } from '../utils/dayText';
 
+/** The label shares its line with the ring. */
+const MAX_LABEL_FONT_SCALE = 1.4;
+
 interface HeroProps {
   score: number | null;
   caption: string;
@@ -46,7 +49,12 @@ export function Hero({ headline, onPlan, ...ringProps }: HeroProps) {
       <Row gap={isCompact ? 'md' : 'lg'}>
         <ScoreRing size={isCompact ? 104 : 118} {...ringProps} />
         <Column flex>
-          <Text variant="caption" weight="semibold" color="onSkyMuted">
+          <Text
+            variant="caption"
+            weight="semibold"
+            color="onSkyMuted"
+            maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+          >
             {joinPhrases(label)}
           </Text>
           <Text

@@ -41,6 +41,13 @@ interface HomeHeaderProps extends HomeHeaderActions {
   compact: boolean;
 }
 
+function getRingCaption({ forecast, isOnline, errorMessage }: PlaceForecast): string {
+  if (forecast) {
+    return describeCurrentHour(forecast.scored.currentHour);
+  }
+  return isOnline && !errorMessage ? 'Loading' : 'No score';
+}
+
 export function HomeHeader({
   state,
   sky,
@@ -68,7 +75,7 @@ export function HomeHeader({
             >
               {place.name}
             </Text>
-            <Icon icon={ChevronDown} color="onSky" />
+            <Icon fixed icon={ChevronDown} color="onSky" />
           </PlaceButton>
         </Row>
         <IconButton
@@ -97,7 +104,6 @@ export function HomeHeader({
     );
   }
 
-  const currentHour = forecast?.scored.currentHour ?? null;
   const headline =
     (forecast && getHomeHeadline(forecast.scored, now, clock)) ??
     getGoldenHourHeadline(place, now, clock);
@@ -106,8 +112,8 @@ export function HomeHeader({
       <HeaderSky sky={sky}>
         {placeBar}
         <Hero
-          score={currentHour?.score ?? null}
-          caption={forecast ? describeCurrentHour(currentHour) : 'No score'}
+          score={forecast?.scored.currentHour?.score ?? null}
+          caption={getRingCaption(state)}
           muted={forecast?.isStale}
           headline={headline}
           onPlan={onPlan}

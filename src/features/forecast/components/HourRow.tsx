@@ -64,6 +64,8 @@ function HourRowContent({
   // Half of all hours have no usable light. Outside a window they get a grey score and no mark.
   const isUnlit = highlight === 'none' && warnings.includes('light');
   const hasWarningMark = warnings.some(warning => warning !== 'light' || !isUnlit);
+  // "6:45 PM" is too wide for the time column.
+  const timeLines = timeLabel.includes(':') ? timeLabel.split(' ') : [timeLabel];
 
   function renderValue(column: keyof typeof COLUMN_FLEX, value: string) {
     const hasWarning = warnings.some(warning => warning === column);
@@ -90,7 +92,7 @@ function HourRowContent({
       />
       {hasWarningMark && (
         <WarningMark>
-          <Icon icon={TriangleAlert} size={12} color={warningColor} />
+          <Icon fixed icon={TriangleAlert} size={12} color={warningColor} />
         </WarningMark>
       )}
     </ScoreCell>
@@ -121,7 +123,7 @@ function HourRowContent({
             <Row justify="space-between">
               <Row gap="sm">
                 <Text variant="heading">{timeLabel}</Text>
-                <Icon size={24} {...getHourIcon(hour)} />
+                <Icon size={20} {...getHourIcon(hour)} />
               </Row>
               {scoreCell}
             </Row>
@@ -129,12 +131,12 @@ function HourRowContent({
           </StackedLines>
         ) : (
           <>
-            <TimeCell variant={variant} weight="semibold">
-              {timeLabel}
+            <TimeCell variant={variant} weight="semibold" numberOfLines={timeLines.length}>
+              {timeLines.join('\n')}
             </TimeCell>
             {widthClass !== 'narrow' && (
               <IconCell>
-                <Icon size={18} {...getHourIcon(hour)} />
+                <Icon fixed size={18} {...getHourIcon(hour)} />
               </IconCell>
             )}
             {scoreCell}

@@ -11,6 +11,7 @@ import {
   StatTile,
   Text,
   TileGrid,
+  useIsStacked,
 } from '../../../components/ui';
 import { explainScore, type ScoredHour, WARNING_LABELS } from '../../../domain/scoring';
 import { formatDayLabel } from '../../../domain/time';
@@ -42,6 +43,12 @@ export function HourSheet({
   const { clock, units, formatTimeRange } = useFormatters(location.timezone);
   const title = `${formatDayLabel(hour.localDate, today)}, ${formatTimeRange(hour)}`;
   const isMuted = isStale || hour.isLowConfidence;
+  const isStacked = useIsStacked();
+  const light = (
+    <Text variant="small" color="textMuted">
+      {joinPhrases(describeHourLight(location, hour, clock))}
+    </Text>
+  );
 
   function planShoot() {
     onClose();
@@ -55,22 +62,23 @@ export function HourSheet({
       onClose={onClose}
       footer={<Button label="Plan a shoot" onPress={planShoot} />}
     >
-      <Row gap="md">
-        <Column flex>
-          <Text role="heading" variant="title">
-            {title}
-          </Text>
-          <Text variant="small" color="textMuted">
-            {joinPhrases(describeHourLight(location, hour, clock))}
-          </Text>
-        </Column>
-        <ScoreBadge
-          size="large"
-          score={hour.score}
-          solid={isInBestWindow(scored, hour)}
-          muted={isMuted}
-        />
-      </Row>
+      <Column gap="xs">
+        <Row gap="md">
+          <Column flex>
+            <Text role="heading" variant="title">
+              {title}
+            </Text>
+            {!isStacked && light}
+          </Column>
+          <ScoreBadge
+            size="large"
+            score={hour.score}
+            solid={isInBestWindow(scored, hour)}
+            muted={isMuted || hour.warnings.includes('light')}
+          />
+        </Row>
+        {isStacked && light}
+      </Column>
       {(hour.warnings.length > 0 || hour.isLowConfidence) && (
         <Row wrap gap="sm">
           {hour.isLowConfidence && <Badge label="Low confidence" />}

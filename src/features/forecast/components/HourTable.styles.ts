@@ -4,7 +4,7 @@ import type { ColorName } from '../../../theme';
 
 /** Eight columns on one line leave no room for larger text. */
 const MAX_FONT_SCALE = 1.15;
-const MAX_STACKED_FONT_SCALE = 1.6;
+const MAX_STACKED_FONT_SCALE = 1.4;
 const TIME_WIDTH = 46;
 const ICON_WIDTH = 26;
 const SCORE_WIDTH = 40;
@@ -52,7 +52,7 @@ export const WindowButton = styled(Touchable)<{ $fill: ColorName; $hasDivider: b
 
 const TableText = styled(Text).attrs({ maxFontSizeMultiplier: MAX_FONT_SCALE })``;
 
-export const TimeCell = styled(TableText)`
+export const TimeCell = styled(TableText).attrs({ adjustsFontSizeToFit: true })`
   width: ${TIME_WIDTH}px;
   padding-right: 2px;
   font-variant: proportional-nums;

@@ -10,6 +10,9 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import type { ColorName } from '../../../theme';
 import { describeIntervals, getLightLabels, type LightLabel } from '../utils/lightText';
 
+/** Two labels must fit on a line of the narrowest screen. */
+const MAX_FONT_SCALE = 1.6;
+
 const APPEARANCES: Record<
   LightLabel['kind'],
   { color: ColorName; icon?: IconComponent; iconName?: string }
@@ -55,8 +58,13 @@ export function LightSummary({ location, localDate, now }: LightSummaryProps) {
               justify={index % 2 === 0 ? 'flex-start' : 'flex-end'}
               $isHalfWidth={hasTwoColumns}
             >
-              {icon && <Icon icon={icon} size={15} color={color} />}
-              <Text variant="caption" weight="medium" color={color}>
+              {icon && <Icon fixed icon={icon} size={15} color={color} />}
+              <Text
+                variant="caption"
+                weight="medium"
+                color={color}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+              >
                 {text}
               </Text>
             </Label>

@@ -25,7 +25,11 @@ interface MilkyWayCardProps {
 }
 
 /** The next Milky Way night that the forecast does not rule out. */
-export function MilkyWayCard({ scored: { location, hours }, now, onPlan }: MilkyWayCardProps) {
+export function MilkyWayCard({
+  scored: { location, hours, days },
+  now,
+  onPlan,
+}: MilkyWayCardProps) {
   const { formatTimeRange } = useFormatters(location.timezone);
   const isNarrow = useWidthClass() === 'narrow';
   const isStacked = useIsStacked();
@@ -43,6 +47,7 @@ export function MilkyWayCard({ scored: { location, hours }, now, onPlan }: Milky
   }
 
   const { score } = scoreRange(hours, window);
+  const isTonight = window.start < (days[0]?.end ?? now);
   return (
     <Card>
       <AdaptiveRow gap="md">
@@ -51,7 +56,9 @@ export function MilkyWayCard({ scored: { location, hours }, now, onPlan }: Milky
           <Text variant="caption" weight="semibold" color="textMuted">
             Next Milky Way night
           </Text>
-          <Text variant="title">{formatShootDate(window.start, location.timezone, now)}</Text>
+          <Text variant="title">
+            {isTonight ? 'Tonight' : formatShootDate(window.start, location.timezone, now)}
+          </Text>
           <Text variant="small">{formatTimeRange(window)}</Text>
           <Text variant="small" color={score === null ? 'textMuted' : 'success'}>
             {score === null ? 'No forecast yet' : `Scores ${score}`}

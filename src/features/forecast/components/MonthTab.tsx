@@ -10,6 +10,7 @@ import {
   ScoreBadge,
   SectionTitle,
   Text,
+  useIsStacked,
 } from '../../../components/ui';
 import type { DaySummary } from '../../../domain/scoring';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -32,6 +33,8 @@ export function MonthTab(props: DayListProps) {
   const { forecast, now, onOpenDay, onPlan } = props;
   const { scored, isStale } = forecast;
   const { clock } = useFormatters(scored.location.timezone);
+  // A heading that wrapped for some days would move the chart during a drag.
+  const fitProps = useIsStacked() ? {} : { numberOfLines: 1, adjustsFontSizeToFit: true };
   const [selectedDate, setSelectedDate] = useState<string>();
   const bestDays = rankDays(scored.days).slice(0, BEST_DAY_COUNT);
   const day =
@@ -49,8 +52,10 @@ export function MonthTab(props: DayListProps) {
       <ChartCard>
         <Row gap="md">
           <Column flex>
-            <Text variant="title">{name}</Text>
-            <Text variant="small" color="textMuted">
+            <Text variant="title" {...fitProps}>
+              {name}
+            </Text>
+            <Text variant="small" color="textMuted" {...fitProps}>
               {joinPhrases(describeDay(day, clock))}
             </Text>
           </Column>

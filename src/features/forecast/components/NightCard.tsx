@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import styled from 'styled-components/native';
 import { MoonDisc } from '../../../components/MoonDisc';
 import { Sky } from '../../../components/Sky';
-import { Column, Row, Text, useWidthClass } from '../../../components/ui';
+import { Column, Row, Text, useIsStacked, useWidthClass } from '../../../components/ui';
 import { getNight } from '../../../domain/astronomy';
 import type { GeoLocation } from '../../../domain/geo';
 import { formatDuration, type TimeRange } from '../../../domain/time';
@@ -20,12 +20,19 @@ interface NightCardProps {
 export function NightCard({ title, location, localDate }: NightCardProps) {
   const { formatTimeRange } = useFormatters(location.timezone);
   const isNarrow = useWidthClass() === 'narrow';
+  const isStacked = useIsStacked();
   const { darkness, moonlessDarkness, milkyWayCore, moon } = useMemo(
     () => getNight(location, localDate),
     [location, localDate],
   );
   // A waxing moon is lit from the right in the northern hemisphere, and from the left in the southern.
   const litSideAngle = moon.isWaxing === location.lat >= 0 ? 90 : 270;
+
+  const moonPhase = (
+    <Text variant="small" color="onSkyMuted">
+      {`${moon.name}, ${formatPercent(moon.illumination)}\u00a0lit`}
+    </Text>
+  );
 
   function renderRange(label: string, range: TimeRange | null, absenceReason: string) {
     return (
@@ -42,22 +49,27 @@ export function NightCard({ title, location, localDate }: NightCardProps) {
 
   return (
     <Container sky="night" ridgeHeight={0}>
-      <Summary gap="lg">
-        <Column flex>
-          <Text variant="caption" weight="semibold" color="onSkyBlue">
-            {title}
-          </Text>
-          <Text role="heading" variant={isNarrow ? 'heading' : 'title'} weight="bold" color="onSky">
-            {moonlessDarkness
-              ? `${formatDuration(moonlessDarkness.end - moonlessDarkness.start)} of dark sky`
-              : 'No fully dark sky'}
-          </Text>
-          <Text
-            variant="small"
-            color="onSkyMuted"
-          >{`${moon.name}, ${formatPercent(moon.illumination)} lit`}</Text>
-        </Column>
-        <MoonDisc size={52} illumination={moon.illumination} litSideAngle={litSideAngle} />
+      <Summary>
+        <Row gap="lg">
+          <Column flex>
+            <Text variant="caption" weight="semibold" color="onSkyBlue">
+              {title}
+            </Text>
+            <Text
+              role="heading"
+              variant={isNarrow ? 'heading' : 'title'}
+              weight="bold"
+              color="onSky"
+            >
+              {moonlessDarkness
+                ? `${formatDuration(moonlessDarkness.end - moonlessDarkness.start)} of dark sky`
+                : 'No fully dark sky'}
+            </Text>
+            {!isStacked && moonPhase}
+          </Column>
+          <MoonDisc size={52} illumination={moon.illumination} litSideAngle={litSideAngle} />
+        </Row>
+        {isStacked && moonPhase}
       </Summary>
       {renderRange('Darkness', darkness, 'Too bright all night')}
       {darkness && renderRange('Dark and moonless', moonlessDarkness, 'Moon up throughout')}
@@ -72,7 +84,7 @@ const Container = styled(Sky)`
   border-radius: ${({ theme }) => theme.radii.card}px;
 `;
 
-const Summary = styled(Row)`
+const Summary = styled.View`
   padding: 14px 0;
 `;
 

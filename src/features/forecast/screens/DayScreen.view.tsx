@@ -10,6 +10,7 @@ import {
   ScreenHeader,
   SectionTitle,
   Text,
+  useIsStacked,
 } from '../../../components/ui';
 import { addDays, formatDate } from '../../../domain/time';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -41,6 +42,7 @@ interface DayViewProps {
 export function DayView({ state, localDate, onChangeDate, onBack }: DayViewProps) {
   const { place, now, onPlan } = state;
   const insets = useSafeAreaInsets();
+  const isStacked = useIsStacked();
   const { clock } = useFormatters(place.timezone);
   const findDay = (date: string) =>
     state.forecast?.scored.days.find(candidate => candidate.localDate === date);
@@ -60,7 +62,7 @@ export function DayView({ state, localDate, onChangeDate, onBack }: DayViewProps
                 numberOfLines={1}
                 adjustsFontSizeToFit
               >
-                {formatDate(localDate, 'long')}
+                {formatDate(localDate, isStacked ? 'medium' : 'long')}
               </Text>
             </Column>
             {DAY_STEPS.map(({ dayCount, label, icon }) => {

@@ -80,7 +80,7 @@ export function ForecastView({
           {!isSaved && (
             <Banner
               icon={Bookmark}
-              message="Not in your saved locations"
+              message="This place isn’t saved"
               action={{ label: 'Save', disabled: isSaving, onPress: onSave }}
             />
           )}

@@ -4,6 +4,7 @@ import {
   getHints,
   NO_WINDOW_LABELS,
   type ScoredForecast,
+  type ScoredHour,
   type ShootingWindow,
   WARNING_LABELS,
 } from '../../../domain/scoring';
@@ -15,6 +16,7 @@ import {
   formatTimeRange,
   getLocalDate,
 } from '../../../domain/time';
+import { formatPercent } from '../../../domain/units';
 
 /** The three lines beside the score ring, and the window that its button plans. */
 export interface Headline {
@@ -56,7 +58,15 @@ function describeNoWindow(day: DaySummary): string {
 export function formatWindow(day: DaySummary, window: ShootingWindow, clock: ClockFormat): string {
   const startDate = getLocalDate(window.start, clock.timezone);
   const times = formatTimeRange(window, clock);
-  return startDate === day.localDate ? times : `${formatDate(startDate, 'weekday')} ${times}`;
+  return startDate === day.localDate ? times : `${times} ${formatDate(startDate, 'weekday')}`;
+}
+
+/** "Golden hour", or for a scored night "No moon" or "34% moon". */
+function describeLight({ phase, nightSky }: ScoredHour): string {
+  if (!nightSky) {
+    return LIGHT_PHASE_LABELS[phase];
+  }
+  return nightSky.isMoonUp ? `${formatPercent(nightSky.moonIllumination)} moon` : 'No moon';
 }
 
 /** "4 – 7 PM · Vivid sunset" or "No window · Rain likely". */
@@ -64,7 +74,7 @@ export function describeDay(day: DaySummary, clock: ClockFormat): string {
   const { bestWindow, peakHour } = day;
   if (bestWindow) {
     const hint = bestWindow.hours.flatMap(getHints).find(({ headline }) => headline);
-    const highlight = hint?.headline ?? LIGHT_PHASE_LABELS[bestWindow.peakHour.phase];
+    const highlight = hint?.headline ?? describeLight(bestWindow.peakHour);
     return `${formatWindow(day, bestWindow, clock)} · ${highlight}`;
   }
   if (day.isLowConfidence) {

@@ -80,11 +80,12 @@ export function getHourStats(coordinates: Coordinates, hour: TimelineHour, units
       value: formatDistance(visibility, units),
       detail: VISIBILITY_CATEGORIES.find(({ min }) => visibility >= min)?.label,
     },
-    uv !== null && {
-      label: 'UV index',
-      value: String(Math.round(uv)),
-      detail: UV_CATEGORIES.find(({ min }) => Math.round(uv) >= min)?.label,
-    },
+    uv !== null &&
+      hour.phase !== 'night' && {
+        label: 'UV index',
+        value: String(Math.round(uv)),
+        detail: UV_CATEGORIES.find(({ min }) => Math.round(uv) >= min)?.label,
+      },
     humidity !== null && {
       label: 'Humidity',
       value: formatPercent(humidity),

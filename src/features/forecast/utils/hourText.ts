@@ -6,7 +6,7 @@ import {
   WARNING_LABELS,
   WINDOW_MIN_SCORE,
 } from '../../../domain/scoring';
-import { type ClockFormat, formatHour, HOUR_MS } from '../../../domain/time';
+import { type ClockFormat, formatHour, formatTimeRange, HOUR_MS } from '../../../domain/time';
 import { formatPercent, formatTemperature, formatWind, type Units } from '../../../domain/units';
 import { isSnowing } from './weatherAppearance';
 
@@ -71,11 +71,12 @@ export function describeRain(
   const startsAsSnow = hours.some(hour => hour.start === rain.start && isSnowing(hour.weather));
   const precipitation = startsAsSnow ? 'Snow' : 'Rain';
   const subject = rain.hasThunderstorm ? 'Thunderstorms' : precipitation;
-  const start = rain.isUnderWay ? '' : ` from ${formatHour(rain.start, clock)}`;
   const durationMs = rain.end - rain.start;
-  const end =
-    durationMs > LONG_RAIN_MS
-      ? `for ${durationMs / HOUR_MS} hours`
-      : `until ${formatHour(rain.end, clock)}`;
-  return `${subject} likely${start} ${end}`;
+  if (durationMs > LONG_RAIN_MS) {
+    const start = rain.isUnderWay ? '' : ` from ${formatHour(rain.start, clock)}`;
+    return `${subject} likely${start} for ${durationMs / HOUR_MS} hours`;
+  }
+  return rain.isUnderWay
+    ? `${subject} likely until ${formatHour(rain.end, clock)}`
+    : `${subject} likely ${formatTimeRange(rain, clock)}`;
 }

@@ -1,9 +1,8 @@
-import Check from 'lucide-react-native/icons/check';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import styled from 'styled-components/native';
 import type { PlaceMatch } from '../../../api/generated';
-import { Badge, Button, Column, ListRow, Row, useWidthClass } from '../../../components/ui';
+import { Column, ListRow, Row, useWidthClass } from '../../../components/ui';
 import { formatCoordinates } from '../../../domain/coordinates';
+import { SaveControl } from './SaveControl';
 
 interface PlaceRowProps {
   place: PlaceMatch;
@@ -34,25 +33,8 @@ export function PlaceRow({ place, isSaved, isSaving, onPress, onSave }: PlaceRow
         />
       </Column>
       {onSave && (
-        <Trailing>
-          {isSaved ? (
-            <Badge label="Saved" tone="success" icon={Check} />
-          ) : (
-            <Button
-              label="Save"
-              aria-label={`Save ${place.name}`}
-              variant="tinted"
-              size="small"
-              loading={isSaving}
-              onPress={onSave}
-            />
-          )}
-        </Trailing>
+        <SaveControl name={place.name} isSaved={isSaved} isSaving={isSaving} onSave={onSave} />
       )}
     </Row>
   );
 }
-
-const Trailing = styled.View`
-  margin-right: ${({ theme }) => theme.spacing.md}px;
-`;

@@ -14,10 +14,11 @@ interface PlaceSearchProps {
   onSelectPlace: SelectPlaceHandler;
   /** Adds Save buttons, and lists the current position as a result instead of selecting it. */
   canSave?: boolean;
+  autoFocus?: boolean;
 }
 
 /** A search field above its scrolling results. It fills its parent and has no padding. */
-export function PlaceSearch({ onSelectPlace, canSave }: PlaceSearchProps) {
+export function PlaceSearch({ onSelectPlace, canSave, autoFocus }: PlaceSearchProps) {
   const [text, setText] = useState('');
   const [currentPlace, setCurrentPlace] = useState<Place>();
   const { state, retry } = usePlaceSearch(text);
@@ -47,6 +48,7 @@ export function PlaceSearch({ onSelectPlace, canSave }: PlaceSearchProps) {
   return (
     <PlaceSearchView
       text={text}
+      autoFocus={autoFocus}
       state={state}
       position={{ isLocating, failure, onLocate: handleLocate, onOpenSettings: openSettings }}
       currentPlace={currentPlace}

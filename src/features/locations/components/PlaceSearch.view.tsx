@@ -27,7 +27,7 @@ import { PlaceRow } from './PlaceRow';
 const SEARCH_TIPS = [
   { icon: Mountain, title: 'A name', detail: 'Moab, Utah' },
   { icon: Crosshair, title: 'Coordinates', detail: '37.79, -122.48 or 37°47′N\u00a0122°29′W' },
-  { icon: Link, title: 'A map link', detail: 'From Google Maps or Apple Maps' },
+  { icon: Link, title: 'A map link', detail: 'From Google or Apple Maps' },
 ];
 
 interface PlaceListProps {
@@ -39,6 +39,7 @@ interface PlaceListProps {
 
 interface PlaceSearchViewProps extends PlaceListProps {
   text: string;
+  autoFocus?: boolean;
   state: SearchState;
   position: CurrentPositionProps;
   /** The phone's position, once it is known. */
@@ -51,12 +52,16 @@ export function PlaceSearchView(props: PlaceSearchViewProps) {
   return (
     <Column flex gap="md">
       <SearchField
-        autoFocus
+        autoFocus={props.autoFocus}
         label="Search for a place"
         value={props.text}
         onChangeText={props.onChangeText}
       />
-      <ScrollView keyboardShouldPersistTaps="handled" showsVerticalScrollIndicator={false}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        showsVerticalScrollIndicator={false}
+      >
         <Column gap="md">
           <SearchContent {...props} />
         </Column>

@@ -48,9 +48,11 @@ export function usePlaceSearch(text: string): { state: SearchState; retry: () =>
     queryKey: ['placeSearch', searchText] as const,
     queryFn: getQueryFunction(query),
     meta: { persist: false },
-    // The earlier results stay on screen while the user keeps typing.
+    // The earlier results stay on screen while the user keeps typing a name.
     placeholderData: (previousData, previousQuery) =>
-      previousQuery && searchText.startsWith(previousQuery.queryKey[1]) ? previousData : undefined,
+      query.kind === 'name' && previousQuery && searchText.startsWith(previousQuery.queryKey[1])
+        ? previousData
+        : undefined,
   });
 
   function getState(): SearchState {

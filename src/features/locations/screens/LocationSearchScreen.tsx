@@ -25,7 +25,7 @@ export function LocationSearchScreen({ navigation }: ScreenProps<'LocationSearch
 
   return (
     <LocationSearchView onBack={navigation.goBack}>
-      <PlaceSearch canSave onSelectPlace={handleSelect} />
+      <PlaceSearch canSave autoFocus onSelectPlace={handleSelect} />
     </LocationSearchView>
   );
 }

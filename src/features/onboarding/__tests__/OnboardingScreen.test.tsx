@@ -22,6 +22,15 @@ test('an unavailable position leads to the search', async () => {
   expect(await screen.findByText(/Couldn’t find your position/)).toBeOnTheScreen();
 });
 
+test('the keyboard does not open over the explanation of a denied permission', async () => {
+  renderOnboarding({ geolocation: { requestPosition: async () => ({ status: 'denied' }) } });
+
+  await pressTexts('Continue', 'Use my location');
+
+  await screen.findByText(/Location access is off/);
+  expect(screen.getByLabelText('Search for a place')).toHaveProp('autoFocus', false);
+});
+
 test('going back keeps the chosen shoot type', async () => {
   renderOnboarding();
   await pressTexts('Drone', 'Continue');

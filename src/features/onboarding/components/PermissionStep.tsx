@@ -36,7 +36,7 @@ export function PermissionStep({ isLocating, onLocate, onSearch, onBack }: Permi
         <Ring>
           <Ring>
             <Ring>
-              <Icon icon={MapPin} size={40} color="onSky" />
+              <Icon fixed icon={MapPin} size={40} color="onSky" />
             </Ring>
           </Ring>
         </Ring>

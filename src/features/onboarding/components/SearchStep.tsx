@@ -35,7 +35,8 @@ export function SearchStep({ positionFailure, onSelectPlace, onSkip, onBack }: S
           }
         />
       )}
-      <PlaceSearch onSelectPlace={onSelectPlace} />
+      {/* After a failure, the keyboard would hide its explanation. */}
+      <PlaceSearch autoFocus={!positionFailure} onSelectPlace={onSelectPlace} />
     </Screen>
   );
 }

@@ -28,6 +28,8 @@ export const Permission: Story = { args: { step: 'permission' } };
 
 export const Locating: Story = { args: { step: 'permission', isLocating: true } };
 
+export const Search: Story = { args: { step: 'search' } };
+
 export const PermissionDenied: Story = { args: { step: 'search', positionFailure: 'denied' } };
 
 export const Disclaimer: Story = { args: { step: 'disclaimer' } };

@@ -6,7 +6,7 @@ import MoonStar from 'lucide-react-native/icons/moon-star';
 import Palette from 'lucide-react-native/icons/palette';
 import styled from 'styled-components/native';
 import type { Units } from '../../../api/generated';
-import { Column, Icon, ListGroup, ListRow } from '../../../components/ui';
+import { Column, Icon, ListGroup, ListRow, useWidthClass } from '../../../components/ui';
 import { summarizeTimeBands } from '../timeBands';
 import type { PreferenceFieldsProps } from './fieldsProps';
 import { formatNightWeight, NightFields } from './NightFields';
@@ -32,10 +32,17 @@ export function FineTuning({
   onToggleSection,
   onOpenThemes,
 }: FineTuningProps) {
+  const isNarrow = useWidthClass() === 'narrow';
+  const getSummaryProps = (summary: string) =>
+    isNarrow ? { subtitle: summary } : { value: summary };
   const sections = [
     {
       name: 'timeBands',
-      row: { icon: Clock, title: 'Time of day', value: summarizeTimeBands(values.timeBands) },
+      row: {
+        icon: Clock,
+        title: 'Time of day',
+        ...getSummaryProps(summarizeTimeBands(values.timeBands)),
+      },
       fields: <TimeBandFields values={values} onChange={onChange} />,
     },
     {
@@ -43,7 +50,7 @@ export function FineTuning({
       row: {
         icon: Gauge,
         title: 'Weather limits',
-        value: `Cloud ${values.idealCloudMin}–${values.idealCloudMax}%`,
+        ...getSummaryProps(`Cloud ${values.idealCloudMin}–${values.idealCloudMax}%`),
       },
       fields: <WeatherLimitFields values={values} units={units} onChange={onChange} />,
     },
@@ -52,7 +59,7 @@ export function FineTuning({
       row: {
         icon: MoonStar,
         title: 'Night and astro',
-        value: formatNightWeight(values.nightWeight),
+        ...getSummaryProps(formatNightWeight(values.nightWeight)),
       },
       fields: <NightFields values={values} onChange={onChange} />,
     },
@@ -69,7 +76,9 @@ export function FineTuning({
               aria-expanded={isExpanded}
               accessibilityHint={isPro ? undefined : 'Needs Sunslate Pro'}
               accessory={isPro ? 'none' : 'lock'}
-              trailing={isPro && <Icon icon={isExpanded ? ChevronUp : ChevronDown} size={18} />}
+              trailing={
+                isPro && <Icon fixed icon={isExpanded ? ChevronUp : ChevronDown} size={18} />
+              }
               onPress={() => onToggleSection(name)}
             />
             {isExpanded && <Fields gap="md">{fields}</Fields>}
@@ -79,7 +88,7 @@ export function FineTuning({
       <ListRow
         icon={Palette}
         title="Specialty themes"
-        value="3 themes"
+        {...getSummaryProps('3 themes')}
         accessory={isPro ? 'chevron' : 'lock'}
         onPress={onOpenThemes}
       />

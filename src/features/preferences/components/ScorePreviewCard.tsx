@@ -1,5 +1,5 @@
 import { ScoreBars } from '../../../components/charts/ScoreBars';
-import { Card, Column, Row, ScoreBadge, Text } from '../../../components/ui';
+import { Card, Column, Row, ScoreBadge, Text, useIsStacked } from '../../../components/ui';
 import type { ScorePreview } from '../scorePreview';
 
 const CHART_HEIGHT = 48;
@@ -8,15 +8,21 @@ const EMPTY_BARS = Array.from({ length: 24 }, () => ({ score: null, label: ' ' }
 
 export function ScorePreviewCard({ title, caption, peakScore, bars }: ScorePreview) {
   const hasScores = peakScore !== null;
+  const lineCount = useIsStacked() ? 2 : 1;
   return (
     <Card>
       <Column gap="sm">
         <Row gap="md">
           <Column flex>
-            <Text variant="label" numberOfLines={1}>
+            <Text variant="label" numberOfLines={lineCount}>
               {title}
             </Text>
-            <Text variant="caption" color="textMuted" numberOfLines={1} adjustsFontSizeToFit>
+            <Text
+              variant="caption"
+              color="textMuted"
+              numberOfLines={lineCount}
+              adjustsFontSizeToFit
+            >
               {caption}
             </Text>
           </Column>

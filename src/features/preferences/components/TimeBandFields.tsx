@@ -1,5 +1,6 @@
+import styled from 'styled-components/native';
 import { TimeBand } from '../../../api/generated';
-import { ListGroup, SwitchRow, Text } from '../../../components/ui';
+import { SwitchRow, Text } from '../../../components/ui';
 import { HOUR_MS } from '../../../domain/time';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { TIME_BANDS, toggleTimeBand } from '../timeBands';
@@ -14,7 +15,7 @@ export function TimeBandFields({ values: { timeBands }, onChange }: PreferenceFi
         Best windows are suggested only at these times. Leave all off for any time. Scores stay the
         same.
       </Text>
-      <ListGroup>
+      <Switches>
         {Object.values(TimeBand).map(band => {
           const { label, startHour, endHour } = TIME_BANDS[band];
           return (
@@ -27,7 +28,12 @@ export function TimeBandFields({ values: { timeBands }, onChange }: PreferenceFi
             />
           );
         })}
-      </ListGroup>
+      </Switches>
     </>
   );
 }
+
+// The rows bring their own padding, so they extend to the edges of the card.
+const Switches = styled.View`
+  margin: 0 -${({ theme }) => theme.spacing.lg}px;
+`;

@@ -1,11 +1,22 @@
 import styled from 'styled-components/native';
 import type { Weights } from '../../../api/generated';
 import { FACTOR_ICONS } from '../../../components/factorIcons';
-import { Column, Icon, ListGroup, Row, Text, useWidthClass } from '../../../components/ui';
+import {
+  Column,
+  Icon,
+  ListGroup,
+  Row,
+  Text,
+  useFontScale,
+  useIsStacked,
+  useWidthClass,
+} from '../../../components/ui';
 import { Slider } from '../../../components/ui/Slider';
 import { FACTOR_LABELS, FACTORS } from '../../../domain/scoring';
 
 export const MAX_WEIGHT = 10;
+/** Fits the longest label at the default text size, so that the sliders align. */
+const LABEL_WIDTH = 140;
 
 interface WeightSlidersProps {
   weights: Weights;
@@ -14,6 +25,8 @@ interface WeightSlidersProps {
 
 export function WeightSliders({ weights, onChange }: WeightSlidersProps) {
   const isNarrow = useWidthClass() === 'narrow';
+  const isStacked = useIsStacked();
+  const fontScale = useFontScale();
   return (
     <ListGroup>
       {FACTORS.map(factor => {
@@ -30,8 +43,8 @@ export function WeightSliders({ weights, onChange }: WeightSlidersProps) {
         return (
           <WeightRow key={factor} $isNarrow={isNarrow}>
             <Row gap="xs" justify="space-between">
-              <FactorLabel gap="md" aria-hidden>
-                <Icon icon={FACTOR_ICONS[factor]} color="textMuted" />
+              <FactorLabel gap="md" aria-hidden $minWidth={isNarrow ? 0 : LABEL_WIDTH * fontScale}>
+                {!isStacked && <Icon icon={FACTOR_ICONS[factor]} color="textMuted" />}
                 <Text weight="medium">{FACTOR_LABELS[factor]}</Text>
               </FactorLabel>
               {!isNarrow && <Column flex>{slider}</Column>}
@@ -51,8 +64,8 @@ const WeightRow = styled.View<{ $isNarrow: boolean }>`
   padding: ${({ theme: { spacing }, $isNarrow }) => ($isNarrow ? `10px ${spacing.lg}px 0px` : `5px ${spacing.lg}px`)};
 `;
 
-const FactorLabel = styled(Row)`
-  min-width: 140px;
+const FactorLabel = styled(Row)<{ $minWidth: number }>`
+  min-width: ${({ $minWidth }) => $minWidth}px;
 `;
 
 const Weight = styled(Text)`

@@ -13,6 +13,7 @@ import {
   Screen,
   ScreenHeader,
   SectionTitle,
+  useIsStacked,
 } from '../../../components/ui';
 import type { Submission } from '../../../hooks/useSubmission';
 import { FineTuning, type FineTuningProps } from '../components/FineTuning';
@@ -45,6 +46,9 @@ export function PreferencesView({
 }: PreferencesViewProps) {
   const [isShootTypeSheetOpen, setIsShootTypeSheetOpen] = useState(false);
   const shootType = SHOOT_TYPE_OPTIONS[draft.shootType];
+  // With large text, a pinned preview and the footer would leave no room for the sliders.
+  const isPreviewPinned = !useIsStacked();
+  const previewCard = <ScorePreviewCard {...preview} />;
 
   const header = (
     <>
@@ -53,9 +57,7 @@ export function PreferencesView({
         action={{ label: 'Reset', disabled: draft.isPreset, onPress: onReset }}
         onBack={onBack}
       />
-      <PinnedPreview>
-        <ScorePreviewCard {...preview} />
-      </PinnedPreview>
+      {isPreviewPinned && <PinnedPreview>{previewCard}</PinnedPreview>}
     </>
   );
 
@@ -74,6 +76,7 @@ export function PreferencesView({
 
   return (
     <Screen header={header} footer={footer}>
+      {!isPreviewPinned && previewCard}
       <ListGroup>
         <ListRow
           leading={<IconTile icon={shootType.icon} gradient={shootType.gradient} size={36} />}

@@ -3,8 +3,12 @@ import type { ComponentType } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg from 'react-native-svg';
 import styled, { useTheme } from 'styled-components/native';
-import { Badge, Card, GradientFill, Text } from '../../../components/ui';
+import { FontScaleLimit } from '../../../components/FontScaleLimit';
+import { Badge, Card, GradientFill, Text, useFontScale } from '../../../components/ui';
 import type { Theme } from '../../../theme';
+
+/** At the default text size. Two cards that would be narrower take a row each. */
+const MIN_WIDTH = 84;
 
 export interface ToolCardContent {
   title: string;
@@ -27,9 +31,11 @@ export function ToolCard({
   onPress,
 }: ToolCardProps) {
   const theme = useTheme();
+  const fontScale = useFontScale();
   return (
     <Container
       padded={false}
+      style={{ minWidth: MIN_WIDTH * fontScale }}
       aria-label={`${title}. ${summary}${isLocked ? '. Pro' : ''}`}
       onPress={onPress}
     >
@@ -53,7 +59,9 @@ export function ToolCard({
       </Caption>
       {isLocked && (
         <BadgePosition>
-          <Badge label="Pro" tone="primary" icon={Lock} />
+          <FontScaleLimit>
+            <Badge label="Pro" tone="primary" icon={Lock} />
+          </FontScaleLimit>
         </BadgePosition>
       )}
     </Container>

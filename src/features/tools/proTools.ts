@@ -19,6 +19,8 @@ interface ProTool {
   requiresConnection?: boolean;
   /** A place picked in this tool does not become the app's selected place. */
   hasOwnPlace?: boolean;
+  /** The data is the same for every place, so all places share one cache entry. */
+  hasGlobalData?: boolean;
 }
 
 export const PRO_TOOLS: Record<ProToolName, ProTool> = {
@@ -40,6 +42,7 @@ export const PRO_TOOLS: Record<ProToolName, ProTool> = {
     icon: Sparkles,
     description: 'Get one rating for tonight from solar activity, darkness, cloud and the moon.',
     maxAgeMs: DAY_MS,
+    hasGlobalData: true,
   },
   SeasonalPlanner: {
     title: 'Seasonal Planner',

@@ -22,7 +22,7 @@ export function useTool<Data>(
   name: ProToolName,
   { fetchData, refreshIntervalMs }: ToolRequest<Data>,
 ): Tool<Data> {
-  const { title, maxAgeMs, requiresConnection, hasOwnPlace } = PRO_TOOLS[name];
+  const { title, maxAgeMs, requiresConnection, hasOwnPlace, hasGlobalData } = PRO_TOOLS[name];
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const now = useNow();
@@ -36,7 +36,7 @@ export function useTool<Data>(
 
   const place = ownPlace ?? selection.place;
   const query = useQuery({
-    queryKey: ['tools', name, place?.lat, place?.lon],
+    queryKey: hasGlobalData ? ['tools', name] : ['tools', name, place?.lat, place?.lon],
     queryFn: place && isPro ? ({ signal }) => fetchData(place, signal) : skipToken,
     staleTime: refreshIntervalMs,
     refetchInterval: isFocused && refreshIntervalMs,
@@ -44,7 +44,7 @@ export function useTool<Data>(
   });
 
   function getState(): ToolState<Data> {
-    const error = query.error ?? selection.error;
+    const error = place ? query.error : selection.error;
     const isLocked = !isPro || isPaywallError(error);
     const isReplacingExpired = query.isFetching && !error && now - query.dataUpdatedAt > maxAgeMs;
     const data = isLocked || isReplacingExpired ? undefined : query.data;

@@ -100,10 +100,29 @@ test('a frame that fails to load is reported until Retry succeeds', async () => 
   expect(screen.getByText('This frame didn’t load')).toBeOnTheScreen();
   prefetch.mockResolvedValue(true);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+  fireEvent.press(screen.getByRole('button', { name: /Retry$/ }));
   await advanceTime(50);
 
   expect(screen.queryByText('This frame didn’t load')).toBeNull();
+});
+
+test('a failed refresh is reported and can be retried', async () => {
+  await renderRadar();
+  const state = {
+    status: 'loaded',
+    place: bakerBeach,
+    data: report,
+    refreshFailure: 'error',
+  } as const;
+  const tool = {
+    ...buildTool('Radar', state),
+    onRefresh: jest.fn(),
+  };
+  screen.rerender(<RadarView tool={tool} now={RADAR_NOW} />);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Couldn’t refresh. Retry' }));
+
+  expect(tool.onRefresh).toHaveBeenCalledTimes(1);
 });
 
 test.each([

@@ -1,4 +1,3 @@
-import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import { SkyStatusBar } from '../../../components/SkyStatusBar';
@@ -7,8 +6,8 @@ import { useServices } from '../../../services';
 import { withOpacity } from '../../../theme';
 import { PlaceSwitcher, type Tool } from '../../tools';
 
-/** The navigation bar and place switcher over the map. `children` are notices under them. */
-export function MapHeader({ tool, children }: PropsWithChildren<{ tool: Tool }>) {
+/** The navigation bar and place switcher over the map. */
+export function MapHeader({ tool }: { tool: Tool }) {
   const { LinearGradient } = useServices();
   const { water } = useTheme().map;
   const { place } = tool.state;
@@ -17,7 +16,7 @@ export function MapHeader({ tool, children }: PropsWithChildren<{ tool: Tool }>)
       <SkyStatusBar />
       <View>
         <LinearGradient
-          colors={[water, withOpacity(water, 0.96), withOpacity(water, 0)]}
+          colors={[water, water, withOpacity(water, 0)]}
           locations={[0, 0.6, 1]}
           style={styles.scrim}
         />
@@ -33,7 +32,6 @@ export function MapHeader({ tool, children }: PropsWithChildren<{ tool: Tool }>)
           />
         </PlacePill>
       )}
-      <Notices>{children}</Notices>
     </View>
   );
 }
@@ -50,9 +48,4 @@ const PlacePill = styled.View`
   border-radius: ${({ theme }) => theme.radii.pill}px;
   border: 1px solid ${({ theme }) => theme.map.outline};
   background-color: ${({ theme }) => theme.map.water};
-`;
-
-const Notices = styled.View`
-  gap: ${({ theme }) => theme.spacing.sm}px;
-  margin: ${({ theme }) => `${theme.spacing.sm}px ${theme.spacing.lg}px`};
 `;

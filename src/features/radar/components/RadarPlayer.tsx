@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ThemeProvider } from 'styled-components/native';
 import type { Place, RadarFrame, RadarReport } from '../../../api/generated';
 import { ThemeTint } from '../../../components/ThemeTint';
-import { Attribution, Banner, Column, Text } from '../../../components/ui';
+import { Attribution, Column } from '../../../components/ui';
 import {
   getInitialCamera,
   getViewport,
@@ -15,13 +15,15 @@ import {
 import { useServices } from '../../../services';
 import type { RadarMapHandle } from '../../../services/radarMap';
 import { themes } from '../../../theme';
-import { RefreshFailureBanner, type Tool } from '../../tools';
+import type { Tool } from '../../tools';
 import { type Playback, usePlayback } from '../hooks/usePlayback';
-import { LoadingPill, MapArea, Page, Panel } from '../screens/RadarScreen.styles';
+import { MapArea, Panel } from '../screens/RadarScreen.styles';
 import { getTownLabels } from '../townLabels';
 import { CameraControls } from './CameraControls';
 import { Legend } from './Legend';
 import { MapHeader } from './MapHeader';
+import { MapPage } from './MapPage';
+import { MapStatus } from './MapStatus';
 import { PlaybackControls } from './PlaybackControls';
 
 const BASE_MAP_CREDIT = { text: 'Map: Natural Earth, GeoNames' };
@@ -60,10 +62,9 @@ export function RadarPlayer({ tool, place, report, now }: RadarPlayerProps) {
   );
   const tiles = viewport ? listOverlayTiles(viewport, report.maxZoom) : [];
   const playback = usePlayback(report.frames, tiles);
-  const { frameTiles } = playback;
 
   return (
-    <Page>
+    <MapPage>
       <MapArea testID="radar-map" onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
         {size && viewport && (
           // The map has one look, which ThemeTint then recolours.
@@ -81,25 +82,9 @@ export function RadarPlayer({ tool, place, report, now }: RadarPlayerProps) {
           </ThemeProvider>
         )}
         <ThemeTint />
+        <MapHeader tool={tool} />
+        <MapStatus tool={tool} frameTiles={playback.frameTiles} />
         <CameraControls mapRef={mapRef} zoom={camera.zoom} />
-        <MapHeader tool={tool}>
-          <RefreshFailureBanner tool={tool} />
-          {frameTiles.isError && (
-            <Banner
-              tone="warning"
-              title="This frame didn’t load"
-              message="Rain may be missing from the map."
-              action={{ label: 'Retry', onPress: () => frameTiles.refetch() }}
-            />
-          )}
-        </MapHeader>
-        {frameTiles.isLoading && (
-          <LoadingPill label="Loading this frame">
-            <Text variant="caption" color="onSky">
-              Loading…
-            </Text>
-          </LoadingPill>
-        )}
       </MapArea>
       <Panel $bottomInset={insets.bottom}>
         <PlaybackControls
@@ -113,6 +98,6 @@ export function RadarPlayer({ tool, place, report, now }: RadarPlayerProps) {
           <Attribution sources={[...report.attributions, BASE_MAP_CREDIT]} />
         </Column>
       </Panel>
-    </Page>
+    </MapPage>
   );
 }

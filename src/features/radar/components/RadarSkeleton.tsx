@@ -4,15 +4,16 @@ import { ThemeProvider, useTheme } from 'styled-components/native';
 import { Column, Row, Skeleton, SkeletonBlock } from '../../../components/ui';
 import { themes } from '../../../theme';
 import type { Tool } from '../../tools';
-import { MapArea, Page, Panel } from '../screens/RadarScreen.styles';
+import { MapArea, Panel } from '../screens/RadarScreen.styles';
 import { MapHeader } from './MapHeader';
+import { MapPage } from './MapPage';
 
 export function RadarSkeleton({ tool }: { tool: Tool }) {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
   const { touchTarget } = theme.sizes;
   return (
-    <Page>
+    <MapPage>
       <MapArea>
         {/* The map is dark in every theme, so its shimmer is too. */}
         <ThemeProvider theme={theme.isDark ? theme : themes.dark}>
@@ -36,6 +37,6 @@ export function RadarSkeleton({ tool }: { tool: Tool }) {
           <SkeletonBlock width="60%" height={12} />
         </Row>
       </Panel>
-    </Page>
+    </MapPage>
   );
 }

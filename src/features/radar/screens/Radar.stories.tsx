@@ -1,5 +1,6 @@
 import type { Meta, StoryObj } from '@storybook/react-native';
 import { bakerBeach } from '../../../../dev/fixtures/locations';
+import { LONG_TEXT } from '../../../../dev/fixtures/longText';
 import { buildRadarReport, RADAR_NOW } from '../../../../dev/fixtures/radar';
 import { buildTool } from '../../../../dev/fixtures/tools';
 import type { RadarReport } from '../../../api/generated';
@@ -18,10 +19,10 @@ const loaded = { status: 'loaded', place: bakerBeach, data: report } as const;
 
 export const Loaded = buildStory(loaded);
 
-export const OneHourForecast = buildStory({
+export const OneHourWithLongName = buildStory({
   status: 'loaded',
   place: {
-    name: 'Seven Sisters Country Park, from the coastguard cottages at Cuckmere Haven',
+    name: LONG_TEXT.placeName,
     lat: 50.76,
     lon: 0.15,
     timezone: 'Europe/London',

@@ -1,6 +1,7 @@
 import Sunset from 'lucide-react-native/icons/sunset';
 import { Banner } from '../../../components/ui';
 import { formatDayLabel, getLocalDate } from '../../../domain/time';
+import { getShootRange } from '../lightMatch';
 import { LIGHT_TONES } from '../screens/TideScreen.styles';
 import type { ExtremesProps } from '../types';
 
@@ -10,7 +11,8 @@ export function LightMatchBanner({ extremes, now, formatters, onPlan }: Extremes
   if (!next?.lightMatch) {
     return null;
   }
-  const { phase, shootRange } = next.lightMatch;
+  const { phase } = next.lightMatch;
+  const shootRange = getShootRange(next.time, next.lightMatch);
   const { timezone } = formatters.clock;
   const dayLabel = formatDayLabel(getLocalDate(next.time, timezone), getLocalDate(now, timezone));
   return (

@@ -1,5 +1,14 @@
 import { useState } from 'react';
-import { Card, Column, Row, Text, TextButton, UnderlineTabs } from '../../../components/ui';
+import {
+  Card,
+  Column,
+  joinPhrases,
+  Row,
+  Text,
+  TextButton,
+  UnderlineTabs,
+} from '../../../components/ui';
+import { joinWords } from '../../../components/ui/lineBreaks';
 import { LIGHT_PHASE_LABELS } from '../../../domain/astronomy';
 import { formatDayLabel, getLocalDate, getZonedInstant } from '../../../domain/time';
 import { formatHeight } from '../../../domain/units';
@@ -61,10 +70,10 @@ export function TideCard({ days, today, now, formatters }: TideCardProps) {
         <Row gap="sm" align="flex-start">
           <Column flex>
             <Text variant="largeTitle">
-              {heightLabel} <Text color="textMuted">{trendLabel}</Text>
+              {heightLabel} <Text color="textMuted">{joinWords(trendLabel)}</Text>
             </Text>
             <Text variant="small" color="textMuted">
-              {timeLabel}
+              {joinPhrases(timeLabel)}
             </Text>
           </Column>
           {hasSelection && <TextButton label="Now" onPress={() => setSelectedTime(null)} />}

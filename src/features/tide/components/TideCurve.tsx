@@ -6,13 +6,14 @@ import styled, { useTheme } from 'styled-components/native';
 import { Text } from '../../../components/ui';
 import type { LightPhase } from '../../../domain/astronomy';
 import { formatHeight, type Units } from '../../../domain/units';
+import { withOpacity } from '../../../theme';
 import { getLevelAt, type TideDay, type TideSample } from '../tideDays';
 
 export const PLOT_HEIGHT = 196;
 /** Leaves room for the labels of the highest and lowest tides. */
 const PLOT_PADDING = 36;
 const STRIP_HEIGHT = 4;
-const LABEL_WIDTH = 60;
+const LABEL_WIDTH = 76;
 const LABEL_OFFSETS = { High: -26, Low: 10 };
 /** Keeps the few centimetres of a nearly tideless sea from filling the plot. */
 const MIN_HEIGHT_SPAN_METRES = 0.5;
@@ -109,20 +110,22 @@ export function TideCurve({ day, days, width, gridTimes, selectedTime, units }: 
         )}
       </Svg>
       {day.extremes.map(extreme => (
-        <HeightLabel
+        <LabelSlot
           key={extreme.time}
-          variant="caption"
-          weight="semibold"
-          align="center"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.2}
           style={{
             left: Math.max(0, Math.min(getX(extreme.time) - LABEL_WIDTH / 2, width - LABEL_WIDTH)),
             top: getY(extreme) + LABEL_OFFSETS[extreme.kind],
           }}
         >
-          {formatHeight(extreme.height, units)}
-        </HeightLabel>
+          <HeightLabel
+            variant="caption"
+            weight="semibold"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.2}
+          >
+            {formatHeight(extreme.height, units)}
+          </HeightLabel>
+        </LabelSlot>
       ))}
     </Plot>
   );
@@ -134,7 +137,16 @@ const Plot = styled.View`
   border-top-right-radius: ${({ theme }) => theme.radii.badge}px;
 `;
 
-const HeightLabel = styled(Text)`
+const LabelSlot = styled.View`
   position: absolute;
   width: ${LABEL_WIDTH}px;
+  align-items: center;
+`;
+
+// The backing keeps the label legible over a light band or the marker's line.
+const HeightLabel = styled(Text)`
+  overflow: hidden;
+  padding: 0 ${({ theme }) => theme.spacing.xs}px;
+  border-radius: 6px;
+  background-color: ${({ theme }) => withOpacity(theme.colors.surface, 0.85)};
 `;

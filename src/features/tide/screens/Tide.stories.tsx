@@ -1,5 +1,6 @@
 import type { Meta, StoryObj } from '@storybook/react-native';
 import { bakerBeach } from '../../../../dev/fixtures/locations';
+import { LONG_TEXT } from '../../../../dev/fixtures/longText';
 import { noop } from '../../../../dev/fixtures/noop';
 import {
   buildTidePoints,
@@ -39,7 +40,7 @@ export const InterpolatedWithLongNames = buildLoadedStory(
     station: { id: '9414874', name: 'Corte Madera Creek entrance, San Francisco Bay' },
     distance: 16_900,
   }),
-  { ...bakerBeach, name: 'Marshall’s Beach below the Golden Gate Overlook' },
+  { ...bakerBeach, name: LONG_TEXT.placeName },
 );
 
 export const ModelEstimate = buildLoadedStory(
@@ -65,6 +66,13 @@ const cachedTool = buildTool('Tide', {
 });
 
 export const OfflineWithCache: Story = { args: { tool: cachedTool } };
+
+export const RefreshFailed = buildStory({
+  status: 'loaded',
+  place: bakerBeach,
+  data: buildTideReport(),
+  refreshFailure: 'error',
+});
 
 export const CacheExpired: Story = { args: { tool: cachedTool, now: TIDE_NOW + 5 * DAY_MS } };
 

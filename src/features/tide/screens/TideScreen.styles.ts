@@ -1,5 +1,5 @@
 import styled from 'styled-components/native';
-import { Column, Row, Text } from '../../../components/ui';
+import { Column, Row } from '../../../components/ui';
 import type { Tone } from '../../../theme';
 import type { LightMatch } from '../lightMatch';
 
@@ -14,21 +14,5 @@ export const CardBody = styled(Column)`
 
 export const TableRow = styled(Row)`
   min-height: ${({ theme }) => theme.sizes.touchTarget}px;
-  padding: 0 ${({ theme }) => theme.spacing.lg}px;
-`;
-
-export const ActionRow = styled(TableRow)`
-  margin-top: ${({ theme }) => -theme.spacing.lg}px;
-`;
-
-export const TimeCell = styled(Column)`
-  padding: ${({ theme }) => theme.spacing.sm}px 0;
-`;
-
-export const KindCell = styled(Text)<{ $fontScale: number }>`
-  min-width: ${({ $fontScale, theme }) => 34 * Math.min($fontScale, theme.maxFontScales.label)}px;
-`;
-
-export const HeightCell = styled(Text)`
-  min-width: 56px;
+  padding: ${({ theme }) => `${theme.spacing.sm}px ${theme.spacing.lg}px`};
 `;

@@ -78,6 +78,6 @@ it('marks a sunset after midnight', () => {
   renderPlanner({ place: REYKJAVIK, selectedMonth: 6 });
 
   expect(
-    screen.getByLabelText('Jun 22: sunrise 2:55 AM, sunset 12:04 AM (+1 day)'),
+    screen.getByLabelText('Jun 22: Sunrise 2:55 AM, Sunset 12:04 AM (+1 day)'),
   ).toBeOnTheScreen();
 });

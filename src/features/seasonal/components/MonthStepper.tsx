@@ -18,6 +18,8 @@ export function MonthStepper({ value: { year, month }, onSelectMonth }: MonthSte
           role="heading"
           variant="title"
           aria-live="polite"
+          numberOfLines={1}
+          adjustsFontSizeToFit
         >{`${getMonthName(month)} ${year}`}</Text>
       </Row>
       <IconButton

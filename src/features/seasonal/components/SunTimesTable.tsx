@@ -1,7 +1,7 @@
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import Sunset from 'lucide-react-native/icons/sunset';
 import styled from 'styled-components/native';
-import { Column, Icon, ListGroup, Row, Text } from '../../../components/ui';
+import { Column, Icon, ListGroup, ListRow, Row, Text, useIsStacked } from '../../../components/ui';
 import { POLAR_LABELS } from '../../../domain/astronomy';
 import type { GeoLocation } from '../../../domain/geo';
 import { type CalendarMonth, listWeeklySunDays } from '../../../domain/seasons';
@@ -15,45 +15,41 @@ const EVENTS = [
   { name: 'sunset', label: 'Sunset', icon: Sunset },
 ] as const;
 
-export function SunTimesTable({
-  location,
-  month,
-}: {
+interface SunTimesTableProps {
   location: GeoLocation;
   month: CalendarMonth;
-}) {
+}
+
+/** A table of sun times, which becomes a list when the system text is large. */
+export function SunTimesTable({ location, month }: SunTimesTableProps) {
   const { formatEventTime } = useFormatters(location.timezone);
+  const isStacked = useIsStacked();
   return (
     <ListGroup>
-      <TableRow aria-hidden gap="sm">
-        <Column flex={DATE_FLEX} />
-        {EVENTS.map(({ label, icon }) => (
-          <Row key={label} flex gap="xs" justify="flex-end">
-            <Icon icon={icon} size={16} />
-            <Text variant="caption" color="textMuted">
-              {label}
-            </Text>
-          </Row>
-        ))}
-      </TableRow>
+      {!isStacked && <TableHeader />}
       {listWeeklySunDays(location, month).map(day => {
         const date = formatDate(day.localDate, 'monthDay');
         const polarLabel = day.polarState && POLAR_LABELS[day.polarState];
-        const events = EVENTS.map(({ name }) => {
+        const events = EVENTS.map(({ name, label }) => {
           const time = day[name];
           const text = time === null ? `No ${name}` : formatEventTime(time, day.localDate);
-          return { name, text, spokenText: time === null ? text : `${name} ${text}` };
+          return { name, text, phrase: time === null ? text : `${label} ${text}` };
         });
-        const summary = polarLabel ?? events.map(({ spokenText }) => spokenText).join(', ');
+        const phrases = polarLabel ? [polarLabel] : events.map(({ phrase }) => phrase);
+        if (isStacked) {
+          return <ListRow key={date} accessible title={date} subtitle={phrases.join('\n')} />;
+        }
         return (
-          <TableRow key={day.localDate} accessible aria-label={`${date}: ${summary}`} gap="sm">
+          <TableRow key={date} accessible aria-label={`${date}: ${phrases.join(', ')}`} gap="sm">
             <Column flex={DATE_FLEX}>
               <Text variant="label">{date}</Text>
             </Column>
             {polarLabel ? (
-              <Text variant="small" color="textMuted">
-                {polarLabel}
-              </Text>
+              <Column flex={EVENTS.length}>
+                <Text variant="small" color="textMuted" align="right">
+                  {polarLabel}
+                </Text>
+              </Column>
             ) : (
               events.map(({ name, text }) => (
                 <Column key={name} flex>
@@ -67,6 +63,22 @@ export function SunTimesTable({
         );
       })}
     </ListGroup>
+  );
+}
+
+function TableHeader() {
+  return (
+    <TableRow aria-hidden gap="sm">
+      <Column flex={DATE_FLEX} />
+      {EVENTS.map(({ label, icon }) => (
+        <Row key={label} flex gap="xs" justify="flex-end">
+          <Icon icon={icon} size={16} />
+          <Text variant="caption" color="textMuted">
+            {label}
+          </Text>
+        </Row>
+      ))}
+    </TableRow>
   );
 }
 

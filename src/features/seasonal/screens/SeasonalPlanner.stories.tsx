@@ -2,6 +2,7 @@ import type { Meta, StoryObj } from '@storybook/react-native';
 import { TROMSO } from '../../../../dev/fixtures/aurora';
 import { buildClimate, MOAB, REYKJAVIK } from '../../../../dev/fixtures/climate';
 import { FORECAST_NOW } from '../../../../dev/fixtures/forecast';
+import { LONG_TEXT } from '../../../../dev/fixtures/longText';
 import { noop } from '../../../../dev/fixtures/noop';
 import { buildTool } from '../../../../dev/fixtures/tools';
 import { SeasonalPlannerView } from './SeasonalPlannerScreen.view';
@@ -39,6 +40,18 @@ export const SunsetAfterMidnight: Story = {
 
 export const MissingValues: Story = {
   args: { tool: buildLoadedTool(MOAB, buildClimate({ clearDayPercent: null })) },
+};
+
+export const OfflineWithLongName: Story = {
+  args: {
+    tool: buildTool('SeasonalPlanner', {
+      status: 'loaded',
+      place: { ...MOAB, name: LONG_TEXT.placeName },
+      data: buildClimate(),
+      refreshFailure: 'offline',
+    }),
+    selectedMonth: 9,
+  },
 };
 
 export const Loading: Story = {

@@ -1,6 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { buildExchange, buildReply } from '../../../../dev/fixtures/assistant';
 import { FORECAST_PLACE } from '../../../../dev/fixtures/forecast';
+import { bakerBeach } from '../../../../dev/fixtures/locations';
 import { mockServer, type MockResponse } from '../../../../dev/testing/mockServer';
 import { renderStack, TestStack } from '../../../../dev/testing/renderStack';
 import { endSession } from '../../../api/session';
@@ -53,6 +55,38 @@ test('a reply is shown and counted', async () => {
 
   expect(await screen.findByText('4 of 5 left today')).toBeOnTheScreen();
   expect(screen.getByText(reply.text)).toBeOnTheScreen();
+});
+
+test('the history scrolls to the start of the latest exchange', async () => {
+  const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo');
+  appendExchange(buildExchange('When is sunset?', { reply }));
+  appendExchange(buildExchange('And tomorrow?', { reply }));
+  await renderAssistant();
+
+  fireEvent(screen.getByText('And tomorrow?'), 'layout', { nativeEvent: { layout: { y: 212 } } });
+  fireEvent(screen.getByText('When is sunset?'), 'layout', { nativeEvent: { layout: { y: 12 } } });
+
+  expect(scrollTo).toHaveBeenLastCalledWith({ y: 200, animated: false });
+});
+
+test('no place is asked for while the saved locations load', async () => {
+  useSelectedPlaceStore.setState({ place: undefined });
+  mockServer(({ route }) => ({ body: route === 'GET /locations' ? [bakerBeach] : reply.usage }));
+
+  renderStack(<TestStack.Screen name="Assistant" component={AssistantScreen} />);
+
+  expect(screen.queryByText('Where are you shooting?')).toBeNull();
+  expect(await screen.findByText('Baker Beach')).toBeOnTheScreen();
+});
+
+test('Clear chat removes the history after a confirmation', async () => {
+  appendExchange(buildExchange('When is sunset?', { reply }));
+  await renderAssistant();
+  fireEvent.press(screen.getByRole('button', { name: 'Clear chat' }));
+
+  fireEvent.press(screen.getByRole('button', { name: 'Clear' }));
+
+  expect(screen.queryByText('When is sunset?')).toBeNull();
 });
 
 test('Retry sends the same message again', async () => {

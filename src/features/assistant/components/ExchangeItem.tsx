@@ -1,8 +1,9 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
 import { ActivityIndicator } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import type { AssistantWindow } from '../../../api/generated';
-import { Banner, Button, Column, ListGroup, ListRow, Row, Text } from '../../../components/ui';
+import { Banner, Column, ListGroup, ListRow, Row, Text } from '../../../components/ui';
 import { isSending, type Exchange } from '../useChatStore';
 import { ReplyText } from './ReplyText';
 import { WindowCard } from './WindowCard';
@@ -65,23 +66,28 @@ export function ExchangeItem({
       {reply && reply.shoots.length > 0 && (
         <ListGroup>
           {reply.shoots.map(({ id, title }) => (
-            <ListRow key={id} icon={CalendarDays} title={title} onPress={() => onOpenShoot(id)} />
+            <ListRow
+              key={id}
+              icon={CalendarDays}
+              truncate
+              title={title}
+              onPress={() => onOpenShoot(id)}
+            />
           ))}
         </ListGroup>
       )}
       {isLatest && reply && reply.suggestions.length > 0 && (
-        <Column gap="sm" align="flex-start">
+        <ListGroup>
           {reply.suggestions.map(suggestion => (
-            <Button
-              variant="secondary"
-              size="small"
+            <ListRow
               key={suggestion}
-              label={suggestion}
+              icon={CornerDownRight}
+              title={suggestion}
               disabled={!canSend}
               onPress={() => onAsk(suggestion)}
             />
           ))}
-        </Column>
+        </ListGroup>
       )}
     </Column>
   );

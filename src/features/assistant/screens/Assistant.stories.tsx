@@ -4,6 +4,7 @@ import { FORECAST_NOW, FORECAST_PLACE } from '../../../../dev/fixtures/forecast'
 import { LONG_TEXT } from '../../../../dev/fixtures/longText';
 import { noop } from '../../../../dev/fixtures/noop';
 import { DAY_MS } from '../../../domain/time';
+import { ClearChatDialog } from '../components/ClearChatDialog';
 import { AssistantView } from './AssistantScreen.view';
 
 const allowance = { remainingCount: 3, limit: 5, resetsAt: '2027-10-13T00:00:00Z' };
@@ -15,6 +16,7 @@ const meta: Meta<typeof AssistantView> = {
   component: AssistantView,
   args: {
     placeName: FORECAST_PLACE.name,
+    isPlaceLoading: false,
     exchanges: [sunset, weekend],
     allowance,
     draft: '',
@@ -75,10 +77,35 @@ export const ProLimit: Story = {
 export const OfflineDaysLater: Story = {
   args: { isOnline: false, now: FORECAST_NOW + 6 * DAY_MS },
 };
-export const LongText: Story = {
+export const LongNames: Story = {
   args: {
     placeName: LONG_TEXT.placeName,
-    draft: 'Will it rain? '.repeat(40),
+    exchanges: [
+      buildExchange('When should I move the spring campaign to?', {
+        reply: buildReply({
+          text: `The best window at ${LONG_TEXT.placeName} is 11 AM – 1 PM on Sat, Oct 16.`,
+          windows: [
+            {
+              place: { ...FORECAST_PLACE, name: LONG_TEXT.placeName, timezone: 'America/Denver' },
+              start: '2027-10-16T17:00:00Z',
+              end: '2027-10-16T19:00:00Z',
+              peakScore: 100,
+            },
+          ],
+          shoots: [{ id: 'campaign', title: LONG_TEXT.shootTitle }],
+        }),
+      }),
+    ],
   },
 };
+export const QuestionTooLong: Story = { args: { draft: 'Will it rain? '.repeat(40) } };
+export const ConfirmClear: Story = {
+  render: args => (
+    <>
+      <AssistantView {...args} />
+      <ClearChatDialog visible onConfirm={noop} onCancel={noop} />
+    </>
+  ),
+};
+export const Loading: Story = { args: { placeName: undefined, isPlaceLoading: true } };
 export const NoPlace: Story = { args: { placeName: undefined } };

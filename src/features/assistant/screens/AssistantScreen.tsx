@@ -8,15 +8,16 @@ import { usePaywall } from '../../../hooks/usePaywall';
 import { useSelectedPlace } from '../../../hooks/useSelectedPlace';
 import type { ScreenProps } from '../../../types/routes';
 import { LocationPickerSheet } from '../../locations';
+import { ClearChatDialog } from '../components/ClearChatDialog';
 import { useAllowance } from '../hooks/useAllowance';
 import { useSendQuestion } from '../hooks/useSendQuestion';
 import { clearChat, isSending, useChatStore } from '../useChatStore';
 import { AssistantView } from './AssistantScreen.view';
 
-const LIMIT_REASON = 'You’ve used all of today’s assistant messages.';
+const LIMIT_REASON = 'You’ve used all of today’s questions.';
 
 export function AssistantScreen({ navigation }: ScreenProps<'Assistant'>) {
-  const { place, selectPlace } = useSelectedPlace();
+  const { place, selectPlace, isLoading: isPlaceLoading } = useSelectedPlace();
   const exchanges = useChatStore(state => state.exchanges);
   const allowance = useAllowance();
   const sendQuestion = useSendQuestion();
@@ -26,6 +27,7 @@ export function AssistantScreen({ navigation }: ScreenProps<'Assistant'>) {
   const now = useNow();
   const [draft, setDraft] = useState('');
   const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const [isClearDialogVisible, setIsClearDialogVisible] = useState(false);
 
   async function handleAsk(question: string) {
     // The store is read directly so that a double tap, which precedes the next render, sends once.
@@ -47,6 +49,7 @@ export function AssistantScreen({ navigation }: ScreenProps<'Assistant'>) {
     <>
       <AssistantView
         placeName={place?.name}
+        isPlaceLoading={isPlaceLoading}
         exchanges={exchanges}
         allowance={allowance}
         draft={draft}
@@ -58,9 +61,17 @@ export function AssistantScreen({ navigation }: ScreenProps<'Assistant'>) {
         onPlan={window => navigation.navigate('ShootEditor', { prefill: window })}
         onOpenShoot={shootId => navigation.navigate('ShootDetail', { shootId })}
         onChoosePlace={() => setIsPickerVisible(true)}
-        onClear={clearChat}
+        onClear={() => setIsClearDialogVisible(true)}
         onUpgrade={isPro ? undefined : () => openPaywall(LIMIT_REASON)}
         onBack={navigation.goBack}
+      />
+      <ClearChatDialog
+        visible={isClearDialogVisible}
+        onConfirm={() => {
+          setIsClearDialogVisible(false);
+          clearChat();
+        }}
+        onCancel={() => setIsClearDialogVisible(false)}
       />
       <LocationPickerSheet
         visible={isPickerVisible}

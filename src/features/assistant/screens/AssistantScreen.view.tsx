@@ -1,31 +1,28 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Trash from 'lucide-react-native/icons/trash';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useState } from 'react';
+import { FontScaleLimit } from '../../../components/FontScaleLimit';
 import {
   Banner,
-  Chip,
-  Dialog,
   EmptyState,
   IconButton,
+  ListSkeleton,
   Screen,
   ScreenHeader,
-  Text,
-  useIsStacked,
 } from '../../../components/ui';
 import { Composer } from '../components/Composer';
+import { ContextBar } from '../components/ContextBar';
 import { Conversation } from '../components/Conversation';
 import type { ExchangeActions } from '../components/ExchangeItem';
 import { Introduction } from '../components/Introduction';
 import { LimitCard } from '../components/LimitCard';
 import type { Allowance } from '../hooks/useAllowance';
 import { isSending, type Exchange } from '../useChatStore';
-import { ContextBar, PlaceSlot } from './AssistantScreen.styles';
 
 interface AssistantViewProps extends ExchangeActions {
   /** Undefined until the user has chosen a place. */
   placeName?: string;
+  isPlaceLoading: boolean;
   exchanges: Exchange[];
   allowance?: Allowance;
   draft: string;
@@ -40,6 +37,7 @@ interface AssistantViewProps extends ExchangeActions {
 
 export function AssistantView({
   placeName,
+  isPlaceLoading,
   allowance,
   draft,
   isOnline,
@@ -51,20 +49,22 @@ export function AssistantView({
   ...conversationProps
 }: AssistantViewProps) {
   const { exchanges, onAsk } = conversationProps;
-  const [isConfirmingClear, setIsConfirmingClear] = useState(false);
-  const isStacked = useIsStacked();
   const isEmpty = exchanges.length === 0;
   const canSend = isOnline && !exchanges.some(isSending);
 
   if (placeName === undefined) {
     return (
       <Screen header={<ScreenHeader title="Assistant" onBack={onBack} />}>
-        <EmptyState
-          icon={MapPin}
-          title="Where are you shooting?"
-          message="Choose a place, then ask about its light and weather."
-          action={{ label: 'Choose a place', onPress: onChoosePlace }}
-        />
+        {isPlaceLoading ? (
+          <ListSkeleton label="Loading your locations" />
+        ) : (
+          <EmptyState
+            icon={MapPin}
+            title="Where are you shooting?"
+            message="Choose a place, then ask about its light and weather."
+            action={{ label: 'Choose a place', onPress: onChoosePlace }}
+          />
+        )}
       </Screen>
     );
   }
@@ -74,47 +74,22 @@ export function AssistantView({
       <ScreenHeader
         title="Assistant"
         onBack={onBack}
-        right={
-          !isEmpty && (
-            <IconButton
-              icon={Trash}
-              label="Clear chat"
-              onPress={() => setIsConfirmingClear(true)}
-            />
-          )
-        }
+        right={!isEmpty && <IconButton icon={Trash} label="Clear chat" onPress={onClear} />}
       />
-      <ContextBar gap="md" justify="space-between">
-        <PlaceSlot>
-          <Chip
-            label={placeName}
-            aria-label={`${placeName}, change place`}
-            icon={MapPin}
-            trailingIcon={ChevronDown}
-            onPress={onChoosePlace}
-          />
-        </PlaceSlot>
-        {allowance && (
-          <Text
-            variant="small"
-            weight="medium"
-            color={allowance.remainingCount <= 1 ? 'warning' : 'textMuted'}
-          >
-            {allowance.remainingCount} {isStacked ? 'left' : `of ${allowance.limit} left today`}
-          </Text>
-        )}
-      </ContextBar>
+      <ContextBar placeName={placeName} allowance={allowance} onChoosePlace={onChoosePlace} />
     </>
   );
   const footer = (
     <>
       {!isOnline && (
-        <Banner
-          tone="neutral"
-          icon={WifiOff}
-          title="Offline"
-          message="The assistant needs a connection."
-        />
+        <FontScaleLimit>
+          <Banner
+            tone="neutral"
+            icon={WifiOff}
+            title="Offline"
+            message="The assistant needs a connection."
+          />
+        </FontScaleLimit>
       )}
       <Composer draft={draft} disabled={!canSend} onChangeDraft={onChangeDraft} onSend={onAsk} />
     </>
@@ -135,18 +110,6 @@ export function AssistantView({
           {limitCard}
         </Conversation>
       )}
-      <Dialog
-        visible={isConfirmingClear}
-        title="Clear this chat?"
-        message="Your questions and their answers will be removed from this phone."
-        confirmLabel="Clear"
-        destructive
-        onConfirm={() => {
-          setIsConfirmingClear(false);
-          onClear();
-        }}
-        onCancel={() => setIsConfirmingClear(false)}
-      />
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { buildForecast } from '../../../../dev/fixtures/forecast';
 import { buildTool } from '../../../../dev/fixtures/tools';
 import { renderWithProviders } from '../../../../dev/testing/renderWithProviders';
 import { HOUR_MS } from '../../../domain/time';
+import { themes } from '../../../theme';
 import { AuroraView } from '../screens/AuroraScreen.view';
 
 function renderAurora({
@@ -79,6 +80,12 @@ it('says that the midnight sun is too bright', () => {
   renderAurora({ now: Date.parse('2027-06-21T12:00Z') });
 
   expect(screen.getByRole('heading', { name: 'Too bright' })).toBeOnTheScreen();
+});
+
+it('greys a Kp that is more than 6 hours old', () => {
+  renderAurora({ now: AURORA_NOW + 7 * HOUR_MS, data: buildKpForecast({ kp: 5.67 }) });
+
+  expect(screen.getByText('5.67')).toHaveStyle({ color: themes.light.colors.textMuted });
 });
 
 it('shows the age of the last measurement in the feed', () => {

@@ -2,13 +2,12 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import styled from 'styled-components/native';
+import { FontScaleLimit } from '../../../components/FontScaleLimit';
 import { Sky } from '../../../components/Sky';
 import { ScreenHeader, Text } from '../../../components/ui';
 import type { AuroraChance } from '../../../domain/aurora';
 import { AuroraCurtain, PlaceSwitcher, type Tool } from '../../tools';
 
-/** The header does not scroll, so large text must leave room for the content. */
-const MAX_FONT_SCALE = 1.3;
 const CURTAIN_OPACITIES: Record<AuroraChance, number> = {
   good: 0.9,
   fair: 0.55,
@@ -41,27 +40,28 @@ export function AuroraHeader({
         </Svg>
       </View>
       <ScreenHeader onSky title="Aurora" onBack={tool.onBack} />
-      <Summary>
-        {place && (
-          <PlaceSwitcher
-            label={`Tonight in ${place.name}`}
-            variant="label"
+      <FontScaleLimit>
+        <Summary>
+          {place && (
+            <PlaceSwitcher
+              label={`Tonight in ${place.name}`}
+              variant="label"
+              color="onSky"
+              onPress={tool.onOpenPicker}
+            />
+          )}
+          <Headline
+            role="heading"
+            variant="display"
             color="onSky"
-            onPress={tool.onOpenPicker}
-          />
-        )}
-        <Headline
-          role="heading"
-          variant="display"
-          color="onSky"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-        >
-          {headline}
-        </Headline>
-        {children}
-      </Summary>
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
+            {headline}
+          </Headline>
+          {children}
+        </Summary>
+      </FontScaleLimit>
     </HeaderSky>
   );
 }
@@ -69,7 +69,6 @@ export function AuroraHeader({
 export const HeaderDetail = styled(Text).attrs({
   variant: 'small',
   color: 'onSky',
-  maxFontSizeMultiplier: MAX_FONT_SCALE,
 })`
   margin-top: 2px;
 `;
@@ -80,7 +79,7 @@ const HeaderSky = styled(Sky)`
 `;
 
 const Summary = styled.View`
-  padding: 0 20px ${({ theme }) => theme.spacing.xxl}px;
+  padding: 0 20px ${({ theme }) => theme.spacing.xxl + theme.spacing.sm}px;
 `;
 
 const Headline = styled(Text)`

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type { Forecast, KpForecast, Place } from '../../../api/generated';
+import { FontScaleLimit } from '../../../components/FontScaleLimit';
 import {
   Attribution,
   Badge,
@@ -80,6 +81,7 @@ export function AuroraOutlook({
   const cloud = describeCloud(tonight, clock);
   const zoneLabel = formatZoneLabel(now);
   const isKpStale = isStale(observedUntil, now);
+  const isWeatherStale = weather !== undefined && isStale(weather.fetchedAt, now);
   const sources = [...kpForecast.attributions, ...(weather?.attributions ?? [])];
   const { height, fontScale } = useWindowDimensions();
   const isButtonPinned = height / fontScale >= MIN_PINNED_BUTTON_HEIGHT;
@@ -105,35 +107,35 @@ export function AuroraOutlook({
       onRefresh={tool.onRefresh}
     >
       <RefreshFailureBanner tool={tool} />
+      {!isButtonPinned && planButton}
       <TileGrid>
         <StatTile
           label="Kp now"
           value={formatKp(findKpAt(intervals, now))}
           detail={describeRequiredKp(place)}
+          muted={isKpStale}
         />
         <StatTile
           label="Cloud tonight"
           value={cloud.value}
-          detail={
-            weather && isStale(weather.fetchedAt, now)
-              ? formatUpdatedAgo(weather.fetchedAt, now)
-              : cloud.detail
-          }
+          detail={isWeatherStale ? formatUpdatedAgo(weather.fetchedAt, now) : cloud.detail}
+          muted={isWeatherStale}
         />
         <StatTile label="Darkness" {...describeDarkness(tonight, clock)} />
         <StatTile label="Moon" {...moon} />
       </TileGrid>
-      {!isButtonPinned && planButton}
       <Card>
         <Column gap="lg">
           <Row wrap gap="sm" justify="space-between">
             <Text role="heading" variant="heading">
               3-day Kp forecast
             </Text>
-            <Badge
-              label={`Measured ${formatAge(observedUntil, now)}`}
-              tone={isKpStale ? 'warning' : 'neutral'}
-            />
+            <FontScaleLimit>
+              <Badge
+                label={`Measured ${formatAge(observedUntil, now)}`}
+                tone={isKpStale ? 'warning' : 'neutral'}
+              />
+            </FontScaleLimit>
           </Row>
           <KpChart location={place} now={now} intervals={intervals} muted={isKpStale} />
         </Column>

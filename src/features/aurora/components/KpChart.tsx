@@ -18,7 +18,7 @@ const PLOT_HEIGHT = 112;
 const MIN_BAR_HEIGHT = 3;
 const MIN_AXIS_KP = 6;
 const DAYLIGHT_OPACITY = 0.3;
-const TICKS = [1, 3, 5, 7, 9];
+const TICKS = [2, 4, 6, 8];
 const TICK_COLUMN_WIDTH = 18;
 /** A day label needs the width of this many bars. */
 const LABEL_SPAN_BARS = 3;
@@ -75,6 +75,7 @@ export function KpChart({ location, now, intervals, muted }: KpChartProps) {
               </TickLabel>
             </Tick>
           ))}
+          <StormLine style={{ bottom: getHeight(STORM_MIN_KP), backgroundColor: stormColor }} />
           {bars.map(({ start, kp, isDark }) => (
             <Bar key={start} style={kp !== null && getBarStyle(kp, isDark)} />
           ))}
@@ -92,7 +93,7 @@ export function KpChart({ location, now, intervals, muted }: KpChartProps) {
         items={[
           { label: 'Night', color: calmColor },
           { label: 'Daylight', color: withOpacity(calmColor, DAYLIGHT_OPACITY) },
-          { label: `Storm, Kp ${STORM_MIN_KP}+`, color: stormColor },
+          { label: `Storm, Kp ${STORM_MIN_KP}+`, color: stormColor, isLine: true },
         ]}
       />
     </Column>
@@ -116,6 +117,11 @@ const Tick = styled.View`
   left: 0;
   height: 1px;
   background-color: ${({ theme }) => withOpacity(theme.colors.text, 0.1)};
+`;
+
+// Marks a storm in the themes whose two bar colours are alike.
+const StormLine = styled(Tick)`
+  height: 1.5px;
 `;
 
 const TickLabel = styled(Text)`

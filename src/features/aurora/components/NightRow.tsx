@@ -25,15 +25,12 @@ interface NightRowProps {
 export function NightRow({ night, clock, onPlan }: NightRowProps) {
   const { localDate, window, bestHour } = night;
   const isStacked = useIsStacked();
+  const dateLabel = formatDate(localDate);
   const chanceLabel = getChanceLabel(night);
-  const details = [
-    isStacked && chanceLabel,
-    window && `Best ${formatTimeRange(window, clock)}`,
-    describeLimit(night),
-  ];
+  const details = [window && `Best ${formatTimeRange(window, clock)}`, describeLimit(night)];
   return (
     <ListRow
-      title={formatDate(localDate)}
+      title={isStacked ? `${dateLabel}\n${chanceLabel}` : dateLabel}
       subtitle={details.filter(Boolean).join('\n')}
       trailing={
         !isStacked && <Badge label={chanceLabel} tone={CHANCE_TONES[bestHour?.chance ?? 'none']} />

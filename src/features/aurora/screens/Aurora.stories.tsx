@@ -7,6 +7,7 @@ import {
   TROMSO,
 } from '../../../../dev/fixtures/aurora';
 import { buildForecast, FORECAST_PLACE } from '../../../../dev/fixtures/forecast';
+import { LONG_TEXT } from '../../../../dev/fixtures/longText';
 import { noop } from '../../../../dev/fixtures/noop';
 import { buildTool } from '../../../../dev/fixtures/tools';
 import type { Place } from '../../../api/generated';
@@ -44,10 +45,7 @@ export const LimitedByCloud: Story = { args: buildArgs(EDINBURGH, { cloud: 55 })
 export const SouthernOnCamera: Story = { args: buildArgs(HOBART, { kp: 5.67, cloud: 10 }) };
 
 export const OutOfRangeWithLongName: Story = {
-  args: buildArgs(
-    { ...FORECAST_PLACE, name: 'Battery Spencer Overlook, Golden Gate National Recreation Area' },
-    { kp: 0 },
-  ),
+  args: buildArgs({ ...FORECAST_PLACE, name: LONG_TEXT.placeName }, { kp: 0 }),
 };
 
 export const MidnightSun: Story = {

@@ -14,7 +14,7 @@ const replySchema = z.object({
       place: placeSchema,
       start: z.iso.datetime({ offset: true }),
       end: z.iso.datetime({ offset: true }),
-      peakScore: z.number(),
+      peakScore: z.number().optional(),
       shootType: z.enum(ShootType).optional(),
     }),
   ),
@@ -34,6 +34,8 @@ const exchangeSchema = z.object({
 
 /** A question and its outcome. With neither `reply` nor `errorMessage`, it is being sent. */
 export type Exchange = z.infer<typeof exchangeSchema>;
+
+export type ReplyWindow = z.infer<typeof replySchema>['windows'][number];
 
 export function isSending({ reply, errorMessage }: Exchange): boolean {
   return !reply && !errorMessage;

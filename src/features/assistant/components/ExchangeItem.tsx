@@ -2,16 +2,15 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
 import { ActivityIndicator } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
-import type { AssistantWindow } from '../../../api/generated';
 import { Banner, Column, ListGroup, ListRow, Row, Text } from '../../../components/ui';
-import { isSending, type Exchange } from '../useChatStore';
+import { isSending, type Exchange, type ReplyWindow } from '../useChatStore';
 import { ReplyText } from './ReplyText';
 import { WindowCard } from './WindowCard';
 
 export interface ExchangeActions {
   onAsk: (question: string) => void;
   onRetry: (exchange: Exchange) => void;
-  onPlan: (window: AssistantWindow) => void;
+  onPlan: (window: ReplyWindow) => void;
   onOpenShoot: (shootId: string) => void;
 }
 
@@ -83,6 +82,7 @@ export function ExchangeItem({
               key={suggestion}
               icon={CornerDownRight}
               title={suggestion}
+              accessory="none"
               disabled={!canSend}
               onPress={() => onAsk(suggestion)}
             />

@@ -1,6 +1,6 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import styled from 'styled-components/native';
-import type { AssistantWindow } from '../../../api/generated';
 import {
   Card,
   Column,
@@ -13,12 +13,13 @@ import {
 } from '../../../components/ui';
 import { formatDayLabel, getLocalDate } from '../../../domain/time';
 import { useFormatters } from '../../../hooks/useFormatters';
+import type { ReplyWindow } from '../useChatStore';
 
 interface WindowCardProps {
-  window: AssistantWindow;
+  window: ReplyWindow;
   isBest: boolean;
   now: number;
-  onPlan: (window: AssistantWindow) => void;
+  onPlan: (window: ReplyWindow) => void;
 }
 
 export function WindowCard({ window, isBest, now, onPlan }: WindowCardProps) {
@@ -30,7 +31,13 @@ export function WindowCard({ window, isBest, now, onPlan }: WindowCardProps) {
   const zoneLabel = formatZoneLabel(window.start);
   const isOver = Date.parse(window.end) <= now;
 
-  const badge = <ScoreBadge score={window.peakScore} solid={isBest && !isOver} muted={isOver} />;
+  // A window beyond the forecast has no score.
+  const badge =
+    window.peakScore === undefined ? (
+      <Icon icon={CalendarClock} size={24} />
+    ) : (
+      <ScoreBadge score={window.peakScore} solid={isBest && !isOver} muted={isOver} />
+    );
   const details = (
     <Column flex={!isStacked}>
       <Text variant="heading">{range}</Text>

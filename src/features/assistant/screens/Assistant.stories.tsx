@@ -70,6 +70,21 @@ export const ShootAndOutOfScope: Story = {
     ],
   },
 };
+export const BeyondForecast: Story = {
+  args: {
+    exchanges: [
+      buildExchange('When is the next Milky Way night?', {
+        reply: {
+          ...buildReply(),
+          text: "At Baker Beach, the next Milky Way window is 3:05 – 5:10 AM on Sat, Mar 4, with the core up in moonless darkness. There's no forecast for it yet.",
+          windows: [
+            { place: FORECAST_PLACE, start: '2028-03-04T11:05:00Z', end: '2028-03-04T13:10:00Z' },
+          ],
+        },
+      }),
+    ],
+  },
+};
 export const FreeLimit: Story = { args: { allowance: { ...allowance, remainingCount: 0 } } };
 export const ProLimit: Story = {
   args: { allowance: { ...allowance, remainingCount: 0, limit: 100 }, onUpgrade: undefined },

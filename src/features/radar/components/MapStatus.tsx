@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import styled, { css } from 'styled-components/native';
 import { Icon, Skeleton, Text, Touchable } from '../../../components/ui';
+import { withOpacity } from '../../../theme';
 import type { Tool } from '../../tools';
 import type { Playback } from '../hooks/usePlayback';
 
@@ -74,6 +75,7 @@ const LoadingPill = styled(Skeleton)`
 
 const RetryTarget = styled(Touchable)`
   ${pillLayout}
+  border: 1px solid ${({ theme }) => withOpacity(theme.colors.warning, 0.4)};
   background-color: ${({ theme }) => theme.colors.warningTint};
 `;
 

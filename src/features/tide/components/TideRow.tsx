@@ -44,12 +44,13 @@ export function TideRow({ extreme, isPast, formatters, onPlan }: TideRowProps) {
 
   const row = (
     <TableRow accessible={isPast} gap="sm">
-      <Icon
-        icon={kind === 'High' ? ArrowUp : ArrowDown}
-        size={18}
-        color={isPast ? 'textMuted' : 'primary'}
-        fixed
-      />
+      {!isStacked && (
+        <Icon
+          icon={kind === 'High' ? ArrowUp : ArrowDown}
+          size={18}
+          color={isPast ? 'textMuted' : 'primary'}
+        />
+      )}
       <Text variant="label" color={textColor} style={{ minWidth: KIND_COLUMN_WIDTH * fontScale }}>
         {kind}
       </Text>

@@ -28,7 +28,7 @@ export function buildInvitation(boardName: string, inviteCode: string) {
     title,
     message: [
       `${title}: ${INVITE_LINK_PREFIX}${inviteCode}`,
-      `Or open Shared boards in the app and enter the code ${formatInviteCode(inviteCode)}.`,
+      `Or open Shared Boards in the app and enter the code ${formatInviteCode(inviteCode)}.`,
     ].join('\n\n'),
   };
 }

@@ -6,12 +6,6 @@ export const ROLE_LABELS: Record<BoardRole, string> = {
   viewer: 'Viewer',
 };
 
-export const ROLE_DESCRIPTIONS: Record<BoardRole, string> = {
-  owner: 'Manages the board',
-  editor: 'Adds and changes shoots',
-  viewer: 'Sees shoots',
-};
-
 export function formatMemberCount({ members }: Board): string {
   return members.length === 1 ? 'Only you so far' : `${members.length} members`;
 }

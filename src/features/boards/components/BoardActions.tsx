@@ -3,9 +3,9 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import type { Board, BoardName } from '../../../api/generated';
-import { ConfirmRequestDialog } from '../../../components/ConfirmRequestDialog';
 import { ListGroup, ListRow } from '../../../components/ui';
 import { BoardNameDialog } from './BoardNameDialog';
+import { DeleteBoardDialog, LeaveBoardDialog } from './ConfirmationDialogs';
 
 export interface BoardActionHandlers {
   onRename: (values: BoardName) => Promise<void>;
@@ -15,13 +15,13 @@ export interface BoardActionHandlers {
 
 export function BoardActions({
   board,
+  disabled,
   onRename,
   onDelete,
   onLeave,
-}: BoardActionHandlers & { board: Board }) {
+}: BoardActionHandlers & { board: Board; disabled: boolean }) {
   const [dialog, setDialog] = useState<'rename' | 'delete' | 'leave'>();
   const closeDialog = () => setDialog(undefined);
-  const ownerName = board.members.find(({ role }) => role === 'owner')?.displayName;
 
   return (
     <>
@@ -31,12 +31,14 @@ export function BoardActions({
             title="Rename board"
             icon={Pencil}
             accessory="none"
+            disabled={disabled}
             onPress={() => setDialog('rename')}
           />
           <ListRow
             title="Delete board"
             icon={Trash}
             destructive
+            disabled={disabled}
             onPress={() => setDialog('delete')}
           />
         </ListGroup>
@@ -46,6 +48,7 @@ export function BoardActions({
             title="Leave board"
             icon={LogOut}
             destructive
+            disabled={disabled}
             onPress={() => setDialog('leave')}
           />
         </ListGroup>
@@ -60,22 +63,10 @@ export function BoardActions({
         />
       )}
       {dialog === 'delete' && (
-        <ConfirmRequestDialog
-          title={`Delete “${board.name}”?`}
-          message="No shoot is deleted. Each one becomes a personal shoot of its owner, and the other members stop seeing it."
-          confirmLabel="Delete"
-          onConfirm={onDelete}
-          onClose={closeDialog}
-        />
+        <DeleteBoardDialog board={board} onConfirm={onDelete} onClose={closeDialog} />
       )}
       {dialog === 'leave' && (
-        <ConfirmRequestDialog
-          title={`Leave “${board.name}”?`}
-          message={`You stop seeing its shoots, and your own shoots on it pass to ${ownerName}.`}
-          confirmLabel="Leave"
-          onConfirm={onLeave}
-          onClose={closeDialog}
-        />
+        <LeaveBoardDialog board={board} onConfirm={onLeave} onClose={closeDialog} />
       )}
     </>
   );

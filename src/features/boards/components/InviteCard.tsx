@@ -2,12 +2,21 @@ import Copy from 'lucide-react-native/icons/copy';
 import Share from 'lucide-react-native/icons/share';
 import styled from 'styled-components/native';
 import { Sky } from '../../../components/Sky';
-import { Button, Card, Column, Row, showToast, Text } from '../../../components/ui';
+import {
+  AdaptiveRow,
+  Button,
+  Card,
+  Column,
+  showToast,
+  Text,
+  useIsStacked,
+} from '../../../components/ui';
 import { useServices } from '../../../services';
 import { buildInvitation, formatInviteCode } from '../inviteCode';
 
 export function InviteCard({ boardName, inviteCode }: { boardName: string; inviteCode: string }) {
   const { sharing } = useServices();
+  const isStacked = useIsStacked();
 
   function handleCopy() {
     sharing.copyText(inviteCode);
@@ -43,14 +52,14 @@ export function InviteCard({ boardName, inviteCode }: { boardName: string; invit
         <Text variant="small" color="textMuted" align="center">
           Anyone with this code joins as a viewer, on any plan.
         </Text>
-        <Row gap="sm" align="stretch">
-          <Column flex>
+        <AdaptiveRow gap="sm">
+          <Column flex={!isStacked}>
             <Button label="Copy" icon={Copy} variant="tinted" size="small" onPress={handleCopy} />
           </Column>
-          <Column flex>
+          <Column flex={!isStacked}>
             <Button label="Share" icon={Share} size="small" onPress={handleShare} />
           </Column>
-        </Row>
+        </AdaptiveRow>
       </Actions>
     </Card>
   );

@@ -4,7 +4,7 @@ import { ColorDot } from '../../../components/ColorDot';
 import { Row, Text } from '../../../components/ui';
 
 const AVATAR_SIZE = 36;
-const MAX_STACK_COUNT = 5;
+const MAX_STACK_COUNT = 4;
 
 /** The member's initial on a colour that depends on their id. */
 export function MemberAvatar({ member }: { member: BoardMember }) {

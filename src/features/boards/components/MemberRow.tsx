@@ -1,15 +1,10 @@
 import { useState } from 'react';
 import type { BoardMember, BoardMemberUpdateRole } from '../../../api/generated';
-import { ConfirmRequestDialog } from '../../../components/ConfirmRequestDialog';
-import { ListRow, OptionSheet } from '../../../components/ui';
-import { ROLE_DESCRIPTIONS, ROLE_LABELS } from '../labels';
+import { ListRow } from '../../../components/ui';
+import { ROLE_LABELS } from '../labels';
+import { RemoveMemberDialog } from './ConfirmationDialogs';
 import { MemberAvatar } from './MemberAvatar';
-
-const MEMBER_OPTIONS = [
-  { value: 'editor', label: ROLE_LABELS.editor, description: ROLE_DESCRIPTIONS.editor },
-  { value: 'viewer', label: ROLE_LABELS.viewer, description: ROLE_DESCRIPTIONS.viewer },
-  { value: 'remove', label: 'Remove from board', destructive: true },
-] as const;
+import { MemberSheet } from './MemberSheet';
 
 interface MemberRowProps {
   member: BoardMember;
@@ -27,32 +22,26 @@ export function MemberRow({
   onRemove,
 }: MemberRowProps) {
   const [overlay, setOverlay] = useState<'options' | 'removal'>();
-  const { displayName, role } = member;
+  const closeOverlay = () => setOverlay(undefined);
+  const roleLabel = ROLE_LABELS[member.role];
   return (
     <>
       <ListRow
-        title={isCurrentUser ? `${displayName} (you)` : displayName}
+        title={member.displayName}
         leading={<MemberAvatar member={member} />}
-        subtitle={ROLE_LABELS[role]}
+        subtitle={isCurrentUser ? `You · ${roleLabel}` : roleLabel}
         truncate
         onPress={canManage ? () => setOverlay('options') : undefined}
       />
-      <OptionSheet
+      <MemberSheet
         visible={overlay === 'options'}
-        title={displayName}
-        options={MEMBER_OPTIONS}
-        value={role === 'editor' ? 'editor' : 'viewer'}
-        onSelect={value => (value === 'remove' ? setOverlay('removal') : onSetRole(value))}
-        onClose={() => setOverlay(undefined)}
+        member={member}
+        onSetRole={onSetRole}
+        onRemove={() => setOverlay('removal')}
+        onClose={closeOverlay}
       />
       {overlay === 'removal' && (
-        <ConfirmRequestDialog
-          title={`Remove ${displayName}?`}
-          message="They lose access at once, and their shoots on this board pass to you. The invite code changes."
-          confirmLabel="Remove member"
-          onConfirm={onRemove}
-          onClose={() => setOverlay(undefined)}
-        />
+        <RemoveMemberDialog member={member} onConfirm={onRemove} onClose={closeOverlay} />
       )}
     </>
   );

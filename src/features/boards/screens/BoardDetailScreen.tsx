@@ -42,7 +42,7 @@ export function BoardDetailScreen({ navigation, route }: ScreenProps<'BoardDetai
       onRename={values => renameBoard(boardId, values).then(storeBoard)}
       onDelete={() => deleteBoard(boardId).then(() => closeBoard('Board deleted'))}
       onLeave={() => leaveBoard(boardId).then(() => closeBoard('You left the board'))}
-      onSeeShoots={() => navigation.popTo('Main', { screen: 'MyShoots', params: { boardId } })}
+      onViewShoots={() => navigation.popTo('Main', { screen: 'MyShoots', params: { boardId } })}
       onPlanShoot={() => navigation.navigate('ShootEditor', { boardId })}
       onBack={navigation.goBack}
     />

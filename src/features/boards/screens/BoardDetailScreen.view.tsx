@@ -21,7 +21,7 @@ import type { LoadState } from '../../../hooks/useLoadState';
 import { BoardActions, type BoardActionHandlers } from '../components/BoardActions';
 import { InviteCard } from '../components/InviteCard';
 import { MemberRow } from '../components/MemberRow';
-import { SharingOffline } from '../components/SharingOffline';
+import { SharingOfflineBanner } from '../components/SharingOffline';
 import { formatMemberCount } from '../labels';
 
 const ROLE_BANNERS = {
@@ -43,16 +43,13 @@ interface BoardDetailViewProps extends LoadState, BoardActionHandlers {
   userId: string;
   onSetRole: (userId: string, role: BoardMemberUpdateRole) => void;
   onRemoveMember: (userId: string) => Promise<void>;
-  onSeeShoots: () => void;
+  onViewShoots: () => void;
   onPlanShoot: () => void;
   onBack: () => void;
 }
 
 function BoardContent(props: BoardDetailViewProps) {
   const { board, isLoaded, isOnline, userId, onSetRole, onRemoveMember } = props;
-  if (!isOnline) {
-    return <SharingOffline />;
-  }
   if (!isLoaded) {
     return <PendingList subject="boards" {...props} />;
   }
@@ -73,10 +70,13 @@ function BoardContent(props: BoardDetailViewProps) {
         <PageTitle title={board.name} />
         <Text color="textMuted">{formatMemberCount(board)}</Text>
       </Column>
-      {board.inviteCode && <InviteCard boardName={board.name} inviteCode={board.inviteCode} />}
+      {!isOnline && <SharingOfflineBanner />}
+      {isOnline && board.inviteCode && (
+        <InviteCard boardName={board.name} inviteCode={board.inviteCode} />
+      )}
       {board.role !== 'owner' && <Banner {...ROLE_BANNERS[board.role]} />}
       <ListGroup>
-        <ListRow icon={CalendarDays} title="View shoots" onPress={props.onSeeShoots} />
+        <ListRow icon={CalendarDays} title="View shoots" onPress={props.onViewShoots} />
         {board.role !== 'viewer' && (
           <ListRow icon={CalendarPlus} title="Plan a shoot" onPress={props.onPlanShoot} />
         )}
@@ -88,13 +88,13 @@ function BoardContent(props: BoardDetailViewProps) {
             key={member.userId}
             member={member}
             isCurrentUser={member.userId === userId}
-            canManage={board.role === 'owner' && member.role !== 'owner'}
+            canManage={isOnline && board.role === 'owner' && member.role !== 'owner'}
             onSetRole={role => onSetRole(member.userId, role)}
             onRemove={() => onRemoveMember(member.userId)}
           />
         ))}
       </ListGroup>
-      <BoardActions {...props} board={board} />
+      <BoardActions {...props} board={board} disabled={!isOnline} />
     </>
   );
 }

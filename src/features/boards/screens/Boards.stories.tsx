@@ -1,12 +1,23 @@
 import type { Meta, StoryObj } from '@storybook/react-native';
 import { noop } from '../../../../dev/fixtures/noop';
-import { longNameBoard, ownedBoard, viewedBoard } from '../../../../dev/fixtures/shoots';
+import {
+  largeBoard,
+  longNameBoard,
+  ownedBoard,
+  viewedBoard,
+} from '../../../../dev/fixtures/shoots';
+import { BoardNameDialog } from '../components/BoardNameDialog';
 import { BoardsView } from './BoardsScreen.view';
 
 const meta: Meta<typeof BoardsView> = {
   title: 'Boards/List',
   component: BoardsView,
-  args: { boards: [ownedBoard, viewedBoard], isPro: true, isOnline: true, onBack: noop },
+  args: {
+    boards: [ownedBoard, largeBoard, viewedBoard],
+    isPro: true,
+    isOnline: true,
+    onBack: noop,
+  },
 };
 export default meta;
 
@@ -20,3 +31,13 @@ export const Failed: Story = {
   args: { boards: undefined, errorMessage: 'The server took too long to answer. Try again.' },
 };
 export const LongName: Story = { args: { boards: [longNameBoard] } };
+export const NewBoard: Story = {
+  render: () => (
+    <BoardNameDialog
+      title="New board"
+      confirmLabel="Create board"
+      onSubmit={async () => {}}
+      onCancel={noop}
+    />
+  ),
+};

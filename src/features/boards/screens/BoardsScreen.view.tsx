@@ -18,7 +18,7 @@ import {
 } from '../../../components/ui';
 import type { LoadState } from '../../../hooks/useLoadState';
 import { MemberAvatarStack } from '../components/MemberAvatar';
-import { SharingOffline } from '../components/SharingOffline';
+import { SharingOffline, SharingOfflineBanner } from '../components/SharingOffline';
 import { formatMemberCount, ROLE_LABELS } from '../labels';
 
 interface BoardsViewProps extends LoadState {
@@ -41,7 +41,7 @@ function BoardCard({ board, onPress }: { board: Board; onPress: () => void }) {
               {formatMemberCount(board)}
             </Text>
           </Column>
-          <Icon icon={ChevronRight} size={18} />
+          <Icon icon={ChevronRight} size={18} fixed />
         </Row>
         <Row justify="space-between">
           <MemberAvatarStack members={board.members} />
@@ -57,7 +57,7 @@ function BoardCard({ board, onPress }: { board: Board; onPress: () => void }) {
 
 function BoardList(props: BoardsViewProps) {
   const { boards, isOnline, isPro, onOpenBoard } = props;
-  if (!isOnline) {
+  if (!isOnline && !boards?.length) {
     return <SharingOffline />;
   }
   if (!boards) {
@@ -73,9 +73,14 @@ function BoardList(props: BoardsViewProps) {
       />
     );
   }
-  return boards.map(board => (
-    <BoardCard key={board.id} board={board} onPress={() => onOpenBoard(board.id)} />
-  ));
+  return (
+    <>
+      {!isOnline && <SharingOfflineBanner />}
+      {boards.map(board => (
+        <BoardCard key={board.id} board={board} onPress={() => onOpenBoard(board.id)} />
+      ))}
+    </>
+  );
 }
 
 export function BoardsView(props: BoardsViewProps) {

@@ -1,13 +1,12 @@
 import type { Meta, StoryObj } from '@storybook/react-native';
 import { noop } from '../../../../dev/fixtures/noop';
+import { idleSubmission } from '../../../../dev/fixtures/submission';
 import { JoinBoardView } from './JoinBoardScreen.view';
-
-const submission = { isPending: false, async submit() {} };
 
 const meta: Meta<typeof JoinBoardView> = {
   title: 'Boards/Join',
   component: JoinBoardView,
-  args: { initialCode: '', isOnline: true, submission, onBack: noop },
+  args: { initialCode: '', isOnline: true, submission: idleSubmission, onBack: noop },
 };
 export default meta;
 
@@ -17,7 +16,7 @@ export const Blank: Story = {};
 export const UnknownCode: Story = {
   args: {
     initialCode: 'K7QM2XPD',
-    submission: { ...submission, failure: { message: 'No board has this invite code.' } },
+    submission: { ...idleSubmission, failure: { message: 'No board has this invite code.' } },
   },
 };
 export const Offline: Story = { args: { isOnline: false } };

@@ -46,8 +46,8 @@ export function JoinBoardView({ initialCode, isOnline, submission, onBack }: Joi
         control={form.control}
         name="inviteCode"
         label="Invite code"
-        placeholder="ABCD-2345"
-        hint="Type the code, or paste the whole invitation."
+        autoFocus={initialCode === ''}
+        hint="Type its 8 letters and digits, or paste the whole invitation."
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

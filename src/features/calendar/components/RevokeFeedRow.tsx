@@ -1,7 +1,7 @@
 import Link2Off from 'lucide-react-native/icons/link-2-off';
 import { useState } from 'react';
-import { ConfirmRequestDialog } from '../../../components/ConfirmRequestDialog';
 import { ListRow } from '../../../components/ui';
+import { RevokeFeedDialog } from './RevokeFeedDialog';
 
 export function RevokeFeedRow({ onRevoke }: { onRevoke: () => Promise<void> }) {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
@@ -14,13 +14,7 @@ export function RevokeFeedRow({ onRevoke }: { onRevoke: () => Promise<void> }) {
         onPress={() => setIsDialogOpen(true)}
       />
       {isDialogOpen && (
-        <ConfirmRequestDialog
-          title="Revoke this link?"
-          message="Calendars that subscribe to it stop updating. You can create a new link afterwards."
-          confirmLabel="Revoke"
-          onConfirm={onRevoke}
-          onClose={() => setIsDialogOpen(false)}
-        />
+        <RevokeFeedDialog onConfirm={onRevoke} onClose={() => setIsDialogOpen(false)} />
       )}
     </>
   );

@@ -6,6 +6,7 @@ import { categories, longNameCategory } from '../../../../dev/fixtures/shoots';
 import { idleSubmission, offlineSubmission } from '../../../../dev/fixtures/submission';
 import type { DeviceCalendarsProps } from '../components/DeviceCalendars';
 import type { FeedSubscriptionProps } from '../components/FeedSubscription';
+import { RevokeFeedDialog } from '../components/RevokeFeedDialog';
 import { CalendarSyncView } from './CalendarSyncScreen.view';
 
 const device: DeviceCalendarsProps = {
@@ -48,6 +49,9 @@ type Story = StoryObj<typeof CalendarSyncView>;
 export const NotConnected: Story = { args: { device: { ...device, permission: 'undetermined' } } };
 export const Syncing: Story = { args: { categories } };
 export const WithPrivateLink: Story = { args: { subscription: activeSubscription } };
+export const RevokeConfirmation: Story = {
+  render: () => <RevokeFeedDialog onConfirm={subscription.onRevoke} onClose={noop} />,
+};
 export const AccessRevoked: Story = {
   args: { problem: 'accessRevoked', device: { ...device, permission: 'denied' } },
 };

@@ -41,7 +41,7 @@ export function CategorySheet({ initialValues, submission, ...sheetProps }: Cate
         control={form.control}
         name="name"
         label="Name"
-        placeholder="Weddings, Brand, Personal work"
+        placeholder="Such as Weddings"
         autoCapitalize="words"
         returnKeyType="done"
         onSubmitEditing={form.submitForm}

@@ -23,9 +23,11 @@ export function ColorPicker({ value, onChange }: ColorPickerProps) {
             aria-checked={isSelected}
             onPress={() => onChange(color.value)}
           >
-            <UserColorDot $color={color.value} $size={44}>
-              {isSelected && <Icon icon={Check} size={22} color="onSky" />}
-            </UserColorDot>
+            <SelectionRing $isVisible={isSelected}>
+              <UserColorDot $color={color.value} $size={40}>
+                {isSelected && <Icon icon={Check} size={22} fixed color="onSky" />}
+              </UserColorDot>
+            </SelectionRing>
             <Text
               variant="caption"
               weight={isSelected ? 'semibold' : 'regular'}
@@ -45,5 +47,11 @@ const Swatch = styled(Touchable)`
   width: 20%;
   align-items: center;
   gap: ${({ theme }) => theme.spacing.xs}px;
-  padding: ${({ theme }) => theme.spacing.sm}px 0;
+  padding: ${({ theme }) => theme.spacing.xs}px 0;
+`;
+
+const SelectionRing = styled.View<{ $isVisible: boolean }>`
+  padding: 2px;
+  border: 2px solid ${({ theme, $isVisible }) => ($isVisible ? theme.colors.text : 'transparent')};
+  border-radius: ${({ theme }) => theme.radii.pill}px;
 `;

@@ -1,7 +1,9 @@
 import type { Meta, StoryObj } from '@storybook/react-native';
 import { noop } from '../../../../dev/fixtures/noop';
 import { categories, couplesCategory, longNameCategory } from '../../../../dev/fixtures/shoots';
+import { idleSubmission, offlineSubmission } from '../../../../dev/fixtures/submission';
 import { CategorySheet } from '../components/CategorySheet';
+import { DeleteCategoryDialog } from '../components/DeleteCategoryDialog';
 import { CategoriesView } from './CategoriesScreen.view';
 
 const meta: Meta<typeof CategoriesView> = {
@@ -27,10 +29,23 @@ export const Editing: Story = {
       <CategorySheet
         title="Edit category"
         initialValues={couplesCategory}
-        submission={{ isPending: false, async submit() {} }}
+        submission={idleSubmission}
         onClose={args.onBack}
       />
     </>
   ),
+};
+export const CreationFailed: Story = {
+  render: () => (
+    <CategorySheet
+      title="New category"
+      initialValues={{ ...couplesCategory, name: '' }}
+      submission={offlineSubmission}
+      onClose={noop}
+    />
+  ),
+};
+export const DeleteConfirmation: Story = {
+  render: () => <DeleteCategoryDialog category={longNameCategory} onClose={noop} />,
 };
 export const LongName: Story = { args: { categories: [longNameCategory, ...categories] } };

@@ -1,13 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { Category } from '../../../api/generated';
-import { ConfirmRequestDialog } from '../../../components/ConfirmRequestDialog';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useLoadState } from '../../../hooks/useLoadState';
 import type { ScreenProps } from '../../../types/routes';
 import { CategoryEditor } from '../components/CategoryEditor';
+import { DeleteCategoryDialog } from '../components/DeleteCategoryDialog';
 import { categoriesQuery } from '../hooks/useCategories';
-import { removeCategory } from '../mutations';
 import { CategoriesView } from './CategoriesScreen.view';
 
 export function CategoriesScreen({ navigation }: ScreenProps<'Categories'>) {
@@ -30,11 +29,8 @@ export function CategoriesScreen({ navigation }: ScreenProps<'Categories'>) {
       />
       {editor && <CategoryEditor category={editor.category} onClose={() => setEditor(undefined)} />}
       {categoryToDelete && (
-        <ConfirmRequestDialog
-          title={`Delete “${categoryToDelete.name}”?`}
-          message="Its shoots are kept and become Uncategorised."
-          confirmLabel="Delete category"
-          onConfirm={() => removeCategory(categoryToDelete.id)}
+        <DeleteCategoryDialog
+          category={categoryToDelete}
           onClose={() => setCategoryToDelete(undefined)}
         />
       )}

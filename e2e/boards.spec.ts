@@ -80,15 +80,15 @@ test('two members see each other’s edits until one is removed', async ({ page,
 
   await renameShoot(ownerPage, /Engagement session/, 'Proposal');
   await expect(page.getByRole('heading', { name: 'Proposal' })).toBeVisible();
-  await expect(getVisibleText(page, /^Changed by Maya Lindqvist/)).toBeVisible();
+  await expect(getVisibleText(page, /^Changed just now by Maya Lindqvist/)).toBeVisible();
 
-  async function chooseMemberOption(name: RegExp) {
+  async function openMemberSheet() {
     await openBoard(ownerPage);
     await getButton(ownerPage, /Jonas Okafor/).click();
-    await ownerPage.getByRole('radio', { name }).click();
   }
 
-  await chooseMemberOption(/^Editor/);
+  await openMemberSheet();
+  await ownerPage.getByRole('radio', { name: /^Editor/ }).click();
   await getButton(ownerPage, 'Back').click();
   await getButton(ownerPage, 'Back').click();
   await getButton(page, 'Edit').click();
@@ -96,7 +96,8 @@ test('two members see each other’s edits until one is removed', async ({ page,
   await getButton(page, 'Save').click();
   await expect(getButton(ownerPage, /Elopement/)).toBeVisible();
 
-  await chooseMemberOption(/^Remove/);
+  await openMemberSheet();
+  await getButton(ownerPage, 'Remove from board').click();
   await expect(getVisibleText(ownerPage, /their shoots on this board pass to you/)).toBeVisible();
   await getButton(ownerPage, 'Remove member').click();
   await expect(page.getByRole('heading', { name: 'This shoot is gone' })).toBeVisible();
@@ -129,6 +130,32 @@ test('a shoot planned from a board’s page is on that board', async ({ page }) 
   const { owner } = await seedSharedBoard();
   await openMyShoots(page, owner);
   await openBoard(page);
+
+  await getButton(page, 'Plan a shoot').click();
+
+  await expect(getButton(page, /^Board/)).toContainText('Studio crew');
+});
+
+test('a shoot is planned from a board’s page without a connection', async ({ page }) => {
+  const { owner } = await seedSharedBoard();
+  await openMyShoots(page, owner);
+  await expect(getButton(page, /^Board filter/)).toBeVisible();
+  await setControl(page, 'Network', 'offline');
+  await openBoard(page);
+
+  await getButton(page, 'Plan a shoot').click();
+
+  await expect(getButton(page, /^Board/)).toContainText('Studio crew');
+});
+
+test('a board without shoots offers to plan one on it', async ({ page }) => {
+  const owner = await createAccount({ plan: 'pro' });
+  await createBoard({ name: 'Studio crew' }, owner.requestOptions);
+  await seedShoot(owner);
+  await openMyShoots(page, owner);
+  await openBoard(page);
+  await getButton(page, 'View shoots').click();
+  await expect(page.getByRole('heading', { name: 'Nothing coming up' })).toBeVisible();
 
   await getButton(page, 'Plan a shoot').click();
 

@@ -25,6 +25,17 @@ test('a category created in the editor labels the shoot and filters the list', a
   await expect(getButton(page, /Lookbook/)).toHaveCount(0);
 });
 
+test('the editor lists the shoot’s category first', async ({ page }) => {
+  const account = await createAccount();
+  await seedCategory(account, 'Brand');
+  await seedShoot(account, { categoryId: (await seedCategory(account, 'Couples')).id });
+  await openMyShoots(page, account);
+
+  await openEditor(page, /Engagement session/);
+
+  await expect(page.getByRole('checkbox')).toHaveText(['Couples', 'Brand']);
+});
+
 test('a category is renamed, recoloured and deleted, and its shoots are kept', async ({ page }) => {
   const account = await createAccount();
   await seedShoot(account, { categoryId: (await seedCategory(account, 'Couples')).id });

@@ -63,6 +63,16 @@ test('an end before the start shows an inline error and saves nothing', async ({
   expect(await listServerShoots()).toEqual([]);
 });
 
+test('Save gives its reason when the invalid field is not a text field', async ({ page }) => {
+  await openMyShoots(page, account);
+  await getButton(page, 'Plan a shoot').click();
+  await getField(page, 'Title').fill('Family portraits');
+
+  await getButton(page, 'Save').click();
+
+  await expect(getVisibleText(page, 'Not saved. Choose a location.')).toBeVisible();
+});
+
 test('a window is planned in two taps', async ({ page }) => {
   const place = { ...SMITH_ROCK, name: 'Crater Lake', lat: 42.9446, lon: -122.109 };
   await setWeather({ scenario: 'fine', near: place });

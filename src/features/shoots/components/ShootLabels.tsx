@@ -5,7 +5,14 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTheme } from 'styled-components/native';
 import type { Category } from '../../../api/generated';
 import { UserColorDot } from '../../../components/ColorDot';
-import { Badge, Icon, type IconComponent, joinPhrases, Row, Text } from '../../../components/ui';
+import {
+  Badge,
+  FirstLineIcon,
+  type IconComponent,
+  joinPhrases,
+  Row,
+  Text,
+} from '../../../components/ui';
 import { WARNING_LABELS, type Warning } from '../../../domain/scoring';
 import type { LocalShoot } from '../sync/applyEdits';
 
@@ -22,11 +29,17 @@ export function CategoryLine({ category, boardName }: { category?: Category; boa
   );
 }
 
-export function IconLine({ icon, text }: { icon: IconComponent; text: string }) {
+interface IconLineProps {
+  icon: IconComponent;
+  text: string;
+  numberOfLines?: number;
+}
+
+export function IconLine({ icon, text, numberOfLines }: IconLineProps) {
   return (
-    <Row gap="sm">
-      <Icon icon={icon} size={14} />
-      <Text variant="small" color="textMuted">
+    <Row gap="sm" align="flex-start">
+      <FirstLineIcon variant="small" icon={icon} size={14} />
+      <Text variant="small" color="textMuted" numberOfLines={numberOfLines}>
         {joinPhrases(text)}
       </Text>
     </Row>

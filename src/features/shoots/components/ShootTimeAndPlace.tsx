@@ -6,14 +6,20 @@ import { formatShootTime, toTimeRange } from '../../../domain/shoots';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { IconLine } from './ShootLabels';
 
-export function ShootTimeAndPlace({ shoot, now }: { shoot: Shoot; now: number }) {
+interface ShootTimeAndPlaceProps {
+  shoot: Shoot;
+  now: number;
+  maxPlaceLineCount?: number;
+}
+
+export function ShootTimeAndPlace({ shoot, now, maxPlaceLineCount }: ShootTimeAndPlaceProps) {
   const { clock, formatZoneLabel } = useFormatters(shoot.location.timezone);
   const zoneLabel = formatZoneLabel(shoot.start);
-  const { name } = shoot.location;
+  const time = formatShootTime(toTimeRange(shoot), clock, now);
   return (
-    <Column>
-      <IconLine icon={Clock} text={formatShootTime(toTimeRange(shoot), clock, now)} />
-      <IconLine icon={MapPin} text={zoneLabel ? `${name} · ${zoneLabel}` : name} />
+    <Column gap="xs">
+      <IconLine icon={Clock} text={zoneLabel ? `${time}\n${zoneLabel}` : time} />
+      <IconLine icon={MapPin} text={shoot.location.name} numberOfLines={maxPlaceLineCount} />
     </Column>
   );
 }

@@ -14,10 +14,13 @@ import {
   longNameCategory,
   longNameShoot,
   ownedBoard,
+  sarangkot,
   viewedBoard,
   viewedShoot,
   wetShoot,
 } from '../../../../dev/fixtures/shoots';
+import { DiscardRefusalDialog } from '../components/DiscardRefusalDialog';
+import { BoardFilterSheet } from '../components/list/BoardFilterSheet';
 import { ShootCard } from '../components/list/ShootCard';
 import { RefusalCard } from '../components/RefusalCard';
 import { groupShoots } from '../shootColumns';
@@ -66,6 +69,9 @@ type Story = StoryObj<typeof MyShootsView>;
 
 export const Upcoming: Story = {};
 export const NothingToday: Story = { args: { columnName: 'today' } };
+export const InAnotherZone: Story = {
+  args: { columns: toColumns({ ...clearShoot, location: sarangkot }) },
+};
 export const Done: Story = { args: { columnName: 'done' } };
 export const NoMatch: Story = {
   args: { columns: toColumns(), filter: { categoryName: 'Couples' } },
@@ -75,6 +81,7 @@ export const Loading: Story = { args: { hasShoots: false, isLoaded: false } };
 export const Failed: Story = {
   args: { ...Loading.args, errorMessage: 'The server took too long to answer. Try again.' },
 };
+export const RefreshFailed: Story = { args: { errorMessage: Failed.args?.errorMessage } };
 export const OfflineWithEdits: Story = {
   args: {
     isOnline: false,
@@ -92,5 +99,25 @@ export const LongNames: Story = {
     columns: toColumns(longNameShoot),
     categories: [longNameCategory],
     filter: { boardId: longNameBoard.id },
+    refusalCards: (
+      <RefusalCard
+        refusal={{ ...planLimitRefusal, shootTitle: longNameShoot.title, needsUpgrade: false }}
+        onEdit={noop}
+      />
+    ),
   },
+};
+export const BoardFilter: Story = {
+  render: () => (
+    <BoardFilterSheet
+      visible
+      boards={boards}
+      boardId={ownedBoard.id}
+      onSelect={noop}
+      onClose={noop}
+    />
+  ),
+};
+export const DiscardRefusal: Story = {
+  render: () => <DiscardRefusalDialog refusal={planLimitRefusal} onCancel={noop} />,
 };

@@ -9,7 +9,7 @@ export const HeaderSurface = styled.View<{ $hasTabs: boolean }>`
 `;
 
 export const ListHeader = styled(Column)`
-  padding: ${({ theme }) => `${theme.spacing.sm}px ${theme.spacing.lg}px`};
+  padding: ${({ theme }) => `${theme.spacing.md}px ${theme.spacing.lg}px ${theme.spacing.sm}px`};
 `;
 
 export const CardCell = styled.View`

@@ -11,12 +11,14 @@ import {
   Banner,
   EmptyState,
   IconButton,
+  RefreshControl,
   Row,
   Screen,
   ScreenHeader,
   UnderlineTabs,
 } from '../../../components/ui';
 import type { LoadState } from '../../../hooks/useLoadState';
+import { ShootCardsSkeleton } from '../components/list/ShootCardsSkeleton';
 import { ShootFilters, type ShootFiltersProps } from '../components/list/ShootFilters';
 import { useBoundedListData } from '../hooks/useBoundedListData';
 import type { ColumnName } from '../shootColumns';
@@ -107,9 +109,12 @@ function ConnectionBanner({ isOnline, errorMessage, onRetry }: LoadState) {
   ) : null;
 }
 
-function EmptyColumn({ columnName, filter, onChangeFilter, onPlanShoot }: MyShootsViewProps) {
+function EmptyColumn(props: MyShootsViewProps) {
+  const { columnName, filter, boards, onChangeFilter, onPlanShoot } = props;
   const { title, message } = COLUMN_COPY[columnName];
-  return filter.boardId === undefined && filter.categoryName === undefined ? (
+  const isViewOnly = boards.some(({ id, role }) => id === filter.boardId && role === 'viewer');
+  // Planning is offered only when the new shoot, which takes the filter's board, would match.
+  return filter.categoryName === undefined && !isViewOnly ? (
     <EmptyState
       icon={Camera}
       title={title}
@@ -146,7 +151,7 @@ export function MyShootsView(props: MyShootsViewProps) {
             action={{ label: 'Plan a shoot', onPress: props.onPlanShoot }}
           />
         ) : (
-          <PendingList subject="shoots" {...props} />
+          <PendingList subject="shoots" skeleton={<ShootCardsSkeleton />} {...props} />
         )}
       </Screen>
     );
@@ -169,8 +174,9 @@ export function MyShootsView(props: MyShootsViewProps) {
         ListEmptyComponent={<EmptyColumn {...props} />}
         contentContainerStyle={listStyles.content}
         maintainVisibleContentPosition={{ disabled: true }}
-        refreshing={props.isRefreshing}
-        onRefresh={props.onRetry}
+        refreshControl={
+          <RefreshControl refreshing={props.isRefreshing} onRefresh={props.onRetry} />
+        }
       />
     </Screen>
   );

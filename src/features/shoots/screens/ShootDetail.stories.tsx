@@ -53,6 +53,14 @@ export const NoBetterOption = buildStory(wetShoot, { scoreHistory: [73], betterO
 export const LookingGood = buildStory(clearShoot, { boardName: ownedBoard.name });
 export const MonthsAway = buildStory(distantShoot);
 export const ViewOnly = buildStory(viewedShoot, { boardName: viewedBoard.name });
+export const OwnedByAnotherMember = buildStory(
+  { ...wetShoot, ownerId: viewedShoot.ownerId, boardId: ownedBoard.id },
+  { boardName: ownedBoard.name, betterOptions: listBetterOptions(wetShoot, []) },
+);
+export const Done = buildStory(
+  { ...wetShoot, start: '2027-10-03T00:00:00Z', end: '2027-10-03T02:00:00Z' },
+  { scoreHistory: [73, 68, 42] },
+);
 export const Cancelled = buildStory({ ...clearShoot, status: 'cancelled' });
 export const Refused = buildStory(clearShoot, { refusal: planLimitRefusal });
 export const Loading = buildStory(clearShoot, { outlook: noOutlook, noScoreReason: 'loading' });
@@ -62,6 +70,7 @@ export const OfflineWithoutForecast = buildStory(
 );
 export const Stale = buildStory(wetShoot, {
   scoreHistory: [73, 68],
+  betterOptions: listBetterOptions(wetShoot, []),
   isForecastStale: true,
   now: FORECAST_NOW + 8 * HOUR_MS,
 });

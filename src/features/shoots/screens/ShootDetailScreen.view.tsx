@@ -1,9 +1,8 @@
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Eye from 'lucide-react-native/icons/eye';
-import Navigation from 'lucide-react-native/icons/navigation';
-import Share from 'lucide-react-native/icons/share';
 import UserPen from 'lucide-react-native/icons/user-pen';
+import Users from 'lucide-react-native/icons/users';
 import type { PropsWithChildren } from 'react';
 import type { Attribution as DataCredit, Location } from '../../../api/generated';
 import { PageTitle } from '../../../components/PageTitle';
@@ -13,7 +12,6 @@ import {
   Banner,
   Card,
   Column,
-  Row,
   Screen,
   ScreenHeader,
   SectionTitle,
@@ -25,6 +23,7 @@ import { formatAge } from '../../../domain/time';
 import { BetterOptions } from '../components/detail/BetterOptions';
 import { LightTimeline } from '../components/detail/LightTimeline';
 import { NoScoreCard, ScoreCard, ScoreCardSkeleton } from '../components/detail/ScoreCard';
+import { ShootButtons, type ShootButtonsProps } from '../components/detail/ShootButtons';
 import { ShootHours } from '../components/detail/ShootHours';
 import { RefusalCard } from '../components/RefusalCard';
 import { CategoryLine, IconLine } from '../components/ShootLabels';
@@ -34,10 +33,10 @@ import type { Refusal } from '../hooks/useRefusals';
 import type { ShootOutlook } from '../outlook';
 import type { NotificationFieldName } from '../shootForm';
 import type { LocalShoot } from '../sync/applyEdits';
-import { FooterButton, TrailingInset } from './ShootDetailScreen.styles';
+import { TrailingInset } from './ShootDetailScreen.styles';
 
 /** `children` are further sections, shown after the notes. */
-export interface ShootDetailViewProps extends PropsWithChildren {
+export interface ShootDetailViewProps extends PropsWithChildren, ShootButtonsProps {
   shoot: LocalShoot;
   outlook: ShootOutlook;
   /** Why an active shoot has no score. */
@@ -55,8 +54,6 @@ export interface ShootDetailViewProps extends PropsWithChildren {
   onMove: (option: BetterOption<Location>) => void;
   onRestore: () => void;
   onChangeNotification: (name: NotificationFieldName, isOn: boolean) => void;
-  onShareCallSheet: () => void;
-  onOpenDirections: () => void;
   onEdit: () => void;
   onBack: () => void;
 }
@@ -66,17 +63,17 @@ function Summary({ shoot, boardName, userId, now }: ShootDetailViewProps) {
   const authorName = updatedBy?.id === userId ? 'you' : updatedBy?.displayName;
   return (
     <Column gap="xs">
-      <CategoryLine category={shoot.category} boardName={boardName} />
+      <CategoryLine category={shoot.category} />
       <PageTitle title={shoot.title} />
-      <Column>
-        <ShootTimeAndPlace shoot={shoot} now={now} />
-        {shoot.boardId && authorName && (
-          <IconLine
-            icon={UserPen}
-            text={`Changed by ${authorName} ${formatAge(shoot.updatedAt, now)}`}
-          />
-        )}
-      </Column>
+      <ShootTimeAndPlace shoot={shoot} now={now} />
+      {boardName && <IconLine icon={Users} text={boardName} numberOfLines={2} />}
+      {shoot.boardId && authorName && (
+        <IconLine
+          icon={UserPen}
+          text={`Changed ${formatAge(shoot.updatedAt, now)} by ${authorName}`}
+          numberOfLines={2}
+        />
+      )}
     </Column>
   );
 }
@@ -130,14 +127,17 @@ function ScoreSection({
 
 /** Sits in the header, so that the content stays still while an edit syncs. */
 function HeaderBadge({ shoot }: { shoot: LocalShoot }) {
-  if (shoot.syncState === 'waiting') {
-    return <Badge label="Waiting" tone="primary" icon={CloudUpload} />;
+  const isStacked = useIsStacked();
+  if (!shoot.canEdit) {
+    return (
+      <TrailingInset>
+        <Badge label="View only" icon={Eye} />
+      </TrailingInset>
+    );
   }
-  return shoot.canEdit ? null : (
-    <TrailingInset>
-      <Badge label="View only" icon={Eye} />
-    </TrailingInset>
-  );
+  return shoot.syncState === 'waiting' ? (
+    <Badge label={isStacked ? 'Waiting' : 'Waiting to sync'} tone="primary" icon={CloudUpload} />
+  ) : null;
 }
 
 export function ShootDetailView(props: ShootDetailViewProps) {
@@ -155,22 +155,8 @@ export function ShootDetailView(props: ShootDetailViewProps) {
           action={shoot.canEdit ? { label: 'Edit', onPress: props.onEdit } : undefined}
         />
       }
-      footer={
-        <Row gap="sm" align="stretch">
-          <FooterButton
-            label="Call sheet"
-            icon={isStacked ? undefined : Share}
-            variant="secondary"
-            onPress={props.onShareCallSheet}
-          />
-          <FooterButton
-            label="Directions"
-            icon={isStacked ? undefined : Navigation}
-            variant="secondary"
-            onPress={props.onOpenDirections}
-          />
-        </Row>
-      }
+      // Stacked buttons would cover too much of the screen, so they scroll with the content.
+      footer={!isStacked && <ShootButtons {...props} />}
       refreshing={props.isRefreshing}
       onRefresh={props.onRefresh}
     >
@@ -182,10 +168,13 @@ export function ShootDetailView(props: ShootDetailViewProps) {
           options={betterOptions}
           timezone={timezone}
           isOwnShoot={isOwnShoot}
+          isStale={props.isForecastStale}
           now={now}
           onMove={props.onMove}
+          onEdit={props.onEdit}
         />
       )}
+      {isStacked && <ShootButtons {...props} />}
       <LightTimeline shoot={shoot} />
       {outlook.hours.length > 0 && (
         <ShootHours

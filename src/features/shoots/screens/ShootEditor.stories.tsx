@@ -9,9 +9,14 @@ import {
   longNameCategory,
   longNameShoot,
   ownedBoard,
+  sarangkot,
   wetShoot,
 } from '../../../../dev/fixtures/shoots';
+import { OptionSheet } from '../../../components/ui';
 import { HOUR_MS } from '../../../domain/time';
+import { useServices } from '../../../services';
+import { DeleteShootDialog } from '../components/editor/DeleteShootDialog';
+import { listBoardOptions, listShootTypeOptions } from '../components/editor/fieldOptions';
 import { useShootForm, type ShootForm } from '../hooks/useShootForm';
 import { getBlankValues, getShootValues, type ShootFormValues } from '../shootForm';
 import { ShootEditorView, type ShootEditorViewProps } from './ShootEditorScreen.view';
@@ -26,6 +31,21 @@ function EditorStory({ values: initialValues, errors = {}, ...viewProps }: Edito
 }
 
 const values = getShootValues(clearShoot);
+const sheetProps = { visible: true, onSelect: noop, onClose: noop };
+
+function StartPickerStory() {
+  const { DateTimePicker } = useServices();
+  return (
+    <DateTimePicker
+      visible
+      title="Starts"
+      value={values.start}
+      timezone={clearShoot.location.timezone}
+      onConfirm={noop}
+      onCancel={noop}
+    />
+  );
+}
 
 const meta: Meta<typeof EditorStory> = {
   title: 'Shoots/Editor',
@@ -37,6 +57,7 @@ const meta: Meta<typeof EditorStory> = {
     boards: [ownedBoard],
     forecast: { scored: buildScoredForecast(), isLoading: false, isStale: false },
     now: FORECAST_NOW,
+    onSetCancelled: noop,
     onClose: noop,
   },
 };
@@ -66,7 +87,7 @@ export const MonthsAwayInAnotherZone: Story = {
     shoot: distantShoot,
     values: {
       ...getShootValues(distantShoot),
-      place: { name: 'Sarangkot', lat: 28.2439, lon: 83.9486, timezone: 'Asia/Kathmandu' },
+      place: sarangkot,
     },
   },
 };
@@ -86,4 +107,28 @@ export const LongNames: Story = {
     categories: [longNameCategory],
     boards: [longNameBoard],
   },
+};
+export const StartPicker: Story = { render: () => <StartPickerStory /> };
+export const ShootTypePicker: Story = {
+  render: () => (
+    <OptionSheet
+      {...sheetProps}
+      title="Score for"
+      options={listShootTypeOptions(true)}
+      value={null}
+    />
+  ),
+};
+export const BoardPicker: Story = {
+  render: () => (
+    <OptionSheet
+      {...sheetProps}
+      title="Board"
+      options={listBoardOptions([ownedBoard, longNameBoard])}
+      value={ownedBoard.id}
+    />
+  ),
+};
+export const DeleteConfirmation: Story = {
+  render: () => <DeleteShootDialog shoot={longNameShoot} onConfirm={noop} onCancel={noop} />,
 };

@@ -17,7 +17,7 @@ import { CategoryEditor, useCategories } from '../../categories';
 import { LocationPickerSheet } from '../../locations';
 import { useRefusals } from '../hooks/useRefusals';
 import { useShootActions } from '../hooks/useShootActions';
-import { useShootForm } from '../hooks/useShootForm';
+import { useShootForm, type ShootForm } from '../hooks/useShootForm';
 import { useShoots } from '../hooks/useShoots';
 import {
   getBlankValues,
@@ -30,6 +30,14 @@ import {
 import type { LocalShoot } from '../sync/applyEdits';
 import type { ShootChanges } from '../sync/editQueue';
 import { ShootEditorView } from './ShootEditorScreen.view';
+
+/** The form focuses an invalid text field. Any other field may be scrolled out of view. */
+function showUnfocusedError({ title, notes, place, end }: ShootForm['errors']) {
+  const message = (place ?? end)?.message;
+  if (message && !title && !notes) {
+    showToast({ tone: 'danger', message: `Not saved. ${message}` });
+  }
+}
 
 export function ShootEditorScreen({ navigation, route }: ScreenProps<'ShootEditor'>) {
   const { shootId, prefill, boardId = null } = route.params ?? {};
@@ -98,7 +106,7 @@ export function ShootEditorScreen({ navigation, route }: ScreenProps<'ShootEdito
   }
 
   const { submit } = useSubmission((extraChanges: ShootChanges) =>
-    form.handleSubmit(values => saveValues(values, extraChanges))(),
+    form.handleSubmit(values => saveValues(values, extraChanges), showUnfocusedError)(),
   );
 
   function handleDelete() {

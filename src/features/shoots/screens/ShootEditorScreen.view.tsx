@@ -3,7 +3,6 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Users from 'lucide-react-native/icons/users';
 import type { Board, Category, Shoot } from '../../../api/generated';
 import { FailureBanner } from '../../../components/FailureBanner';
-import { SHOOT_TYPE_OPTIONS } from '../../../components/shootTypes';
 import {
   Button,
   FormTextField,
@@ -14,6 +13,7 @@ import {
 } from '../../../components/ui';
 import { CategoryField } from '../components/editor/CategoryField';
 import { DayScoresCard, type EditorForecast } from '../components/editor/DayScoresCard';
+import { listBoardOptions, listShootTypeOptions } from '../components/editor/fieldOptions';
 import { OptionField } from '../components/editor/OptionField';
 import { ScheduleFields } from '../components/editor/ScheduleFields';
 import { ShootLifecycleRows } from '../components/editor/ShootLifecycleRows';
@@ -69,7 +69,7 @@ export function ShootEditorView({
         control={control}
         name="title"
         label="Title"
-        placeholder="Who or what is it for?"
+        placeholder="Client or subject"
         returnKeyType="done"
       />
       <CategoryField
@@ -101,10 +101,7 @@ export function ShootEditorView({
           name="shootType"
           title="Score for"
           icon={Aperture}
-          options={[
-            { value: null, label: isOwnShoot ? 'My preferences' : 'Owner’s preferences' },
-            ...Object.values(SHOOT_TYPE_OPTIONS),
-          ]}
+          options={listShootTypeOptions(isOwnShoot)}
         />
         {(boards.length > 0 || shoot?.boardId) && (
           <OptionField
@@ -113,10 +110,7 @@ export function ShootEditorView({
             title="Board"
             icon={Users}
             readOnly={!isOwnShoot}
-            options={[
-              { value: null, label: 'Personal', description: 'Only you see this shoot' },
-              ...boards.map(({ id, name }) => ({ value: id, label: name })),
-            ]}
+            options={listBoardOptions(boards)}
           />
         )}
       </ListGroup>

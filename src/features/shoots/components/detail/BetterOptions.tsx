@@ -7,13 +7,13 @@ import {
   Button,
   Card,
   Column,
-  joinPhrases,
   ListGroup,
   Row,
   ScoreBadge,
   SectionTitle,
   Text,
   useIsStacked,
+  useWidthClass,
 } from '../../../../components/ui';
 import { formatShootDate, formatShootHours, type BetterOption } from '../../../../domain/shoots';
 import { useFormatters, type Formatters } from '../../../../hooks/useFormatters';
@@ -21,15 +21,18 @@ import { useFormatters, type Formatters } from '../../../../hooks/useFormatters'
 const NO_OPTIONS = {
   icon: CalendarSearch,
   title: 'Nothing better yet',
-  detail: 'We checked that day, the same light within a week, and your saved locations nearby.',
+  detail:
+    'We checked that day, the same light within a week, and your saved locations nearby. We look again with each new forecast.',
 };
 
 interface BetterOptionsProps {
   options: BetterOption<Location>[];
   timezone: string;
   isOwnShoot: boolean;
+  isStale: boolean;
   now: number;
   onMove: (option: BetterOption<Location>) => void;
+  onEdit: () => void;
 }
 
 function describeOption(
@@ -40,42 +43,54 @@ function describeOption(
   if (option.kind === 'nearby') {
     return {
       title: option.location.name,
-      subtitle: `Same time · ${formatDistance(option.distanceMetres)} away`,
+      details: ['Same time', `${formatDistance(option.distanceMetres)} away`],
     };
   }
   const hours = formatShootHours(option, clock);
   return option.kind === 'sameDay'
-    ? { title: hours, subtitle: 'Same day, same place' }
+    ? { title: hours, details: ['Same day', 'Same place'] }
     : {
         title: formatShootDate(option.start, clock.timezone, now),
-        subtitle: `${hours} · Same light`,
+        details: [hours, 'Same light'],
       };
 }
 
-export function BetterOptions({ options, timezone, isOwnShoot, now, onMove }: BetterOptionsProps) {
+export function BetterOptions({
+  options,
+  timezone,
+  isOwnShoot,
+  isStale,
+  now,
+  onMove,
+  onEdit,
+}: BetterOptionsProps) {
   const formatters = useFormatters(timezone);
   const isStacked = useIsStacked();
+  const separator = useWidthClass() === 'narrow' ? '\n' : ' · ';
   return (
     <>
       <SectionTitle title="Better options" badge={isOwnShoot ? undefined : 'By your preferences'} />
       {options.length === 0 ? (
         <Card>
-          <IconList items={[NO_OPTIONS]} tone="neutral" />
+          <Column gap="lg">
+            <IconList items={[NO_OPTIONS]} tone="neutral" />
+            <Button label="Pick another time" variant="tinted" size="small" onPress={onEdit} />
+          </Column>
         </Card>
       ) : (
         <ListGroup>
           {options.map((option, index) => {
-            const { title, subtitle } = describeOption(option, formatters, now);
+            const { title, details } = describeOption(option, formatters, now);
             return (
               <OptionRow key={index} gap="md">
                 <Row flex={!isStacked} gap="md">
-                  <ScoreBadge score={option.score} />
+                  <ScoreBadge score={option.score} muted={isStale} />
                   <Column flex>
                     <Text variant="label" numberOfLines={2}>
                       {title}
                     </Text>
                     <Text variant="caption" color="textMuted">
-                      {joinPhrases(subtitle)}
+                      {details.join(separator)}
                     </Text>
                   </Column>
                 </Row>

@@ -11,18 +11,51 @@ import {
   Text,
   TileGrid,
   useFontScale,
+  useIsStacked,
   useWidthClass,
 } from '../../../../components/ui';
 import { buildLightTimeline, describeSunDay, toTimeRange } from '../../../../domain/shoots';
 import { formatCompactTime, getLocalDate } from '../../../../domain/time';
 import { useFormatters } from '../../../../hooks/useFormatters';
+import { withOpacity } from '../../../../theme';
+
+interface EntryProps {
+  dotColor: string;
+  time: string;
+  label: string;
+  detail: string;
+}
+
+function Entry({ dotColor, time, label, detail }: EntryProps) {
+  const fontScale = useFontScale();
+  const isStacked = useIsStacked();
+  const EntryText = useWidthClass() === 'regular' ? Row : Column;
+  const detailText = (
+    <Text variant="small" color="textMuted">
+      {joinPhrases(detail)}
+    </Text>
+  );
+  return (
+    <EntryCell accessible>
+      <Row gap="md">
+        <PhaseDot $color={dotColor} $size={10 * fontScale} />
+        <EntryTime variant="label" $minWidth={isStacked ? 0 : 42 * fontScale}>
+          {time}
+        </EntryTime>
+        <EntryText flex justify="space-between">
+          <Text variant="small">{label}</Text>
+          {!isStacked && detailText}
+        </EntryText>
+      </Row>
+      {isStacked && detailText}
+    </EntryCell>
+  );
+}
 
 export function LightTimeline({ shoot }: { shoot: Shoot }) {
   const { location } = shoot;
   const { clock } = useFormatters(location.timezone);
   const { colors, illustration, lightPhases } = useTheme();
-  const fontScale = useFontScale();
-  const EntryText = useWidthClass() === 'regular' ? Row : Column;
   const dotColors = { ...lightPhases, horizon: illustration.horizon, end: colors.track };
 
   return (
@@ -30,18 +63,13 @@ export function LightTimeline({ shoot }: { shoot: Shoot }) {
       <SectionTitle title="Light during the shoot" />
       <ListGroup>
         {buildLightTimeline(location, toTimeRange(shoot)).map(({ time, kind, label, detail }) => (
-          <EntryRow key={`${kind}-${time}`} accessible gap="md">
-            <ColorDot $color={dotColors[kind]} $size={10} />
-            <EntryTime variant="label" $fontScale={fontScale}>
-              {formatCompactTime(time, clock)}
-            </EntryTime>
-            <EntryText flex justify="space-between">
-              <Text variant="small">{label}</Text>
-              <Text variant="small" color="textMuted">
-                {joinPhrases(detail)}
-              </Text>
-            </EntryText>
-          </EntryRow>
+          <Entry
+            key={`${kind}-${time}`}
+            dotColor={dotColors[kind]}
+            time={formatCompactTime(time, clock)}
+            label={label}
+            detail={detail}
+          />
         ))}
       </ListGroup>
       <TileGrid>
@@ -53,10 +81,16 @@ export function LightTimeline({ shoot }: { shoot: Shoot }) {
   );
 }
 
-const EntryRow = styled(Row)`
+const EntryCell = styled(Column)`
   padding: ${({ theme }) => `${theme.spacing.md}px ${theme.spacing.lg}px`};
 `;
 
-const EntryTime = styled(Text)<{ $fontScale: number }>`
-  min-width: ${({ $fontScale }) => 42 * $fontScale}px;
+// Without the border, night is invisible on a dark card and daylight on a light one.
+const PhaseDot = styled(ColorDot)`
+  border: 1px solid ${({ theme }) => withOpacity(theme.colors.text, 0.2)};
+`;
+
+const EntryTime = styled(Text)<{ $minWidth: number }>`
+  min-width: ${({ $minWidth }) => $minWidth}px;
+  flex-shrink: 0;
 `;

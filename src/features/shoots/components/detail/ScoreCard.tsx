@@ -45,29 +45,27 @@ export function ScoreCard({ shoot, score, outlook, history, isOwnShoot, now }: S
   return (
     <Card>
       <Column gap="sm">
-        <Column gap="xs">
-          <Row gap="sm" justify="space-between">
-            <Row flex wrap gap="sm">
-              <Text
-                variant="display"
-                color={isCurrent ? 'text' : 'textMuted'}
-                aria-label={`Score ${score}`}
-                role="img"
-              >
-                {score}
-              </Text>
-              {trend && <Badge label={formatScoreDelta(trend.delta)} tone={tone} />}
-            </Row>
-            {scores.length > 1 ? (
-              <ScoreSparkline scores={scores} tone={tone} />
-            ) : (
-              <SkyThumbnail shoot={shoot} isWet={warnings.includes('rain')} />
-            )}
+        <Row gap="sm" justify="space-between">
+          <Row flex wrap gap="sm">
+            <Text
+              variant="display"
+              color={isCurrent ? 'text' : 'textMuted'}
+              aria-label={`Score ${score}`}
+              role="img"
+            >
+              {score}
+            </Text>
+            {trend && <Badge label={formatScoreDelta(trend.delta)} tone={tone} />}
           </Row>
-          <Text color="textMuted">
-            {isActive ? describeOutlook(score, outlook, units) : 'Last recorded score'}
-          </Text>
-        </Column>
+          {scores.length > 1 ? (
+            <ScoreSparkline scores={scores} tone={tone} />
+          ) : (
+            <SkyThumbnail shoot={shoot} isWet={warnings.includes('rain')} />
+          )}
+        </Row>
+        <Text color="textMuted">
+          {isActive ? describeOutlook(score, outlook, units) : 'Last recorded score'}
+        </Text>
         {isActive && <ShootBadges warnings={warnings} />}
         {isActive && fetchedAt && (
           <Text variant="caption" color="textMuted">

@@ -6,12 +6,14 @@ import {
   ScoreBadge,
   SectionTitle,
   Text,
+  useIsStacked,
   useWidthClass,
 } from '../../../../components/ui';
-import type { Factor, ScoredHour, WeatherHour } from '../../../../domain/scoring';
+import type { Factor, ScoredHour } from '../../../../domain/scoring';
 import {
   formatPercent,
   formatTemperature,
+  formatWind,
   formatWindValue,
   getWindUnit,
   type Units,
@@ -19,92 +21,123 @@ import {
 import { useFormatters } from '../../../../hooks/useFormatters';
 
 const TIME_COLUMN_FLEX = 1.25;
-const MAX_FONT_SCALE = 1.15;
 
-interface WeatherColumn {
+interface Reading {
   factor: Factor;
-  heading: string;
-  formatValue: (weather: WeatherHour) => string;
+  /** The table cell, under a heading that supplies the name or unit. */
+  value: string;
+  /** The value with its name and unit. */
+  phrase: string;
 }
 
-function getColumns(units: Units): WeatherColumn[] {
+function listHeadings(units: Units): string[] {
+  return ['Rain', 'Cloud', getWindUnit(units), 'Temp'];
+}
+
+/** Returns the readings in the order of `listHeadings`. */
+function listReadings({ weather }: ScoredHour, units: Units): Reading[] {
+  const rain = formatPercent(weather.precipProb);
+  const cloud = formatPercent(weather.cloud);
+  const temp = formatTemperature(weather.temp, units);
   return [
-    { factor: 'rain', heading: 'Rain', formatValue: ({ precipProb }) => formatPercent(precipProb) },
-    { factor: 'cloud', heading: 'Cloud', formatValue: ({ cloud }) => formatPercent(cloud) },
+    { factor: 'rain', value: rain, phrase: `Rain ${rain}` },
+    { factor: 'cloud', value: cloud, phrase: `Cloud ${cloud}` },
     {
       factor: 'wind',
-      heading: getWindUnit(units),
-      formatValue: ({ wind }) => formatWindValue(wind, units),
+      value: formatWindValue(weather.wind, units),
+      phrase: `Wind ${formatWind(weather.wind, units)}`,
     },
-    { factor: 'temp', heading: 'Temp', formatValue: ({ temp }) => formatTemperature(temp, units) },
+    { factor: 'temp', value: temp, phrase: `Temp ${temp}` },
   ];
 }
 
-interface ShootHoursProps {
-  hours: ScoredHour[];
+interface HourOptions {
   timezone: string;
   /** False for another member's shoot, whose owner's preferences this phone does not have. */
   showScores: boolean;
   isStale: boolean;
 }
 
-export function ShootHours({ hours, timezone, showScores, isStale }: ShootHoursProps) {
+function HourRow({ hour, timezone, showScores, isStale }: HourOptions & { hour: ScoredHour }) {
   const { units, formatHour } = useFormatters(timezone);
-  const columns = getColumns(units);
-  const variant = useWidthClass() === 'narrow' ? 'caption' : 'small';
-  const valueColor = isStale ? 'textMuted' : 'text';
+  const isStacked = useIsStacked();
+  const cellVariant = useWidthClass() === 'narrow' ? 'caption' : 'small';
+  const time = formatHour(hour.start);
+  const readings = listReadings(hour, units);
+  const scoreBadge = showScores && <ScoreBadge score={hour.score} size="small" muted={isStale} />;
+  const label = [
+    time,
+    ...(showScores ? [`score ${hour.score ?? 'unknown'}`] : []),
+    ...readings.map(({ phrase }) => phrase),
+  ].join(', ');
 
+  function getEmphasis(factor: Factor) {
+    return showScores && hour.warnings.includes(factor)
+      ? ({ weight: 'semibold', color: 'danger' } as const)
+      : ({ color: isStale ? 'textMuted' : 'text' } as const);
+  }
+
+  if (isStacked) {
+    return (
+      <StackedRow accessible role="group" aria-label={label} gap="xs">
+        <Row justify="space-between">
+          <Text variant="label">{time}</Text>
+          {scoreBadge}
+        </Row>
+        <Phrases wrap>
+          {readings.map(({ factor, phrase }) => (
+            <Phrase key={factor} variant="small" {...getEmphasis(factor)}>
+              {phrase}
+            </Phrase>
+          ))}
+        </Phrases>
+      </StackedRow>
+    );
+  }
+  return (
+    <TableRow accessible role="group" aria-label={label}>
+      <TimeCell variant={cellVariant} weight="semibold">
+        {time}
+      </TimeCell>
+      {scoreBadge && (
+        <Column flex align="center">
+          {scoreBadge}
+        </Column>
+      )}
+      {readings.map(({ factor, value }) => (
+        <Cell key={factor} variant={cellVariant} align="right" {...getEmphasis(factor)}>
+          {value}
+        </Cell>
+      ))}
+    </TableRow>
+  );
+}
+
+/** A table of the shoot's hours. With large text, each hour is a block that names its values. */
+export function ShootHours({ hours, ...options }: HourOptions & { hours: ScoredHour[] }) {
+  const { units } = useFormatters();
+  const isStacked = useIsStacked();
   return (
     <>
       <SectionTitle title="Hour by hour" />
       <ListGroup>
-        <TableRow aria-hidden>
-          <Column flex={TIME_COLUMN_FLEX} />
-          {showScores && (
-            <Cell variant="caption" color="textMuted" align="center">
-              Score
-            </Cell>
-          )}
-          {columns.map(({ heading }) => (
-            <Cell key={heading} variant="caption" color="textMuted" align="right">
-              {heading}
-            </Cell>
-          ))}
-        </TableRow>
-        {hours.map(({ start, score, warnings, weather }) => (
-          <TableRow
-            key={start}
-            accessible
-            role="group"
-            aria-label={[
-              formatHour(start),
-              ...(showScores ? [`score ${score ?? 'unknown'}`] : []),
-              ...columns.map(({ heading, formatValue }) => `${formatValue(weather)} ${heading}`),
-            ].join(', ')}
-          >
-            <TimeCell variant={variant} weight="semibold">
-              {formatHour(start)}
-            </TimeCell>
-            {showScores && (
-              <Column flex align="center">
-                <ScoreBadge score={score} size="small" muted={isStale} />
-              </Column>
+        {!isStacked && (
+          <TableRow aria-hidden>
+            <Column flex={TIME_COLUMN_FLEX} />
+            {options.showScores && (
+              <Cell variant="caption" color="textMuted" align="center">
+                Score
+              </Cell>
             )}
-            {columns.map(({ factor, formatValue }) => {
-              const hasWarning = showScores && warnings.includes(factor);
-              return (
-                <Cell
-                  key={factor}
-                  variant={variant}
-                  weight={hasWarning ? 'semibold' : 'regular'}
-                  color={hasWarning ? 'danger' : valueColor}
-                  align="right"
-                >
-                  {formatValue(weather)}
-                </Cell>
-              );
-            })}
+            {listHeadings(units).map(heading => (
+              <Cell key={heading} variant="caption" color="textMuted" align="right">
+                {heading}
+              </Cell>
+            ))}
           </TableRow>
+        )}
+        {hours.map(hour => (
+          <HourRow key={hour.start} hour={hour} {...options} />
         ))}
       </ListGroup>
     </>
@@ -115,14 +148,23 @@ const TableRow = styled(Row)`
   padding: ${({ theme }) => `${theme.spacing.sm}px ${theme.spacing.lg}px`};
 `;
 
-const Cell = styled(Text).attrs({
-  numberOfLines: 1,
-  adjustsFontSizeToFit: true,
-  maxFontSizeMultiplier: MAX_FONT_SCALE,
-})`
+const Cell = styled(Text).attrs({ numberOfLines: 1, adjustsFontSizeToFit: true })`
   flex: 1;
 `;
 
 const TimeCell = styled(Cell)`
   flex: ${TIME_COLUMN_FLEX};
+`;
+
+const StackedRow = styled(Column)`
+  padding: ${({ theme }) => `${theme.spacing.md}px ${theme.spacing.lg}px`};
+`;
+
+const Phrases = styled(Row)`
+  column-gap: ${({ theme }) => theme.spacing.sm}px;
+`;
+
+// Two share a line when they fit.
+const Phrase = styled(Text)`
+  min-width: 45%;
 `;

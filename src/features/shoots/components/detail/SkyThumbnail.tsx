@@ -17,5 +17,6 @@ export function SkyThumbnail({ shoot, isWet }: { shoot: Shoot; isWet: boolean })
 const Picture = styled(Sky)`
   width: 104px;
   height: 52px;
+  border: 1px solid ${({ theme }) => theme.colors.border};
   border-radius: ${({ theme }) => theme.radii.control}px;
 `;

@@ -1,8 +1,11 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import styled from 'styled-components/native';
 import { ScoreBars } from '../../../../components/charts/ScoreBars';
 import { ScoreBarsSkeleton } from '../../../../components/charts/ScoreBarsSkeleton';
 import {
   AdaptiveRow,
+  Banner,
   Card,
   Column,
   joinPhrases,
@@ -23,6 +26,18 @@ import { formatDate, intersectRanges, type TimeRange } from '../../../../domain/
 import { useFormatters } from '../../../../hooks/useFormatters';
 
 const HOURS_PER_AXIS_LABEL = 6;
+
+const OUT_OF_RANGE = {
+  icon: Hourglass,
+  title: 'No score yet',
+  message: 'Scores cover the next 15 days. The light times are ready as soon as you save.',
+};
+
+const NO_FORECAST = {
+  icon: CloudOff,
+  title: 'No forecast right now',
+  message: 'You can still save the shoot.',
+};
 
 export interface EditorForecast {
   scored?: ScoredForecast;
@@ -48,15 +63,7 @@ export function DayScoresCard({ forecast, range, now, onSelectRange }: DayScores
 
   const day = scored?.days.find(({ start, end }) => start <= range.start && range.start < end);
   if (!scored || !day || day.isLowConfidence) {
-    return (
-      <Card>
-        <Text variant="small" color="textMuted">
-          {scored
-            ? 'Scores cover the next 15 days. The light times are ready as soon as you save.'
-            : 'The forecast can’t be loaded right now. You can still save the shoot.'}
-        </Text>
-      </Card>
-    );
+    return <Banner tone="neutral" {...(scored ? OUT_OF_RANGE : NO_FORECAST)} />;
   }
 
   const { bestWindow, noWindowReason } = day;

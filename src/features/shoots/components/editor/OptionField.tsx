@@ -2,13 +2,14 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { ListRow, OptionSheet, type IconComponent } from '../../../../components/ui';
 import type { ShootForm } from '../../hooks/useShootForm';
+import type { FieldOption } from './fieldOptions';
 
 interface OptionFieldProps {
   control: ShootForm['control'];
   name: 'boardId' | 'shootType';
   title: string;
   icon: IconComponent;
-  options: { value: string | null; label: string; description?: string }[];
+  options: FieldOption[];
   readOnly?: boolean;
 }
 

@@ -47,18 +47,19 @@ export function ScheduleFields({ form, hasPastStart, now }: ScheduleFieldsProps)
     <Column gap="sm">
       <AdaptiveRow gap="sm" align="flex-start">
         {(['start', 'end'] as const).map(name => (
-          <Column key={name} flex={!isStacked}>
+          <Column key={name} flex={!isStacked} gap="sm">
             <PressableField
               label={FIELD_LABELS[name]}
               value={`${formatShootDate(range[name], timezone, now)}${isStacked ? ', ' : '\n'}${formatTime(range[name])}`}
               invalid={errors[name] !== undefined}
               onPress={() => setOpenField(name)}
             />
+            {isStacked && <FieldError message={errors[name]} />}
           </Column>
         ))}
       </AdaptiveRow>
-      <FieldError message={errors.start} />
-      <FieldError message={errors.end} />
+      {!isStacked && <FieldError message={errors.start} />}
+      {!isStacked && <FieldError message={errors.end} />}
       {zoneLabel && (
         <Text variant="caption" color="textMuted">
           Shown in {zoneLabel}

@@ -3,7 +3,8 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import type { Shoot } from '../../../../api/generated';
-import { Dialog, ListGroup, ListRow } from '../../../../components/ui';
+import { ListGroup, ListRow } from '../../../../components/ui';
+import { DeleteShootDialog } from './DeleteShootDialog';
 
 interface ShootLifecycleRowsProps {
   shoot: Shoot;
@@ -14,7 +15,6 @@ interface ShootLifecycleRowsProps {
 export function ShootLifecycleRows({ shoot, onSetCancelled, onDelete }: ShootLifecycleRowsProps) {
   const [isConfirming, setIsConfirming] = useState(false);
   const isCancelled = shoot.status === 'cancelled';
-  const audience = shoot.boardId ? ' for everyone on its board' : '';
   return (
     <>
       <ListGroup>
@@ -31,19 +31,16 @@ export function ShootLifecycleRows({ shoot, onSetCancelled, onDelete }: ShootLif
           onPress={() => setIsConfirming(true)}
         />
       </ListGroup>
-      <Dialog
-        visible={isConfirming}
-        title="Delete this shoot?"
-        message={`“${shoot.title}” and its notes will be deleted${audience}. This can’t be undone.`}
-        confirmLabel="Delete"
-        cancelLabel="Keep shoot"
-        destructive
-        onConfirm={() => {
-          setIsConfirming(false);
-          onDelete();
-        }}
-        onCancel={() => setIsConfirming(false)}
-      />
+      {isConfirming && (
+        <DeleteShootDialog
+          shoot={shoot}
+          onConfirm={() => {
+            setIsConfirming(false);
+            onDelete();
+          }}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
     </>
   );
 }

@@ -2,7 +2,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import styled from 'styled-components/native';
-import { Card, Column, Icon, Row, ScoreBadge, Text } from '../../../../components/ui';
+import { Card, Column, Icon, Row, ScoreBadge, Text, useIsStacked } from '../../../../components/ui';
 import { formatScoreDelta, isShootActive } from '../../../../domain/shoots';
 import { formatDayLabel, getLocalDate, isStale } from '../../../../domain/time';
 import { useFormatters } from '../../../../hooks/useFormatters';
@@ -43,7 +43,7 @@ function BetterTimeHint({ shoot, outlook, betterTime, now }: ShootCardProps) {
           {day} at {formatHour(start)} scores {score}
         </Text>
       </Column>
-      <Icon icon={ChevronRight} size={16} color="warning" />
+      <Icon icon={ChevronRight} size={16} fixed color="warning" />
     </Hint>
   );
 }
@@ -52,22 +52,27 @@ export function ShootCard(props: ShootCardProps) {
   const { shoot, outlook, boardName, now, onPress } = props;
   const { score, warnings, fetchedAt } = outlook;
   const isActive = isShootActive(shoot, now);
+  const isStacked = useIsStacked();
+  const title = (
+    <Text variant="heading" numberOfLines={isStacked ? 3 : 2}>
+      {shoot.title}
+    </Text>
+  );
   return (
     <Card onPress={onPress}>
       <Column gap="sm">
         <Column gap="xs">
-          <Row gap="md" align="flex-start">
+          <Row gap="md" align={isStacked ? 'center' : 'flex-start'}>
             <Column flex gap="xs">
               <CategoryLine category={shoot.category} boardName={boardName} />
-              <Text variant="heading" numberOfLines={2}>
-                {shoot.title}
-              </Text>
+              {!isStacked && title}
             </Column>
             {score !== null && (
               <ScoreBadge score={score} muted={!isActive || isStale(fetchedAt ?? now, now)} />
             )}
           </Row>
-          <ShootTimeAndPlace shoot={shoot} now={now} />
+          {isStacked && title}
+          <ShootTimeAndPlace shoot={shoot} now={now} maxPlaceLineCount={2} />
         </Column>
         <ShootBadges
           warnings={isActive ? warnings : []}

@@ -2,10 +2,9 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import type { Board, Category } from '../../../../api/generated';
-import { Chip, ChipRow, OptionSheet } from '../../../../components/ui';
+import { Chip, ChipRow } from '../../../../components/ui';
 import type { ShootFilter } from '../../shootColumns';
-
-const ALL_BOARDS = { value: 'all', label: 'All boards' };
+import { BoardFilterSheet, getBoardFilterOption } from './BoardFilterSheet';
 
 export interface ShootFiltersProps {
   filter: ShootFilter;
@@ -16,12 +15,7 @@ export interface ShootFiltersProps {
 
 export function ShootFilters({ filter, boards, categories, onChangeFilter }: ShootFiltersProps) {
   const [isChoosingBoard, setIsChoosingBoard] = useState(false);
-  const boardOptions = [
-    ALL_BOARDS,
-    { value: null, label: 'Personal' },
-    ...boards.map(({ id, name }) => ({ value: id, label: name })),
-  ];
-  const selectedBoard = boardOptions.find(({ value }) => value === filter.boardId) ?? ALL_BOARDS;
+  const selectedBoard = getBoardFilterOption(boards, filter.boardId);
   const categoryOptions: { categoryName?: string | null; label: string; dotColor?: string }[] = [
     { label: 'All' },
     ...categories.map(({ name, color }) => ({ categoryName: name, label: name, dotColor: color })),
@@ -51,14 +45,11 @@ export function ShootFilters({ filter, boards, categories, onChangeFilter }: Sho
             />
           ))}
       </ChipRow>
-      <OptionSheet
+      <BoardFilterSheet
         visible={isChoosingBoard}
-        title="Show shoots from"
-        options={boardOptions}
-        value={selectedBoard.value}
-        onSelect={value =>
-          onChangeFilter({ ...filter, boardId: value === ALL_BOARDS.value ? undefined : value })
-        }
+        boards={boards}
+        boardId={filter.boardId}
+        onSelect={boardId => onChangeFilter({ ...filter, boardId })}
         onClose={() => setIsChoosingBoard(false)}
       />
     </>

@@ -6,6 +6,7 @@ import {
   FORECAST_PLACE,
 } from '../../../../dev/fixtures/forecast';
 import { buildUserPreferences } from '../../../../dev/fixtures/preferences';
+import { buildShoot } from '../../../../dev/fixtures/shoots';
 import { buildUser } from '../../../../dev/fixtures/user';
 import { advanceTimers } from '../../../../dev/testing/advanceTimers';
 import { renderStack, TestStack } from '../../../../dev/testing/renderStack';
@@ -14,6 +15,7 @@ import { queryClient } from '../../../api/queryClient';
 import { getForecastQuery } from '../../../hooks/useForecast';
 import { preferencesQuery } from '../../../hooks/usePreferences';
 import { useShootForm } from '../hooks/useShootForm';
+import { shootListQuery } from '../queries';
 import { ShootEditorScreen } from '../screens/ShootEditorScreen';
 import { getPrefilledValues, toScheduleFields } from '../shootForm';
 import { selectQueue, useEditQueueStore } from '../sync/useEditQueueStore';
@@ -80,6 +82,38 @@ test('"Use best window" is not offered once the shoot is in it', async () => {
   await flushUpdates();
 
   expect(screen.queryByText('Use best window')).toBeNull();
+});
+
+test('a new shoot is saved with the user’s current shoot type', async () => {
+  await renderEditor();
+
+  pressButton('Save');
+  await flushUpdates();
+
+  expect(getQueue()).toMatchObject([{ fields: { shootType: 'landscape' } }]);
+});
+
+describe('another shoot from 2 to 4 PM', () => {
+  const otherShoot = buildShoot({ start: '2027-10-16T14:00-07:00', end: '2027-10-16T16:00-07:00' });
+
+  test('is named as an overlap', async () => {
+    queryClient.setQueryData(shootListQuery.queryKey, [otherShoot]);
+
+    await renderEditor();
+
+    expect(screen.getByText(/^Engagement session, 2.+4.PM$/)).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['it is cancelled', { status: 'cancelled' }],
+    ['another member owns it', { ownerId: 'other-user' }],
+  ] as const)('is no overlap when %s', async (_condition, overrides) => {
+    queryClient.setQueryData(shootListQuery.queryKey, [{ ...otherShoot, ...overrides }]);
+
+    await renderEditor();
+
+    expect(screen.queryByText('Overlaps another shoot')).toBeNull();
+  });
 });
 
 test('a user without boards is not asked for one', async () => {

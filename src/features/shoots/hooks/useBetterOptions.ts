@@ -12,6 +12,7 @@ import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { getForecastQuery } from '../../../hooks/useForecast';
 import { useNow } from '../../../hooks/useNow';
 import { getScoredForecast } from '../../../utils/scoredForecastCache';
+import { listBusyShoots } from '../busyShoots';
 import type { ShootOutlook } from '../outlook';
 
 interface BetterOptionsInput {
@@ -47,9 +48,6 @@ export function useBetterOptions({
       ? [{ location, forecast: getScoredForecast(location, forecast, scored.profile, now) }]
       : [];
   });
-  const busyRanges = allShoots
-    .filter(({ id, status }) => id !== shoot.id && status !== 'cancelled')
-    .filter(({ ownerId }) => ownerId === userId || ownerId === shoot.ownerId)
-    .map(toTimeRange);
+  const busyRanges = listBusyShoots(allShoots, shoot, userId).map(toTimeRange);
   return findBetterOptions({ range, forecast: scored, nearbyForecasts, busyRanges, now });
 }

@@ -30,7 +30,7 @@ function EditorStory({ values: initialValues, errors = {}, ...viewProps }: Edito
   return <ShootEditorView {...viewProps} form={{ ...useShootForm(initialValues), errors }} />;
 }
 
-const values = getShootValues(clearShoot);
+const values = getShootValues({ ...clearShoot, shootType: 'landscape' });
 const sheetProps = { visible: true, onSelect: noop, onClose: noop };
 
 function StartPickerStory() {
@@ -53,6 +53,7 @@ const meta: Meta<typeof EditorStory> = {
   args: {
     values,
     isOwnShoot: true,
+    userShootType: 'landscape',
     categories,
     boards: [ownedBoard],
     forecast: { scored: buildScoredForecast(), isLoading: false, isStale: false },
@@ -80,6 +81,9 @@ export const PastStart: Story = {
     values: { ...values, start: FORECAST_NOW - 5 * HOUR_MS, end: FORECAST_NOW - 3 * HOUR_MS },
     hasPastStart: true,
   },
+};
+export const Overlapping: Story = {
+  args: { overlappingShoot: { ...clearShoot, title: longNameShoot.title } },
 };
 export const WetDay: Story = { args: { shoot: wetShoot, values: getShootValues(wetShoot) } };
 export const MonthsAwayInAnotherZone: Story = {
@@ -114,8 +118,8 @@ export const ShootTypePicker: Story = {
     <OptionSheet
       {...sheetProps}
       title="Score for"
-      options={listShootTypeOptions(true)}
-      value={null}
+      options={listShootTypeOptions('landscape')}
+      value="landscape"
     />
   ),
 };

@@ -3,7 +3,8 @@ import { useEffect, useState } from 'react';
 import { v4 as createUuid } from 'uuid';
 import { DiscardChangesGuard } from '../../../components/DiscardChangesGuard';
 import { showToast } from '../../../components/ui';
-import { isPastStart } from '../../../domain/shoots';
+import { isPastStart, toTimeRange } from '../../../domain/shoots';
+import { intersectRanges } from '../../../domain/time';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useNow } from '../../../hooks/useNow';
 import { useSavedLocations } from '../../../hooks/useSavedLocations';
@@ -15,6 +16,7 @@ import { upsertById } from '../../../utils/upsertById';
 import { useBoards } from '../../boards';
 import { CategoryEditor, useCategories } from '../../categories';
 import { LocationPickerSheet } from '../../locations';
+import { listBusyShoots } from '../busyShoots';
 import { useRefusals } from '../hooks/useRefusals';
 import { useShootActions } from '../hooks/useShootActions';
 import { useShootForm, type ShootForm } from '../hooks/useShootForm';
@@ -58,9 +60,11 @@ export function ShootEditorScreen({ navigation, route }: ScreenProps<'ShootEdito
     if (shoot) {
       return getShootValues(shoot);
     }
-    return prefill
+    const values = prefill
       ? getPrefilledValues(prefill, now)
       : { ...getBlankValues(selectedPlace, now), boardId };
+    // A booking keeps its type when the user later switches Preferences to another.
+    return { ...values, shootType: values.shootType ?? user.shootType };
   });
   const form = useShootForm(initialValues);
   const forecast = useScoredForecast(form.place ?? undefined, form.shootType);
@@ -78,6 +82,11 @@ export function ShootEditorScreen({ navigation, route }: ScreenProps<'ShootEdito
       navigation.dispatch(exitAction);
     }
   }, [exitAction, navigation]);
+
+  const busyShoots = listBusyShoots(shoots, shoot ?? { id: newShootId, ownerId: user.id }, user.id);
+  const overlappingShoot = busyShoots.find(other =>
+    intersectRanges(toTimeRange(other), form.range),
+  );
 
   async function saveNewShoot(values: ValidShootValues) {
     if (await actions.createShoot(newShootId, toNewShootFields(values, locations))) {
@@ -123,10 +132,12 @@ export function ShootEditorScreen({ navigation, route }: ScreenProps<'ShootEdito
         form={form}
         shoot={shoot}
         isOwnShoot={!shoot || shoot.ownerId === user.id}
+        userShootType={user.shootType}
         categories={shoot?.category ? upsertById(categories, shoot.category) : categories}
         boards={boards.filter(({ id, role }) => role !== 'viewer' || id === shoot?.boardId)}
         forecast={forecast}
         hasPastStart={hasPastStart}
+        overlappingShoot={overlappingShoot}
         refusalMessage={refusal?.message}
         now={now}
         onPickLocation={() => setOpenSheet('location')}

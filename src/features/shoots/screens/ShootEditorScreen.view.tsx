@@ -1,7 +1,7 @@
 import Aperture from 'lucide-react-native/icons/aperture';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Users from 'lucide-react-native/icons/users';
-import type { Board, Category, Shoot } from '../../../api/generated';
+import type { Board, Category, Shoot, ShootType } from '../../../api/generated';
 import { FailureBanner } from '../../../components/FailureBanner';
 import {
   Button,
@@ -25,11 +25,13 @@ export interface ShootEditorViewProps {
   /** Undefined for a new shoot. */
   shoot?: Shoot;
   isOwnShoot: boolean;
+  userShootType: ShootType;
   categories: Category[];
   /** The boards that the shoot can be on. */
   boards: Board[];
   forecast: EditorForecast;
   hasPastStart: boolean;
+  overlappingShoot?: Shoot;
   /** Why the server refused the previous edit of the shoot. */
   refusalMessage?: string;
   now: number;
@@ -45,10 +47,12 @@ export function ShootEditorView({
   form,
   shoot,
   isOwnShoot,
+  userShootType,
   categories,
   boards,
   forecast,
   hasPastStart,
+  overlappingShoot,
   refusalMessage,
   now,
   onPickLocation,
@@ -85,7 +89,12 @@ export function ShootEditorView({
         error={form.errors.place?.message}
         onPress={onPickLocation}
       />
-      <ScheduleFields form={form} hasPastStart={hasPastStart} now={now} />
+      <ScheduleFields
+        form={form}
+        hasPastStart={hasPastStart}
+        overlappingShoot={overlappingShoot}
+        now={now}
+      />
       {form.place && form.range.start >= now && (
         <DayScoresCard
           forecast={forecast}
@@ -101,7 +110,7 @@ export function ShootEditorView({
           name="shootType"
           title="Score for"
           icon={Aperture}
-          options={listShootTypeOptions(isOwnShoot)}
+          options={listShootTypeOptions(isOwnShoot ? userShootType : undefined)}
         />
         {(boards.length > 0 || shoot?.boardId) && (
           <OptionField

@@ -1,13 +1,21 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useState } from 'react';
+import type { Shoot } from '../../../../api/generated';
 import {
   AdaptiveRow,
+  Banner,
   Column,
   FieldError,
   PressableField,
   Text,
   useIsStacked,
 } from '../../../../components/ui';
-import { findEndError, formatShootDate } from '../../../../domain/shoots';
+import {
+  findEndError,
+  formatShootDate,
+  formatShootHours,
+  toTimeRange,
+} from '../../../../domain/shoots';
 import { HOUR_MS } from '../../../../domain/time';
 import { useFormatters } from '../../../../hooks/useFormatters';
 import { useServices } from '../../../../services';
@@ -18,13 +26,14 @@ const FIELD_LABELS = { start: 'Starts', end: 'Ends' };
 interface ScheduleFieldsProps {
   form: ShootForm;
   hasPastStart: boolean;
+  overlappingShoot?: Shoot;
   now: number;
 }
 
-export function ScheduleFields({ form, hasPastStart, now }: ScheduleFieldsProps) {
+export function ScheduleFields({ form, hasPastStart, overlappingShoot, now }: ScheduleFieldsProps) {
   const { DateTimePicker } = useServices();
   const { range, timezone } = form;
-  const { formatTime, formatZoneLabel } = useFormatters(timezone);
+  const { clock, formatTime, formatZoneLabel } = useFormatters(timezone);
   const [openField, setOpenField] = useState<'start' | 'end'>();
   const isStacked = useIsStacked();
   const zoneLabel = formatZoneLabel(range.start);
@@ -64,6 +73,14 @@ export function ScheduleFields({ form, hasPastStart, now }: ScheduleFieldsProps)
         <Text variant="caption" color="textMuted">
           Shown in {zoneLabel}
         </Text>
+      )}
+      {overlappingShoot && (
+        <Banner
+          tone="warning"
+          icon={CalendarClock}
+          title="Overlaps another shoot"
+          message={`${overlappingShoot.title}, ${formatShootHours(toTimeRange(overlappingShoot), clock)}`}
+        />
       )}
       <DateTimePicker
         visible={openField !== undefined}

@@ -1,7 +1,7 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import User from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
-import type { Board } from '../../../../api/generated';
+import type { Board, ShootType } from '../../../../api/generated';
 import { SHOOT_TYPE_OPTIONS } from '../../../../components/shootTypes';
 import type { IconComponent } from '../../../../components/ui';
 import { formatMemberCount } from '../../../boards';
@@ -13,15 +13,20 @@ export interface FieldOption {
   icon: IconComponent;
 }
 
-export function listShootTypeOptions(isOwnShoot: boolean): FieldOption[] {
+/** `ownerShootType` is undefined for another member's shoot, since members cannot see it. */
+export function listShootTypeOptions(ownerShootType: ShootType | undefined): FieldOption[] {
   return [
+    ...Object.values(SHOOT_TYPE_OPTIONS).map(option =>
+      option.value === ownerShootType
+        ? { ...option, description: 'With your preferences' }
+        : option,
+    ),
     {
       value: null,
-      label: isOwnShoot ? 'My preferences' : 'Owner’s preferences',
-      description: 'As set in Preferences',
+      label: ownerShootType ? 'My current type' : 'Owner’s type',
+      description: 'Follows Preferences',
       icon: SlidersHorizontal,
     },
-    ...Object.values(SHOOT_TYPE_OPTIONS),
   ];
 }
 

@@ -1,4 +1,4 @@
-import { signInWithPassword } from '../../src/api/generated';
+import { listShoots, signInWithPassword } from '../../src/api/generated';
 import { sendRequest } from '../../src/api/httpClient';
 import { queryClient } from '../../src/api/queryClient';
 import { signOut, startSession } from '../../src/api/session';
@@ -13,11 +13,28 @@ const kpScenarios = {
   unreadable: { unreadable: true },
 };
 
-function defineProviderAction(label: string, url: string, data: object): void {
-  defineAction(label, async () => {
-    await sendRequest({ method: 'POST', url, data });
-    await queryClient.invalidateQueries();
-  });
+/** Runs the score job at once, so that score-change notices do not wait for its schedule. */
+async function overrideWeather(override: object): Promise<void> {
+  await sendRequest({ method: 'POST', url: '/dev/weather', data: override });
+  await sendRequest({ method: 'POST', url: '/dev/jobs/refresh-shoot-scores' });
+  await queryClient.invalidateQueries();
+}
+
+/** Leaves the other hours unchanged, so that the shoot gets better options. */
+async function forecastRainOnNextShoot(): Promise<void> {
+  const shoots = await listShoots();
+  const [nextShoot] = shoots
+    .filter(shoot => shoot.status !== 'cancelled' && Date.parse(shoot.start) > Date.now())
+    .sort((a, b) => Date.parse(a.start) - Date.parse(b.start));
+  if (!nextShoot) {
+    throw new Error('No shoot has a start in the future.');
+  }
+  await overrideWeather({ scenario: 'rain', from: nextShoot.start, to: nextShoot.end });
+}
+
+async function overrideKp(override: object): Promise<void> {
+  await sendRequest({ method: 'POST', url: '/dev/kp', data: override });
+  await queryClient.invalidateQueries();
 }
 
 /** Adds the panel entries that act on the dev server. */
@@ -28,10 +45,11 @@ export function defineServerActions(): void {
       startSession(await signInWithPassword(credentials));
     });
   }
+  defineAction('Rain on the next shoot', forecastRainOnNextShoot);
   for (const scenario of weatherScenarios) {
-    defineProviderAction(`Weather: ${scenario}`, '/dev/weather', { scenario });
+    defineAction(`Weather: ${scenario}`, () => overrideWeather({ scenario }));
   }
-  for (const [name, body] of Object.entries(kpScenarios)) {
-    defineProviderAction(`Kp: ${name}`, '/dev/kp', body);
+  for (const [name, override] of Object.entries(kpScenarios)) {
+    defineAction(`Kp: ${name}`, () => overrideKp(override));
   }
 }

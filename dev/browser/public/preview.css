@@ -21,9 +21,14 @@ iframe {
 }
 
 aside {
-  box-sizing: border-box;
+  display: grid;
+  grid-template-rows: 3fr 2fr;
+  gap: 12px;
   width: 360px;
-  max-height: min(864px, 100vh - 28px);
+  height: min(864px, 100vh - 28px);
+}
+
+section {
   padding: 4px 20px 20px;
   overflow-y: auto;
   border-radius: 16px;

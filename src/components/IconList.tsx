@@ -1,6 +1,5 @@
-import styled from 'styled-components/native';
 import type { Tone } from '../theme';
-import { AdaptiveRow, Column, IconTile, Text, type IconComponent } from './ui';
+import { Column, FirstLineIcon, IconTile, Row, Text, useIsStacked, type IconComponent } from './ui';
 
 export interface IconListItem {
   icon: IconComponent;
@@ -8,24 +7,41 @@ export interface IconListItem {
   detail: string;
 }
 
-export function IconList({ items, tone }: { items: IconListItem[]; tone?: Tone }) {
+export function IconList({ items, tone = 'primary' }: { items: IconListItem[]; tone?: Tone }) {
+  const Item = useIsStacked() ? StackedItem : TileItem;
   return (
     <Column gap="lg">
-      {items.map(({ icon, title, detail }) => (
-        <AdaptiveRow key={title} accessible gap="md" align="flex-start">
-          <IconTile icon={icon} tone={tone} size={42} />
-          <Copy>
-            <Text variant="heading">{title}</Text>
-            <Text variant="small" color="textMuted">
-              {detail}
-            </Text>
-          </Copy>
-        </AdaptiveRow>
+      {items.map(item => (
+        <Item key={item.title} tone={tone} {...item} />
       ))}
     </Column>
   );
 }
 
-const Copy = styled(Column)`
-  flex-shrink: 1;
-`;
+function TileItem({ icon, title, detail, tone }: IconListItem & { tone: Tone }) {
+  return (
+    <Row accessible gap="md" align="flex-start">
+      <IconTile icon={icon} tone={tone} size={42} />
+      <Column flex>
+        <Text variant="heading">{title}</Text>
+        <Text variant="small" color="textMuted">
+          {detail}
+        </Text>
+      </Column>
+    </Row>
+  );
+}
+
+function StackedItem({ icon, title, detail, tone }: IconListItem & { tone: Tone }) {
+  return (
+    <Column accessible>
+      <Row gap="sm" align="flex-start">
+        <FirstLineIcon variant="heading" icon={icon} color={tone} />
+        <Text variant="heading">{title}</Text>
+      </Row>
+      <Text variant="small" color="textMuted">
+        {detail}
+      </Text>
+    </Column>
+  );
+}

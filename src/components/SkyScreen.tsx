@@ -35,9 +35,7 @@ function GoldenSky(props: Omit<ComponentProps<typeof Sky>, 'sky'>) {
   return <Sky sky="golden" {...props} />;
 }
 
-/** Takes the height that the rest of a SkyScreen leaves. */
 export const SkyHero = styled(GoldenSky)`
-  flex-grow: 1;
   border-bottom-left-radius: ${({ theme }) => theme.radii.sheet}px;
   border-bottom-right-radius: ${({ theme }) => theme.radii.sheet}px;
 `;

@@ -46,11 +46,14 @@ function PresentedSheet({
   footer,
   children,
 }: Omit<SheetProps, 'visible'>) {
-  const { spacing } = useTheme();
+  const { sizes, spacing } = useTheme();
   const insets = useSafeAreaInsets();
   const bottomInset = insets.bottom + useKeyboardHeight();
   const modalRef = useRef<BottomSheetModal>(null);
-  const [footerHeight, setFooterHeight] = useState(0);
+  // Starts at the height of one button, so that the sheet does not resize once it is measured.
+  const [footerHeight, setFooterHeight] = useState(
+    spacing.md + sizes.button + Math.max(bottomInset, spacing.lg),
+  );
 
   useAndroidBack(onClose);
   useEffect(registerOpenSheet, []);

@@ -32,16 +32,17 @@ function EmailStep({ title, initialEmail, isEmailEditable, flow, onBack }: Reset
     <AuthPage
       emblem={<IconTile icon={KeyRound} gradient="sunset" size={EMBLEM_SIZE} />}
       title={title}
-      message="We’ll email you a 6-digit code to confirm it’s you."
+      message={`We’ll email ${isEmailEditable ? 'you' : initialEmail} a 6-digit code to confirm it’s you.`}
       onBack={onBack}
     >
-      <FormTextField
-        control={form.control}
-        name="email"
-        readOnly={!isEmailEditable}
-        {...emailFieldProps}
-        {...getSubmitKeyProps(form.submitForm)}
-      />
+      {isEmailEditable && (
+        <FormTextField
+          control={form.control}
+          name="email"
+          {...emailFieldProps}
+          {...getSubmitKeyProps(form.submitForm)}
+        />
+      )}
       <SubmitButton
         failureMessage={form.bannerMessage}
         label="Send code"

@@ -3,6 +3,7 @@ import { SkyHero } from '../../../components/SkyScreen';
 import { Row, TextButton } from '../../../components/ui';
 
 export const Hero = styled(SkyHero)<{ $isCompact: boolean }>`
+  flex-grow: 1;
   gap: ${({ theme }) => theme.spacing.md}px;
   padding: ${({ theme }) => theme.spacing.xl}px;
   padding-bottom: ${({ $isCompact }) => ($isCompact ? 56 : 124)}px;

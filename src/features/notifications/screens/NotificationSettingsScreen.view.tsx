@@ -6,7 +6,15 @@ import type { NotificationSettings } from '../../../api/generated';
 import { IconList, type IconListItem } from '../../../components/IconList';
 import { NotificationToggles } from '../../../components/NotificationToggles';
 import { PendingList } from '../../../components/PendingList';
-import { Banner, Card, Screen, ScreenHeader, SectionTitle, Text } from '../../../components/ui';
+import {
+  Banner,
+  Card,
+  ListSkeleton,
+  Screen,
+  ScreenHeader,
+  SectionTitle,
+  Text,
+} from '../../../components/ui';
 import type { LoadState } from '../../../hooks/useLoadState';
 import type { PushPermission } from '../../../services/push';
 import { NotificationExample } from '../components/NotificationExample';
@@ -73,7 +81,11 @@ export function NotificationSettingsView({
           </Card>
         </>
       ) : (
-        <PendingList subject="notification settings" {...loadState} />
+        <PendingList
+          subject="notification settings"
+          skeleton={<ListSkeleton label="Loading your notification settings" rowCount={2} />}
+          {...loadState}
+        />
       )}
     </Screen>
   );

@@ -1,5 +1,6 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import type { PlanCatalog } from '../../../api/generated';
 import { SkyHero, SkyScreen } from '../../../components/SkyScreen';
 import { Banner, Button, Column, ScreenHeader, Text } from '../../../components/ui';
@@ -18,6 +19,9 @@ const STATUSES_WITHOUT_OFFER: CheckoutState['status'][] = [
   'activating',
 ];
 const BUSY_STATUSES: CheckoutState['status'][] = ['purchasing', 'restoring', 'activating'];
+
+/** The height of the header, the offer and the footer. The sky takes the rest of a tall screen. */
+const CONTENT_HEIGHT = 700;
 
 interface PaywallViewProps {
   reason?: string;
@@ -41,6 +45,7 @@ export function PaywallView({
   onRestore,
   onClose,
 }: PaywallViewProps) {
+  const skyHeight = Math.max(0, useWindowDimensions().height - CONTENT_HEIGHT);
   const { status } = checkout;
   const restoreAction = {
     label: status === 'restoring' ? 'Restoring…' : 'Restore',
@@ -79,7 +84,7 @@ export function PaywallView({
       }
       footer={footer}
     >
-      <SkyHero showSun ridgeHeight={10} sceneryScale={0.7}>
+      <SkyHero showSun ridgeHeight={10} sceneryScale={0.7} style={{ minHeight: skyHeight }}>
         <Headline>
           <Text role="heading" variant="largeTitle" color="onSky">
             Sunslate Pro

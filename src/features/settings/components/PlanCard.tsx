@@ -22,7 +22,7 @@ export function PlanCard({ proStatus, onPress }: PlanCardProps) {
               {proStatus ?? 'Go Pro for Radar, Tide, Aurora and more'}
             </Text>
           </Column>
-          <Icon icon={ChevronRight} size={18} color="onSky" />
+          <Icon icon={ChevronRight} size={18} fixed color="onSky" />
         </Row>
       </Backdrop>
     </Touchable>

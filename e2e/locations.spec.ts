@@ -70,3 +70,12 @@ test('uses the current position once its permission is granted in Settings', asy
 
   await expect(getPlaceButton(page, 'Sydney')).toBeVisible();
 });
+
+test('opens Compare from the location picker', async ({ page }) => {
+  await launchApp(page, { account: await createAccountWithLocations(savedLocations.slice(0, 2)) });
+  await getPlaceButton(page).click();
+
+  await page.getByRole('button', { name: 'Compare locations' }).click();
+
+  await expect(page.getByRole('radio', { name: 'Compare' })).toBeChecked();
+});

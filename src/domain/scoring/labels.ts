@@ -18,6 +18,7 @@ export const WARNING_LABELS: Record<Warning, string> = {
 
 export const NO_WINDOW_LABELS: Record<NoWindowReason, string> = {
   ...WARNING_LABELS,
+  light: 'Too little usable light',
   lowScore: 'No two hours reach 70',
   timeBands: 'Outside your hours',
   noData: 'No data',

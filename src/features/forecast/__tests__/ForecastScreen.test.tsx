@@ -268,6 +268,12 @@ describe('7-day', () => {
     ]);
   });
 
+  it('does not call the last golden hour of today unusable', () => {
+    renderHome({ now: Date.parse('2027-10-12T18:10-07:00') }, { tab: 'Week' });
+
+    expect(screen.getByLabelText(/^Today, No window · Too little usable light/)).toBeOnTheScreen();
+  });
+
   it('names the moon of an astro window', () => {
     const getWeather = () => ({ cloud: 0, precipProb: 0 });
 

@@ -21,7 +21,7 @@ import { describeDay, formatDayName, formatWindow, summarizeDay } from '../utils
 import { getWeatherIcon } from '../utils/weatherAppearance';
 
 /** Keeps a date such as "Wed, Oct 20" on one line beside the score. */
-const MAX_NAME_FONT_SCALE = 1.5;
+const MAX_FONT_SCALE = 1.6;
 
 interface DayRowProps extends DayListProps {
   day: DaySummary;
@@ -59,7 +59,7 @@ export function DayRow({
         {!isStacked && <Icon icon={peakHour ? getWeatherIcon(peakHour) : Minus} size={22} />}
         <Column flex>
           <Row gap="sm" justify="space-between" align="flex-end">
-            <Text variant="heading" maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}>
+            <Text variant="heading" maxFontSizeMultiplier={MAX_FONT_SCALE}>
               {name}
             </Text>
             {showSparkline && (
@@ -76,7 +76,7 @@ export function DayRow({
               </Sparkline>
             )}
           </Row>
-          <Description variant="caption" color="textMuted">
+          <Description variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {joinPhrases(description)}
           </Description>
         </Column>

@@ -43,7 +43,7 @@ export function HourlyTab({ forecast, now, noticeFootnote, onPlan, onOpenRadar }
       {isAstro(scored) && today && (
         <>
           <NightCard title="Tonight" location={scored.location} localDate={today.localDate} />
-          <MilkyWayCard scored={scored} now={now} onPlan={onPlan} />
+          <MilkyWayCard forecast={forecast} now={now} onPlan={onPlan} />
         </>
       )}
       <HourTable

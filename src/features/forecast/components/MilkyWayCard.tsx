@@ -11,25 +11,22 @@ import {
   useWidthClass,
 } from '../../../components/ui';
 import { findNextMilkyWayWindow } from '../../../domain/astronomy';
-import { scoreRange, WINDOW_MIN_SCORE, type ScoredForecast } from '../../../domain/scoring';
+import { scoreRange, WINDOW_MIN_SCORE } from '../../../domain/scoring';
 import { formatShootDate } from '../../../domain/shoots';
 import { HOUR_MS, type TimeRange } from '../../../domain/time';
 import { useFormatters } from '../../../hooks/useFormatters';
-import type { PlanHandler } from '../types';
+import type { LoadedForecast, PlanHandler } from '../types';
 import { Footnote } from './Footnote';
 
 interface MilkyWayCardProps {
-  scored: ScoredForecast;
+  forecast: LoadedForecast;
   now: number;
   onPlan: PlanHandler;
 }
 
 /** The next Milky Way night that the forecast does not rule out. */
-export function MilkyWayCard({
-  scored: { location, hours, days },
-  now,
-  onPlan,
-}: MilkyWayCardProps) {
+export function MilkyWayCard({ forecast: { scored, isStale }, now, onPlan }: MilkyWayCardProps) {
+  const { location, hours, days } = scored;
   const { formatTimeRange } = useFormatters(location.timezone);
   const isNarrow = useWidthClass() === 'narrow';
   const isStacked = useIsStacked();
@@ -60,7 +57,7 @@ export function MilkyWayCard({
             {isTonight ? 'Tonight' : formatShootDate(window.start, location.timezone, now)}
           </Text>
           <Text variant="small">{formatTimeRange(window)}</Text>
-          <Text variant="small" color={score === null ? 'textMuted' : 'success'}>
+          <Text variant="small" color={score === null || isStale ? 'textMuted' : 'success'}>
             {score === null ? 'No forecast yet' : `Scores ${score}`}
           </Text>
         </Column>

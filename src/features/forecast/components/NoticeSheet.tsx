@@ -1,7 +1,12 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { WeatherNotice, WeatherNoticeList } from '../../../api/generated';
-import { Attribution, Banner, SectionTitle, Sheet, Text } from '../../../components/ui';
-import { getNoticeTone, unwrapLines } from '../utils/noticeText';
+import { Attribution, Banner, Column, Sheet, Text } from '../../../components/ui';
+import {
+  getNoticeTone,
+  type NoticeParagraph,
+  splitParagraphs,
+  unwrapLines,
+} from '../utils/noticeText';
 
 interface NoticeSheetProps extends Pick<WeatherNoticeList, 'attributions'> {
   notice: WeatherNotice;
@@ -13,21 +18,34 @@ interface NoticeSheetProps extends Pick<WeatherNoticeList, 'attributions'> {
 /** The full text of an official weather notice. */
 export function NoticeSheet({ notice, period, attributions, onClose }: NoticeSheetProps) {
   return (
-    <Sheet visible title={notice.event} onClose={onClose}>
+    <Sheet visible title="Weather notice" onClose={onClose}>
       <Banner
         tone={getNoticeTone(notice)}
         icon={TriangleAlert}
-        title={period}
-        message={`Issued by ${notice.sender}`}
+        title={notice.event}
+        message={period}
       />
-      <Text selectable>{unwrapLines(notice.description)}</Text>
+      {splitParagraphs(notice.description).map((paragraph, index) => (
+        <Paragraph key={index} {...paragraph} />
+      ))}
       {notice.instruction ? (
-        <>
-          <SectionTitle title="What to do" />
-          <Text selectable>{unwrapLines(notice.instruction)}</Text>
-        </>
+        <Paragraph heading="What to do" body={unwrapLines(notice.instruction)} />
       ) : null}
+      <Text variant="small" color="textMuted">{`Issued by ${notice.sender}`}</Text>
       <Attribution sources={attributions} />
     </Sheet>
+  );
+}
+
+function Paragraph({ heading, body }: NoticeParagraph) {
+  return (
+    <Column gap="xs">
+      {heading ? (
+        <Text role="heading" variant="heading">
+          {heading}
+        </Text>
+      ) : null}
+      <Text selectable>{body}</Text>
+    </Column>
   );
 }

@@ -4,7 +4,6 @@ import {
   getHints,
   NO_WINDOW_LABELS,
   type ScoredForecast,
-  type ScoredHour,
   type ShootingWindow,
   WARNING_LABELS,
 } from '../../../domain/scoring';
@@ -62,11 +61,13 @@ export function formatWindow(day: DaySummary, window: ShootingWindow, clock: Clo
 }
 
 /** "Golden hour", or for a scored night "No moon" or "34% moon". */
-function describeLight({ phase, nightSky }: ScoredHour): string {
+function describeLight({ peakHour, hours }: ShootingWindow): string {
+  const { phase, nightSky } = peakHour;
   if (!nightSky) {
     return LIGHT_PHASE_LABELS[phase];
   }
-  return nightSky.isMoonUp ? `${formatPercent(nightSky.moonIllumination)} moon` : 'No moon';
+  const isMoonUp = hours.some(hour => hour.nightSky?.isMoonUp);
+  return isMoonUp ? `${formatPercent(nightSky.moonIllumination)} moon` : 'No moon';
 }
 
 /** "4 – 7 PM · Vivid sunset" or "No window · Rain likely". */
@@ -74,7 +75,7 @@ export function describeDay(day: DaySummary, clock: ClockFormat): string {
   const { bestWindow, peakHour } = day;
   if (bestWindow) {
     const hint = bestWindow.hours.flatMap(getHints).find(({ headline }) => headline);
-    const highlight = hint?.headline ?? describeLight(bestWindow.peakHour);
+    const highlight = hint?.headline ?? describeLight(bestWindow);
     return `${formatWindow(day, bestWindow, clock)} · ${highlight}`;
   }
   if (day.isLowConfidence) {
@@ -117,9 +118,12 @@ export function getHomeHeadline(
     return { ...getDayHeadline(today, clock), label: `Best window ${period}` };
   }
 
+  const lightDetail = isAstro(scored)
+    ? 'Not enough darkness tonight'
+    : 'Not enough light left today';
   const detail =
-    today.noWindowReason === 'light' && !isAstro(scored)
-      ? 'Not enough light left today'
+    today.noWindowReason === 'light'
+      ? lightDetail
       : `None ${period}: ${describeNoWindow(today).toLowerCase()}`;
   const nextDay = scored.days.find(day => day.bestWindow);
   if (!nextDay) {

@@ -73,7 +73,7 @@ export function getHourStats(coordinates: Coordinates, hour: TimelineHour, units
       label: 'Gusts',
       value: formatWind(gust, units),
       detail:
-        windDirection === null ? undefined : `Wind from the ${getCompassPoint(windDirection)}`,
+        windDirection === null ? undefined : `Wind from the\u00a0${getCompassPoint(windDirection)}`,
     },
     visibility !== null && {
       label: 'Visibility',

@@ -15,7 +15,7 @@ const meta = {
     onSelectLocation: noop,
     onSave: noop,
     onSearch: noop,
-    onManage: noop,
+    onOpenSavedLocations: noop,
     onRetry: noop,
     onClose: noop,
   },

@@ -14,7 +14,7 @@ interface LocationPickerProps {
   /** Called after `onClose`, also for a place that the user picks on the search screen. */
   onSelect: SelectPlaceHandler;
   onClose: () => void;
-  /** Adds a link to Saved Locations. That screen leads to the forecast, away from the caller. */
+  /** Adds links to Saved Locations and Compare, which lead to the forecast, away from the caller. */
   canManage?: boolean;
 }
 
@@ -40,9 +40,9 @@ function VisiblePicker({ place, onSelect, onClose, canManage }: LocationPickerPr
     }
   }
 
-  function handleManage() {
+  function openSavedLocations(view: 'list' | 'compare') {
     onClose();
-    navigation.navigate('SavedLocations');
+    navigation.navigate('SavedLocations', { view });
   }
 
   return (
@@ -66,7 +66,7 @@ function VisiblePicker({ place, onSelect, onClose, canManage }: LocationPickerPr
         pickerRequestStore.setState({ onSelect });
         navigation.navigate('LocationSearch');
       }}
-      onManage={canManage ? handleManage : undefined}
+      onOpenSavedLocations={canManage ? openSavedLocations : undefined}
       onRetry={() => refetch()}
       onClose={onClose}
     />

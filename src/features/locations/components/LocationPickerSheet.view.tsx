@@ -1,3 +1,4 @@
+import Columns3 from 'lucide-react-native/icons/columns-3';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Search from 'lucide-react-native/icons/search';
 import type { Location, Place } from '../../../api/generated';
@@ -24,8 +25,8 @@ interface LocationPickerSheetViewProps {
   onSelectLocation: (location: Location) => void;
   onSave: (place: Place) => void;
   onSearch: () => void;
-  /** Omit to hide the link to Saved Locations. */
-  onManage?: () => void;
+  /** Omit to hide the links to Saved Locations and Compare. */
+  onOpenSavedLocations?: (view: 'list' | 'compare') => void;
   onRetry: () => void;
   onClose: () => void;
 }
@@ -39,14 +40,22 @@ export function LocationPickerSheetView({
   onSelectLocation,
   onSave,
   onSearch,
-  onManage,
+  onOpenSavedLocations,
   onRetry,
   onClose,
 }: LocationPickerSheetViewProps) {
   const isLoaded = !isLoading && !errorMessage;
   const selectedLocation = place && findSamePosition(locations, place);
+  const footer = onOpenSavedLocations && locations.length > 1 && (
+    <Button
+      label="Compare locations"
+      variant="tinted"
+      icon={Columns3}
+      onPress={() => onOpenSavedLocations('compare')}
+    />
+  );
   return (
-    <Sheet visible title="Choose a location" onClose={onClose}>
+    <Sheet visible title="Choose a location" footer={footer} onClose={onClose}>
       <Button label="Search for a place" variant="tinted" icon={Search} onPress={onSearch} />
       <CurrentPositionButton {...position} />
 
@@ -62,7 +71,9 @@ export function LocationPickerSheetView({
       <SectionTitle
         title="Saved locations"
         action={
-          onManage && locations.length > 0 ? { label: 'Manage', onPress: onManage } : undefined
+          onOpenSavedLocations && locations.length > 0
+            ? { label: 'Manage', onPress: () => onOpenSavedLocations('list') }
+            : undefined
         }
       />
       {isLoading && <ListSkeleton label="Loading saved locations" rowCount={3} />}

@@ -55,11 +55,12 @@ function getTier({ recommendedRange, warning }: DayPeak): number {
   return warning ? 0 : 1;
 }
 
-/** Orders the best first: by recommendation, then score, then earlier start. */
+/** Orders the best first: by recommendation, then peak score, then mean score, then earlier start. */
 function comparePeaks(first: DayPeak, second: DayPeak): number {
   return (
     getTier(second) - getTier(first) ||
     second.score - first.score ||
+    second.meanScore - first.meanScore ||
     first.hour.start - second.hour.start
   );
 }

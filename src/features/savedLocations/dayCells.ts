@@ -14,6 +14,8 @@ export type LightFilter = 'any' | 'sunrise' | 'sunset' | 'night';
 /** The best that one location offers on one date. */
 export interface DayPeak {
   score: number;
+  /** The mean of `recommendedRange`, which is what a shoot planned there scores, or else `score`. */
+  meanScore: number;
   hour: ScoredHour;
   warning?: Warning;
   /** Undefined when no time is good enough to recommend. */
@@ -34,6 +36,10 @@ const LIGHT_PERIODS = {
   night: { start: 0, end: 1, phases: ['night'] },
 };
 
+function getMeanScore(hours: readonly ScoredHour[]): number {
+  return hours.reduce((sum, { score }) => sum + (score ?? 0), 0) / hours.length;
+}
+
 function findDayPeak(scored: ScoredForecast, date: string): DayPeak | undefined {
   const day = scored.days.find(({ localDate }) => localDate === date);
   if (!day?.peakHour || day.score === null) {
@@ -41,6 +47,7 @@ function findDayPeak(scored: ScoredForecast, date: string): DayPeak | undefined 
   }
   return {
     score: day.score,
+    meanScore: day.bestWindow ? getMeanScore(day.bestWindow.hours) : day.score,
     hour: day.peakHour,
     warning: day.peakHour.warnings[0],
     recommendedRange: day.bestWindow ?? undefined,
@@ -77,6 +84,7 @@ function findLightPeak(
   const isRecommended = !warning && hour.score >= WINDOW_MIN_SCORE && !hour.isLowConfidence;
   return {
     score: hour.score,
+    meanScore: window ? getMeanScore(window.hours) : hour.score,
     hour,
     warning,
     recommendedRange: isRecommended ? (window ?? hour) : undefined,

@@ -11,6 +11,7 @@ import type { ScoringProfile } from '../../../domain/scoring';
 import { HOUR_MS } from '../../../domain/time';
 import { buildRows, findBestPick, type ComparisonRow } from '../comparison';
 import type { LightFilter } from '../dayCells';
+import { getPeakTone } from '../getPeakTone';
 
 const FINE_WEATHER = { cloud: 40, precipProb: 0, precip: 0, wind: 2, gust: 3, weatherCode: 2 };
 const auckland = buildLocation(1, { lat: -36.85, lon: 174.76, timezone: 'Pacific/Auckland' });
@@ -149,6 +150,16 @@ describe('light filters', () => {
   });
 });
 
+test.each([
+  { description: 'a window', overrides: {}, expected: 'success' },
+  { description: 'no window', overrides: { recommendedRange: undefined }, expected: 'warning' },
+  { description: 'a warning', overrides: { warning: 'wind' }, expected: 'neutral' },
+] as const)('a high score with $description has the tone $expected', ({ overrides, expected }) => {
+  const peak = buildRow().cells?.[0]?.peak;
+
+  expect(peak && getPeakTone({ ...peak, ...overrides })).toBe(expected);
+});
+
 describe('the best pick', () => {
   const showeryRow = buildRow({ weather: { precipProb: 40 } });
 
@@ -160,6 +171,22 @@ describe('the best pick', () => {
 
   test('is the earliest of equal scores', () => {
     expect(findBestPick([buildRow()])?.date).toBe('2027-10-12');
+  });
+
+  test('breaks a tie of peak scores by the mean of the window', () => {
+    const showerStart = Date.parse('2027-10-12T17:00-07:00');
+    const forecast = buildForecast({
+      getWeather: start => ({ ...FINE_WEATHER, precipProb: start === showerStart ? 25 : 0 }),
+    });
+
+    const rows = buildRows([{ location: bakerBeach, forecast }], {
+      profile: LANDSCAPE_PROFILE,
+      filter: 'any',
+      now: FORECAST_NOW,
+    });
+
+    expect(rows[0]?.cells?.[0]?.peak?.score).toBe(100);
+    expect(findBestPick(rows)?.date).toBe('2027-10-13');
   });
 
   test('prefers a window to a higher score with a warning', () => {

@@ -1,11 +1,12 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import styled from 'styled-components/native';
-import { getScoreTone, Icon, Text, Touchable } from '../../../components/ui';
+import { Icon, Text, Touchable } from '../../../components/ui';
 import { formatDate } from '../../../domain/time';
 import type { Formatters } from '../../../hooks/useFormatters';
 import type { ColorName } from '../../../theme';
 import type { DayCell } from '../dayCells';
 import { describePeak } from '../describePeak';
+import { getPeakTone } from '../getPeakTone';
 
 /** Beyond this, "100" would have to shrink to far below the size of the scores beside it. */
 const MAX_FONT_SCALE = 1.6;
@@ -28,7 +29,7 @@ export function CompareCell({
   formatters,
   onPress,
 }: CompareCellProps) {
-  const tone = isStale ? 'neutral' : getScoreTone(peak?.score ?? null);
+  const tone = peak && !isStale ? getPeakTone(peak) : 'neutral';
   const isSolid = isBestDay && !isStale && peak?.recommendedRange !== undefined;
   const summary = peak ? `score ${peak.score}, ${describePeak(peak, formatters)}` : 'no score';
   return (
@@ -50,7 +51,7 @@ export function CompareCell({
         </Text>
         {peak?.warning && (
           <Corner>
-            <Icon fixed icon={TriangleAlert} size={11} color={tone} />
+            <Icon fixed icon={TriangleAlert} size={11} color={isStale ? 'neutral' : 'warning'} />
           </Corner>
         )}
       </Tile>

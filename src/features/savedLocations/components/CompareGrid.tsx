@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { SectionList, useWindowDimensions } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import type { Location } from '../../../api/generated';
-import { Banner, RefreshControl, Skeleton, SkeletonBlock } from '../../../components/ui';
+import { RefreshControl, Skeleton, SkeletonBlock } from '../../../components/ui';
 import { getLocalDate } from '../../../domain/time';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { findBestPick, type ComparisonRow } from '../comparison';
@@ -22,7 +22,7 @@ interface CompareGridProps {
   rows: ComparisonRow[];
   now: number;
   /** A remark about the scores, shown under the best pick. */
-  note?: string;
+  note?: ReactNode;
   header: ReactElement;
   footer: ReactElement;
   isRefreshing: boolean;
@@ -77,7 +77,7 @@ export function CompareGrid({
                   <SkeletonBlock height={BEST_PICK_HEIGHT} radius={radii.card} />
                 </Skeleton>
               )}
-              {note ? <Banner message={note} /> : null}
+              {note}
             </Summary>
           </PageMargins>
         }

@@ -53,6 +53,7 @@ export function LocationCard({
   onAction,
 }: LocationCardProps) {
   const { location, cells, staleFetchedAt, hasFailed } = row;
+  const peak = cells?.[0]?.peak;
   const { haptics } = useServices();
   const formatters = useFormatters(location.timezone);
   const isStacked = useIsStacked();
@@ -82,7 +83,10 @@ export function LocationCard({
           <RowCaption timezone={location.timezone} staleFetchedAt={staleFetchedAt} now={now} />
         </Column>
         {cells || hasFailed ? (
-          <ScoreBadge score={cells?.[0]?.peak?.score ?? null} muted={Boolean(staleFetchedAt)} />
+          <ScoreBadge
+            score={peak?.score ?? null}
+            muted={Boolean(staleFetchedAt) || !peak?.recommendedRange}
+          />
         ) : (
           <SkeletonBlock width={42} height={30} />
         )}

@@ -79,6 +79,7 @@ const meta = {
     onAction: noop,
     onMove: noop,
     onOpenDay: noop,
+    onOpenPreferences: noop,
     onRefresh: noop,
     onAdd: noop,
     onBack: noop,
@@ -100,7 +101,6 @@ export const Offline: Story = { args: { rows: [], errorMessage, isOnline: false 
 
 export const Compare: Story = { args: { mode: 'compare' } };
 export const CompareAcrossZones: Story = { args: { mode: 'compare', rows: worldRows.slice(1) } };
-export const CompareLongName: Story = { args: { mode: 'compare', rows: worldRows.slice(2) } };
 export const CompareArriving: Story = {
   args: { mode: 'compare', rows: limitLoadedForecasts(2, false) },
 };

@@ -87,6 +87,7 @@ export function SavedLocationsScreen({ navigation, route }: ScreenProps<'SavedLo
         onAction={handleAction}
         onMove={handleMove}
         onOpenDay={handleOpenDay}
+        onOpenPreferences={() => navigation.navigate('Preferences')}
         onRefresh={() => refresh.submit()}
         onAdd={() => navigation.navigate('LocationSearch')}
         onBack={navigation.goBack}

@@ -5,6 +5,7 @@ import type { Attribution as AttributionSource, Location } from '../../../api/ge
 import { PendingList } from '../../../components/PendingList';
 import {
   Attribution,
+  Banner,
   Chip,
   EmptyState,
   IconButton,
@@ -41,6 +42,7 @@ interface SavedLocationsViewProps extends LocationHandlers {
   onChangeFilter: (filter: LightFilter) => void;
   onMove: (fromIndex: number, toIndex: number) => void;
   onOpenDay: (location: Location, date: string) => void;
+  onOpenPreferences: () => void;
   onRefresh: () => void;
   onAdd: () => void;
   onBack: () => void;
@@ -99,7 +101,7 @@ function Locations(props: SavedLocationsViewProps) {
       <Text variant="caption" color="textMuted" align="center">
         {mode === 'list'
           ? 'Best scores for the rest of today.'
-          : 'A filled score is that location’s best day, and a triangle marks a warning. Tap any score for its hours.'}
+          : 'Green days have a window, and the filled one is that location’s best. A triangle marks a warning. Tap any score for its hours.'}
       </Text>
       <Attribution sources={props.attributions} />
     </Footer>
@@ -148,7 +150,15 @@ function Locations(props: SavedLocationsViewProps) {
         ) : (
           <CompareGrid
             {...listProps}
-            note={filter === 'night' && !props.scoresNightLight ? NIGHT_NOTE : undefined}
+            note={
+              filter === 'night' &&
+              !props.scoresNightLight && (
+                <Banner
+                  message={NIGHT_NOTE}
+                  action={{ label: 'Preferences', onPress: props.onOpenPreferences }}
+                />
+              )
+            }
             onOpenDay={props.onOpenDay}
           />
         )}

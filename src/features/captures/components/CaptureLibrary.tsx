@@ -4,6 +4,7 @@ import type { ScoutCapture, Shoot } from '../../../api/generated';
 import { isShootActive } from '../../../domain/shoots';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useNow } from '../../../hooks/useNow';
+import { buildShootPrefill } from '../buildShootPrefill';
 import { useAttachCapture } from '../hooks/useAttachCapture';
 import { useStoredCaptureItems } from '../hooks/useCaptureItems';
 import { deleteStoredCapture } from '../useCaptureStore';
@@ -36,7 +37,7 @@ function AttachCaptureSheet({ capture, shoots, onFinish, onCancel }: AttachCaptu
       onSelect={shoot => upload.submit({ capture, shootId: shoot.id })}
       onPlanShoot={() => {
         onFinish();
-        navigation.navigate('ShootEditor');
+        navigation.navigate('ShootEditor', { prefill: buildShootPrefill(capture, now) });
       }}
       onClose={onCancel}
     />

@@ -35,6 +35,7 @@ export function CaptureSheet({ item, uploaderName, ...sheetProps }: CaptureSheet
       </Subtitle>
       {item.imageUri === null ? (
         <Banner
+          tone="warning"
           icon={ImageOff}
           message="The image didn’t load. Check your connection and open it again."
         />
@@ -42,7 +43,7 @@ export function CaptureSheet({ item, uploaderName, ...sheetProps }: CaptureSheet
         <CaptureImage imageUri={item.imageUri} height={imageHeight} />
       )}
       {uploaderName && (
-        <Text variant="small" color="textMuted">
+        <Text variant="small" color="textMuted" numberOfLines={1}>
           Added by {uploaderName}
         </Text>
       )}

@@ -1,6 +1,6 @@
 export interface CountdownEvent {
   title: string;
-  /** The place and the time of the event. */
+  /** The time and the place of the event. */
   detail: string;
   /** In Unix milliseconds. */
   time: number;

@@ -27,7 +27,7 @@ const CARDINAL_AZIMUTHS = [0, 90, 180, 270];
 const TICK_AZIMUTHS = Array.from({ length: 72 }, (_, index) => index * 5);
 const WEDGE_HALF_ANGLE = 20;
 /** A smaller diagram labels every sixth hour instead of every third. */
-const MIN_DETAILED_DIAMETER = 260;
+const MIN_DETAILED_DIAMETER = 280;
 
 interface Dial {
   centre: Point;

@@ -49,5 +49,6 @@ const Scroller = styled.ScrollView`
 const FreeSpace = styled.View`
   min-height: ${MIN_DIAMETER}px;
   flex-grow: 1;
+  overflow: hidden;
   margin-top: ${({ theme }) => theme.spacing.xs}px;
 `;

@@ -26,7 +26,8 @@ export function CountdownSheet({ place, onClose }: { place: Place; onClose: () =
   const events = useMemo(() => findUpcomingEvents(place, now), [place, now]);
 
   const { submit } = useSubmission(async ({ label, time }: UpcomingEvent) => {
-    const detail = [place.name, formatTime(time), formatZoneLabel(time)]
+    // The Lock Screen cuts long text, so the time comes first.
+    const detail = [formatTime(time), formatZoneLabel(time), place.name]
       .filter(Boolean)
       .join(' · ');
     const message = canCountDownTo(time, Date.now())

@@ -71,19 +71,19 @@ export function CountdownSheetView({
     );
   }
 
+  // Pinned, because the list may be scrolled down to the event that failed.
+  const failureBanner = failure && (
+    <Banner
+      tone="danger"
+      message={FAILURE_MESSAGES[failure]}
+      action={
+        failure === 'denied' ? { label: 'Settings', onPress: handlers.onOpenSettings } : undefined
+      }
+    />
+  );
+
   return (
-    <Sheet visible title="Count down to" onClose={handlers.onClose}>
-      {failure && (
-        <Banner
-          tone="danger"
-          message={FAILURE_MESSAGES[failure]}
-          action={
-            failure === 'denied'
-              ? { label: 'Settings', onPress: handlers.onOpenSettings }
-              : undefined
-          }
-        />
-      )}
+    <Sheet visible title="Count down to" footer={failureBanner} onClose={handlers.onClose}>
       {target && (
         <Banner
           tone="primary"

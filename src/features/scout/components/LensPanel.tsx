@@ -16,16 +16,16 @@ interface LensPanelProps {
 /** Names the lens in use, and switches it on a phone that has several. */
 export function LensPanel({ lenses, lens, onChange }: LensPanelProps) {
   const { height } = useWindowDimensions();
+  const description = describeLens({ phoneModel: lens.phoneModel, focalLength: lens.focalLength });
   if (lenses.length === 1) {
     return (
       <SingleLensPanel>
-        <HudText variant="caption" color="onSkyMuted" align="center">
-          {describeLens(lens)}
+        <HudText variant="caption" color="onSkyMuted" numberOfLines={1} ellipsizeMode="middle">
+          {description}
         </HudText>
       </SingleLensPanel>
     );
   }
-  const { phoneModel, focalLength } = lens;
   return (
     <Panel>
       <HudSwitch
@@ -39,7 +39,7 @@ export function LensPanel({ lenses, lens, onChange }: LensPanelProps) {
       />
       {height >= MIN_CAPTIONED_SCREEN_HEIGHT && (
         <Caption numberOfLines={1} ellipsizeMode="middle">
-          {describeLens({ phoneModel, focalLength })}
+          {description}
         </Caption>
       )}
     </Panel>

@@ -81,9 +81,13 @@ export function PathDot({
 }
 
 export function BodyDisc({ marker, litSideAngle }: { marker: SkyMarker; litSideAngle: number }) {
+  const { colors, illustration, map } = useTheme();
+  const isSun = marker.body === 'sun';
+  const glowColor = withOpacity(isSun ? illustration.sunGlow : illustration.moon, 0.35);
   return (
-    <Halo $isSun={marker.body === 'sun'}>
-      {marker.body === 'sun' ? (
+    // A glow would vanish in a tinted image, which has the same hue.
+    <Halo $isSun={isSun} $color={map.tint ? colors.overlay : glowColor}>
+      {isSun ? (
         <SunDisc />
       ) : (
         <MoonDisc size={32} illumination={marker.moonIllumination} litSideAngle={litSideAngle} />
@@ -105,10 +109,10 @@ const styles = StyleSheet.create({
   },
 });
 
-const Halo = styled.View<{ $isSun: boolean }>`
+const Halo = styled.View<{ $isSun: boolean; $color: string }>`
   padding: ${({ $isSun }) => ($isSun ? 11 : 7)}px;
   border-radius: ${({ theme }) => theme.radii.pill}px;
-  background-color: ${({ theme: { illustration }, $isSun }) => withOpacity($isSun ? illustration.sunGlow : illustration.moon, 0.35)};
+  background-color: ${({ $color }) => $color};
 `;
 
 const SunDisc = styled.View`

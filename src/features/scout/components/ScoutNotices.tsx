@@ -1,13 +1,21 @@
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ComponentProps } from 'react';
+import { ThemeProvider, useTheme } from 'styled-components/native';
+import { SkyStatusBar } from '../../../components/SkyStatusBar';
 import { EmptyState, Screen, ScreenHeader } from '../../../components/ui';
+import { themes } from '../../../theme';
 
+/** Dark in every theme, like the camera view that it stands in for and the tab bar under it. */
 function NoticePage(props: ComponentProps<typeof EmptyState>) {
+  const theme = useTheme();
   return (
-    <Screen header={<ScreenHeader large title="SunScout" />}>
-      <EmptyState {...props} />
-    </Screen>
+    <ThemeProvider theme={theme.isDark ? theme : themes.dark}>
+      <SkyStatusBar />
+      <Screen header={<ScreenHeader large title="SunScout" />}>
+        <EmptyState {...props} />
+      </Screen>
+    </ThemeProvider>
   );
 }
 

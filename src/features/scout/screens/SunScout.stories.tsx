@@ -50,7 +50,7 @@ function PosedView({ pose, ...props }: SunScoutViewProps & { pose: Pose }) {
 
 const sunsetScene = buildScene('sun', SUNSET);
 const moonScene = buildScene('moon', SUNSET);
-const target = { title: 'Sunset', detail: 'Baker Beach · 6:37 PM', time: SUNSET, isRunning: true };
+const target = { title: 'Sunset', detail: '6:37 PM · Baker Beach', time: SUNSET, isRunning: true };
 const longNameLens = { ...buildLens(1), phoneModel: 'Motorola moto g stylus 5G (2024)' };
 const longNameArgs = {
   scene: buildScene('sun', SUNSET + DAY_MS, { ...bakerBeach, name: LONG_TEXT.placeName }),
@@ -131,7 +131,7 @@ export const CountdownReminder: Story = {
         {...countdownProps}
         target={{
           title: 'Sunrise',
-          detail: `${LONG_TEXT.placeName} · 7:16 AM`,
+          detail: `7:16 AM · ${LONG_TEXT.placeName}`,
           time: Date.parse('2027-10-13T07:16-07:00'),
           isRunning: false,
         }}

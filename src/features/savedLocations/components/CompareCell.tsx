@@ -40,7 +40,7 @@ export function CompareCell({
       <Tile $fill={isSolid ? tone : `${tone}Tint`}>
         <Text
           variant="label"
-          weight="bold"
+          weight={peak?.recommendedRange ? 'bold' : 'regular'}
           align="center"
           color={isSolid ? 'onSolid' : tone}
           numberOfLines={1}

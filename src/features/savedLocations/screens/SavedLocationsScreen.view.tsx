@@ -101,7 +101,7 @@ function Locations(props: SavedLocationsViewProps) {
       <Text variant="caption" color="textMuted" align="center">
         {mode === 'list'
           ? 'Best scores for the rest of today.'
-          : 'Green days have a window, and the filled one is that location’s best. A triangle marks a warning. Tap any score for its hours.'}
+          : 'Bold scores have a window, and the filled one is that location’s best. A triangle marks a warning. Tap any score for its hours.'}
       </Text>
       <Attribution sources={props.attributions} />
     </Footer>

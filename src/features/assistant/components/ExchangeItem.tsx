@@ -106,7 +106,7 @@ const QuestionBubble = styled(Bubble)`
 `;
 
 const ReplyBubble = styled(Bubble)`
-  max-width: 92%;
+  max-width: 100%;
   align-self: flex-start;
   border: 1px solid ${({ theme }) => theme.colors.border};
   border-top-left-radius: 6px;

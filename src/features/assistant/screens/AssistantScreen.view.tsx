@@ -48,7 +48,7 @@ export function AssistantView({
   onBack,
   ...conversationProps
 }: AssistantViewProps) {
-  const { exchanges, onAsk } = conversationProps;
+  const { exchanges, now, onAsk } = conversationProps;
   const isEmpty = exchanges.length === 0;
   const canSend = isOnline && !exchanges.some(isSending);
 
@@ -95,7 +95,7 @@ export function AssistantView({
     </>
   );
   const limitCard = allowance?.remainingCount === 0 && (
-    <LimitCard allowance={allowance} onUpgrade={onUpgrade} />
+    <LimitCard allowance={allowance} now={now} onUpgrade={onUpgrade} />
   );
 
   return (

@@ -15,12 +15,13 @@ function renderTide({
   place = bakerBeach as Place,
   now = TIDE_NOW,
   units = 'imperial' as Units,
+  refreshFailure = undefined as 'offline' | undefined,
 } = {}) {
   const onPlan = jest.fn();
   mockServer(() => ({ body: [] }));
   renderWithProviders(
     <TideView
-      tool={buildTool('Tide', { status: 'loaded', place, data })}
+      tool={buildTool('Tide', { status: 'loaded', place, data, refreshFailure })}
       now={now}
       onPlan={onPlan}
     />,
@@ -123,4 +124,10 @@ test('predictions that end before today are not shown', () => {
   renderTide({ now: TIDE_NOW + 120 * HOUR_MS });
 
   expect(screen.getByText('No tides for today')).toBeOnTheScreen();
+});
+
+test('expired predictions show Offline when there is no connection', () => {
+  renderTide({ now: TIDE_NOW + 120 * HOUR_MS, refreshFailure: 'offline' });
+
+  expect(screen.getByRole('heading', { name: 'Offline' })).toBeOnTheScreen();
 });

@@ -1,6 +1,13 @@
 import { Fragment, useMemo } from 'react';
 import type { Place, TideReport } from '../../../api/generated';
-import { Attribution, Badge, ErrorState, SectionTitle, Text } from '../../../components/ui';
+import {
+  Attribution,
+  Badge,
+  ErrorState,
+  OfflineState,
+  SectionTitle,
+  Text,
+} from '../../../components/ui';
 import { formatDayLabel, getLocalDate } from '../../../domain/time';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { type Tool, ToolPage } from '../../tools';
@@ -32,10 +39,15 @@ export function TidePage({ tool, place, report, now, onPlan }: TidePageProps) {
 
   if (!today) {
     const message = 'The last predictions received have run out.';
+    const isOffline = tool.state.status === 'loaded' && tool.state.refreshFailure === 'offline';
     // In the loaded state, the page would claim to be showing cached data.
     return (
       <ToolPage tool={{ ...tool, state: { status: 'error', place, message } }}>
-        <ErrorState title="No tides for today" message={message} onRetry={tool.onRefresh} />
+        {isOffline ? (
+          <OfflineState message={message} />
+        ) : (
+          <ErrorState title="No tides for today" message={message} onRetry={tool.onRefresh} />
+        )}
       </ToolPage>
     );
   }

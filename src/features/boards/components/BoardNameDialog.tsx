@@ -24,7 +24,7 @@ export function BoardNameDialog({ initialName = '', ...dialogProps }: BoardNameD
   return (
     <TextFieldDialog
       {...dialogProps}
-      field={{ name: 'name', label: 'Board name', placeholder: 'Studio crew' }}
+      field={{ name: 'name', label: 'Board name', placeholder: 'Crew or client' }}
       schema={boardNameSchema}
       initialValues={{ name: initialName }}
     />

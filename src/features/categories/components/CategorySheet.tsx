@@ -41,7 +41,7 @@ export function CategorySheet({ initialValues, submission, ...sheetProps }: Cate
         control={form.control}
         name="name"
         label="Name"
-        placeholder="Such as Weddings"
+        placeholder="Kind of work"
         autoCapitalize="words"
         returnKeyType="done"
         onSubmitEditing={form.submitForm}

@@ -14,7 +14,6 @@ import {
 } from '../../../../dev/fixtures/shoots';
 import { OptionSheet } from '../../../components/ui';
 import { HOUR_MS } from '../../../domain/time';
-import { useServices } from '../../../services';
 import { DeleteShootDialog } from '../components/editor/DeleteShootDialog';
 import { listBoardOptions, listShootTypeOptions } from '../components/editor/fieldOptions';
 import { useShootForm, type ShootForm } from '../hooks/useShootForm';
@@ -32,20 +31,6 @@ function EditorStory({ values: initialValues, errors = {}, ...viewProps }: Edito
 
 const values = getShootValues({ ...clearShoot, shootType: 'landscape' });
 const sheetProps = { visible: true, onSelect: noop, onClose: noop };
-
-function StartPickerStory() {
-  const { DateTimePicker } = useServices();
-  return (
-    <DateTimePicker
-      visible
-      title="Starts"
-      value={values.start}
-      timezone={clearShoot.location.timezone}
-      onConfirm={noop}
-      onCancel={noop}
-    />
-  );
-}
 
 const meta: Meta<typeof EditorStory> = {
   title: 'Shoots/Editor',
@@ -68,7 +53,10 @@ type Story = StoryObj<typeof EditorStory>;
 
 export const Prefilled: Story = {};
 export const Blank: Story = {
-  args: { values: getBlankValues(undefined, FORECAST_NOW), categories: [] },
+  args: {
+    values: { ...getBlankValues(undefined, FORECAST_NOW), shootType: 'landscape' },
+    categories: [],
+  },
 };
 export const EndBeforeStart: Story = {
   args: {
@@ -112,7 +100,6 @@ export const LongNames: Story = {
     boards: [longNameBoard],
   },
 };
-export const StartPicker: Story = { render: () => <StartPickerStory /> };
 export const ShootTypePicker: Story = {
   render: () => (
     <OptionSheet

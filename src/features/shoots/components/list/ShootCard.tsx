@@ -1,6 +1,7 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
+import Users from 'lucide-react-native/icons/users';
 import styled from 'styled-components/native';
 import { Card, Column, Icon, Row, ScoreBadge, Text, useIsStacked } from '../../../../components/ui';
 import { formatScoreDelta, isShootActive } from '../../../../domain/shoots';
@@ -8,7 +9,7 @@ import { formatDayLabel, getLocalDate, isStale } from '../../../../domain/time';
 import { useFormatters } from '../../../../hooks/useFormatters';
 import type { ShootOutlook } from '../../outlook';
 import type { LocalShoot } from '../../sync/applyEdits';
-import { CategoryLine, ShootBadges } from '../ShootLabels';
+import { CategoryLine, IconLine, ShootBadges } from '../ShootLabels';
 import { ShootTimeAndPlace } from '../ShootTimeAndPlace';
 
 interface ShootCardProps {
@@ -64,7 +65,10 @@ export function ShootCard(props: ShootCardProps) {
         <Column gap="xs">
           <Row gap="md" align={isStacked ? 'center' : 'flex-start'}>
             <Column flex gap="xs">
-              <CategoryLine category={shoot.category} boardName={boardName} />
+              <CategoryLine
+                category={shoot.category}
+                boardName={isStacked ? undefined : boardName}
+              />
               {!isStacked && title}
             </Column>
             {score !== null && (
@@ -73,6 +77,7 @@ export function ShootCard(props: ShootCardProps) {
           </Row>
           {isStacked && title}
           <ShootTimeAndPlace shoot={shoot} now={now} maxPlaceLineCount={2} />
+          {isStacked && boardName && <IconLine icon={Users} text={boardName} numberOfLines={1} />}
         </Column>
         <ShootBadges
           warnings={isActive ? warnings : []}

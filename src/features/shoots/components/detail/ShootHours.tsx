@@ -6,6 +6,7 @@ import {
   ScoreBadge,
   SectionTitle,
   Text,
+  useFontScale,
   useIsStacked,
   useWidthClass,
 } from '../../../../components/ui';
@@ -21,6 +22,8 @@ import {
 import { useFormatters } from '../../../../hooks/useFormatters';
 
 const TIME_COLUMN_FLEX = 1.25;
+/** At the default text size. Two phrases that would be narrower take a line each. */
+const MIN_PHRASE_WIDTH = 88;
 
 interface Reading {
   factor: Factor;
@@ -61,6 +64,7 @@ interface HourOptions {
 function HourRow({ hour, timezone, showScores, isStale }: HourOptions & { hour: ScoredHour }) {
   const { units, formatHour } = useFormatters(timezone);
   const isStacked = useIsStacked();
+  const minPhraseWidth = MIN_PHRASE_WIDTH * useFontScale();
   const cellVariant = useWidthClass() === 'narrow' ? 'caption' : 'small';
   const time = formatHour(hour.start);
   const readings = listReadings(hour, units);
@@ -84,9 +88,14 @@ function HourRow({ hour, timezone, showScores, isStale }: HourOptions & { hour: 
           <Text variant="label">{time}</Text>
           {scoreBadge}
         </Row>
-        <Phrases wrap>
+        <Phrases wrap align="flex-start">
           {readings.map(({ factor, phrase }) => (
-            <Phrase key={factor} variant="small" {...getEmphasis(factor)}>
+            <Phrase
+              key={factor}
+              variant="small"
+              $minWidth={minPhraseWidth}
+              {...getEmphasis(factor)}
+            >
               {phrase}
             </Phrase>
           ))}
@@ -164,7 +173,7 @@ const Phrases = styled(Row)`
   column-gap: ${({ theme }) => theme.spacing.sm}px;
 `;
 
-// Two share a line when they fit.
-const Phrase = styled(Text)`
-  min-width: 45%;
+const Phrase = styled(Text)<{ $minWidth: number }>`
+  min-width: ${({ $minWidth }) => $minWidth}px;
+  flex: 1 1 40%;
 `;

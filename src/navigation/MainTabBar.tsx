@@ -38,12 +38,23 @@ const Tab = styled(Touchable)`
   padding: ${({ theme }) => theme.spacing.sm}px 0;
 `;
 
+/** Marks the selected tab in a monochrome theme, where its colour barely differs. */
+const Indicator = styled.View`
+  position: absolute;
+  top: 0;
+  width: 24px;
+  height: 3px;
+  border-radius: ${({ theme }) => theme.radii.pill}px;
+  background-color: ${({ theme }) => theme.colors.primary};
+`;
+
 export function MainTabBar({ state, navigation, insets }: BottomTabBarProps) {
   const theme = useTheme();
   // One limit for all labels, which would otherwise each shrink to a different size.
   const maxFontScale = Math.max(1, useWindowDimensions().width / MIN_BAR_WIDTH);
   const selectedTab = state.routeNames[state.index];
   const barTheme = selectedTab === 'SunScout' && !theme.isDark ? themes.dark : theme;
+  const isMonochrome = theme.userColorOverride !== undefined;
   // The Forecast tab docks its own bar, with the border, on top of this one.
   const hasBorder = selectedTab !== 'Forecast';
   return (
@@ -59,6 +70,7 @@ export function MainTabBar({ state, navigation, insets }: BottomTabBarProps) {
           };
           return (
             <Tab key={route.key} role="tab" aria-selected={isSelected} onPress={openTab}>
+              {isSelected && isMonochrome && <Indicator />}
               <Icon icon={icon} size={24} fixed color={color} />
               <Text
                 variant="caption"

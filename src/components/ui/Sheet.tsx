@@ -13,7 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled, { useTheme } from 'styled-components/native';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
-import { Row } from './Flex';
+import { Column, Row } from './Flex';
 import { IconButton } from './IconButton';
 import { Footer } from './Screen';
 import { registerOpenSheet } from './SheetHost';
@@ -88,10 +88,12 @@ function PresentedSheet({
         <BottomSheetScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
           <Content $bottomPadding={footer ? footerHeight : bottomInset + spacing.lg}>
             {title ? (
-              <Row justify="space-between">
-                <Text role="heading" variant="title" numberOfLines={2}>
-                  {title}
-                </Text>
+              <Row>
+                <Column flex>
+                  <Text role="heading" variant="title" numberOfLines={2}>
+                    {title}
+                  </Text>
+                </Column>
                 <CloseButton icon={X} label="Close" color="textMuted" onPress={onClose} />
               </Row>
             ) : null}

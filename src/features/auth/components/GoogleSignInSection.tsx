@@ -1,6 +1,6 @@
-import { FailureBanner } from '../../../components/FailureBanner';
-import { Button, Text } from '../../../components/ui';
+import { Text } from '../../../components/ui';
 import type { Submission } from '../../../hooks/useSubmission';
+import { SubmitButton } from './SubmitButton';
 
 interface GoogleSignInSectionProps {
   submission: Submission<void>;
@@ -13,8 +13,8 @@ export function GoogleSignInSection({ submission, disabled }: GoogleSignInSectio
       <Text variant="small" color="textMuted" align="center">
         or
       </Text>
-      <FailureBanner message={submission.failure?.message} />
-      <Button
+      <SubmitButton
+        failureMessage={submission.failure?.message}
         variant="secondary"
         label="Continue with Google"
         loading={submission.isPending}

@@ -3,6 +3,7 @@ import { Button } from '../../../components/ui';
 
 interface SubmitButtonProps {
   label: string;
+  variant?: 'primary' | 'secondary';
   failureMessage?: string;
   loading: boolean;
   disabled?: boolean;

@@ -32,7 +32,11 @@ function EmailStep({ title, initialEmail, isEmailEditable, flow, onBack }: Reset
     <AuthPage
       emblem={<IconTile icon={KeyRound} gradient="sunset" size={EMBLEM_SIZE} />}
       title={title}
-      message={`We’ll email ${isEmailEditable ? 'you' : initialEmail} a 6-digit code to confirm it’s you.`}
+      message={
+        isEmailEditable
+          ? 'We’ll email you a 6-digit code to confirm it’s you.'
+          : `We’ll email a 6-digit code to:\n${initialEmail}`
+      }
       onBack={onBack}
     >
       {isEmailEditable && (

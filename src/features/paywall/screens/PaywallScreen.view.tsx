@@ -45,7 +45,8 @@ export function PaywallView({
   onRestore,
   onClose,
 }: PaywallViewProps) {
-  const skyHeight = Math.max(0, useWindowDimensions().height - CONTENT_HEIGHT);
+  const { height, fontScale } = useWindowDimensions();
+  const skyHeight = Math.max(0, height - CONTENT_HEIGHT * Math.max(1, fontScale));
   const { status } = checkout;
   const restoreAction = {
     label: status === 'restoring' ? 'Restoring…' : 'Restore',

@@ -63,7 +63,7 @@ export function DeleteAccountView({ email, submission, onBack }: DeleteAccountVi
     <Screen header={<ScreenHeader onBack={onBack} />} footer={footer}>
       <PageIntro
         title="Delete your account"
-        message={`This permanently deletes the account for ${email}.`}
+        message={`This permanently deletes your account:\n${email}`}
       />
       <Card>
         <IconList items={CONSEQUENCES} tone="danger" />

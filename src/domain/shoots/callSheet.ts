@@ -24,19 +24,6 @@ type CallSheetInput = {
   now: number;
 };
 
-/** Messaging apps link only an https address, and this one opens on every phone and computer. */
-const MAP_URL_PREFIX = 'https://www.google.com/maps/search/?api=1&query=';
-
-function listLocationLines({ name, lat, lon }: CallSheetInput['location']): string[] {
-  const degrees = [lat.toFixed(5), lon.toFixed(5)];
-  return [
-    'LOCATION',
-    name,
-    degrees.join(', '),
-    MAP_URL_PREFIX + encodeURIComponent(degrees.join(',')),
-  ];
-}
-
 function listForecastLines({ forecast, units, now }: CallSheetInput, clock: ClockFormat): string[] {
   const { score, warnings, hours, fetchedAt } = forecast;
   if (score === null || fetchedAt === null) {
@@ -67,7 +54,7 @@ export function buildCallSheet(input: CallSheetInput): string {
       `${formatDate(localDate, 'weekday')}, ${formatDate(localDate, 'withYear')}`,
       `${formatShootHours(range, clock)}, local time`,
     ],
-    listLocationLines(location),
+    ['LOCATION', location.name, `${location.lat.toFixed(5)}, ${location.lon.toFixed(5)}`],
     [
       'LIGHT',
       ...buildLightTimeline(location, range).map(

@@ -21,18 +21,10 @@ function getSections(localDate: string): string[] {
   return callSheet.split('\n\n');
 }
 
-test('opens with the title and the local time', () => {
-  expect(getSections('2027-10-14')[0]).toBe(
+test('opens with the title, the local time and the location', () => {
+  expect(getSections('2027-10-14').slice(0, 2)).toEqual([
     'Engagement session\nThu, Oct 14, 2027\n5 – 7 PM, local time',
-  );
-});
-
-test('gives the location with its coordinates and a map link', () => {
-  expect(getSections('2027-10-14')[1]?.split('\n')).toEqual([
-    'LOCATION',
-    'Baker Beach',
-    '37.79360, -122.48360',
-    'https://www.google.com/maps/search/?api=1&query=37.79360%2C-122.48360',
+    'LOCATION\nBaker Beach\n37.79360, -122.48360',
   ]);
 });
 

@@ -22,4 +22,6 @@ export async function showStory(page: Page, storyId: string, themeName: ThemeNam
     themeName,
   });
   await page.waitForTimeout(SETTLE_DELAY_MS);
+  // react-native-web gives a Modal its role when the fade ends, which is later on a busy machine.
+  await page.locator('[aria-modal]:not([role])').waitFor({ state: 'detached' });
 }

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import type { ComponentProps } from 'react';
 import { ASTRO_PROFILE, FORECAST_NOW } from '../../../../dev/fixtures/forecast';
 import { buildPlaceForecast, HIGH_SURF_NOTICES } from '../../../../dev/fixtures/placeForecast';
+import { PROFILES } from '../../../../dev/fixtures/scoringProfiles';
 import { renderWithProviders } from '../../../../dev/testing/renderWithProviders';
 import { DAY_MS, HOUR_MS } from '../../../domain/time';
 import { themes } from '../../../theme';
@@ -76,6 +77,23 @@ describe('header', () => {
     renderHome({ getWeather: () => ({ cloud: 40, precipProb: 0, gust: 20 }) });
 
     expect(screen.getByLabelText('Score 83, Windy now')).toBeOnTheScreen();
+  });
+
+  it('says that it is dark once the twilight of the current hour has ended', () => {
+    const place = {
+      name: 'Baker Beach',
+      lat: 37.79,
+      lon: -122.48,
+      timezone: 'America/Los_Angeles',
+    };
+
+    renderHome({
+      place,
+      now: Date.parse('2027-01-09T17:50-08:00'),
+      getWeather: () => ({ cloud: 40, precipProb: 0 }),
+    });
+
+    expect(screen.getByLabelText(/^Score \d+, Dark now$/)).toBeOnTheScreen();
   });
 
   it("shows the sunset of the place's date shortly before midnight", () => {
@@ -280,6 +298,26 @@ describe('7-day', () => {
     renderHome({ profile: ASTRO_PROFILE, now: AUGUST_NEW_MOON, getWeather }, { tab: 'Week' });
 
     expect(screen.getByLabelText(/^Tonight, .* · No moon,/)).toBeOnTheScreen();
+  });
+
+  it('names the next Milky Way night for astro', () => {
+    renderHome({ profile: ASTRO_PROFILE }, { tab: 'Week' });
+
+    expect(getMilkyWayCard()).toBeOnTheScreen();
+  });
+
+  it('names the strongest gust of a drone window', () => {
+    const gustyHourStart = Date.parse('2027-10-13T08:00-07:00');
+    const getWeather = (start: number) => ({
+      cloud: 40,
+      precipProb: 0,
+      wind: 2,
+      gust: start === gustyHourStart ? 5 : 3,
+    });
+
+    renderHome({ profile: PROFILES.drone, getWeather }, { tab: 'Week' });
+
+    expect(screen.getByLabelText(/^Tomorrow, .*, Gusts to 11\smph$/)).toBeOnTheScreen();
   });
 
   it("plans a day's best window", () => {

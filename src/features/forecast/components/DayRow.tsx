@@ -17,7 +17,13 @@ import {
 import type { DaySummary, ScoredHour } from '../../../domain/scoring';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { DayListProps } from '../types';
-import { describeDay, formatDayName, formatWindow, summarizeDay } from '../utils/dayText';
+import {
+  describeDay,
+  describeGusts,
+  formatDayName,
+  formatWindow,
+  summarizeDay,
+} from '../utils/dayText';
 import { getWeatherIcon } from '../utils/weatherAppearance';
 
 /** Keeps a date such as "Wed, Oct 20" on one line beside the score. */
@@ -44,16 +50,20 @@ export function DayRow({
   onOpenDay,
   onPlan,
 }: DayRowProps) {
-  const { clock } = useFormatters(scored.location.timezone);
+  const { clock, units } = useFormatters(scored.location.timezone);
   const isStacked = useIsStacked();
   const { bestWindow, peakHour, score } = day;
   const name = formatDayName(scored, day, now, showSparkline ? 'weekdayDay' : 'medium');
   const description = describeDay(day, clock);
+  // Every wind within the limit scores the same, so the score cannot show the calmest day.
+  const gustText =
+    bestWindow && scored.profile.shootType === 'drone' ? describeGusts(bestWindow, units) : null;
+  const summary = summarizeDay(name, day, clock);
 
   return (
     <Row>
       <DayButton
-        aria-label={summarizeDay(name, day, clock)}
+        aria-label={gustText ? `${summary}, ${gustText}` : summary}
         onPress={() => onOpenDay(day.localDate)}
       >
         {!isStacked && <Icon icon={peakHour ? getWeatherIcon(peakHour) : Minus} size={22} />}
@@ -79,6 +89,11 @@ export function DayRow({
           <Description variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {joinPhrases(description)}
           </Description>
+          {gustText && (
+            <Text variant="caption" weight="semibold" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+              {gustText}
+            </Text>
+          )}
         </Column>
         <Row>
           <ScoreBadge score={score} muted={isStale || !bestWindow} />

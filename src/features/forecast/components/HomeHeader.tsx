@@ -13,6 +13,7 @@ import {
   Touchable,
   useIsStacked,
 } from '../../../components/ui';
+import { getLightPhaseAt } from '../../../domain/astronomy';
 import { getLocalDate } from '../../../domain/time';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { SkyName } from '../../../theme';
@@ -41,9 +42,9 @@ interface HomeHeaderProps extends HomeHeaderActions {
   compact: boolean;
 }
 
-function getRingCaption({ forecast, isOnline, errorMessage }: PlaceForecast): string {
+function getRingCaption({ place, now, forecast, isOnline, errorMessage }: PlaceForecast): string {
   if (forecast) {
-    return describeCurrentHour(forecast.scored.currentHour);
+    return describeCurrentHour(forecast.scored.currentHour, getLightPhaseAt(place, now));
   }
   return isOnline && !errorMessage ? 'Loading' : 'No score';
 }

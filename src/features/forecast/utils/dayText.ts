@@ -15,7 +15,7 @@ import {
   formatTimeRange,
   getLocalDate,
 } from '../../../domain/time';
-import { formatPercent } from '../../../domain/units';
+import { formatPercent, formatWind, type Units } from '../../../domain/units';
 
 /** The three lines beside the score ring, and the window that its button plans. */
 export interface Headline {
@@ -84,6 +84,12 @@ export function describeDay(day: DaySummary, clock: ClockFormat): string {
   // The day's score is that of its peak hour, so it is never shown without that hour's warning.
   const warning = peakHour?.warnings[0];
   return `No window · ${warning ? WARNING_LABELS[warning] : describeNoWindow(day)}`;
+}
+
+/** "Gusts to 18 km/h". Returns null when no hour of `window` has a gust forecast. */
+export function describeGusts(window: ShootingWindow, units: Units): string | null {
+  const gusts = window.hours.map(hour => hour.weather.gust).filter(gust => gust !== null);
+  return gusts.length > 0 ? `Gusts to ${formatWind(Math.max(...gusts), units)}` : null;
 }
 
 /** What a screen reader says for the day called `name`, in the order of its row. */

@@ -1,4 +1,4 @@
-import { LIGHT_PHASE_LABELS } from '../../../domain/astronomy';
+import { LIGHT_PHASE_LABELS, type LightPhase } from '../../../domain/astronomy';
 import {
   findRainNotice,
   type ScoredHour,
@@ -28,13 +28,17 @@ const WARNING_ADJECTIVES: Record<Warning, string> = {
 const LONG_RAIN_MS = 18 * HOUR_MS;
 
 /** The caption of the score ring. A warning replaces the rating, which could mislead beside it. */
-export function describeCurrentHour(hour: ScoredHour | null): string {
+export function describeCurrentHour(hour: ScoredHour | null, currentPhase: LightPhase): string {
   const score = hour?.score ?? null;
   if (!hour || score === null) {
     return 'No data';
   }
   const [warning] = hour.warnings;
   if (warning === 'light' && hour.phase === 'night' && !hour.nightSky) {
+    return 'Dark now';
+  }
+  // An hour can owe its score to twilight that has already ended or has not begun.
+  if (!warning && hour.phase !== 'night' && currentPhase === 'night') {
     return 'Dark now';
   }
   const rating = RATINGS.find(({ minScore }) => score >= minScore)?.label ?? 'Poor';

@@ -9,6 +9,7 @@ import (
 	"time"
 
 	"sunslate.app/server/internal/apperror"
+	"sunslate.app/server/internal/ratelimit"
 )
 
 const (
@@ -42,6 +43,8 @@ type Options[V any] struct {
 	GetRefreshTime func(V) time.Time
 	// GetExpiryTime, if set, replaces MaxAge for a value that is derived from older data.
 	GetExpiryTime func(V) time.Time
+	// FetchLimiter, if set, replaces the per-user fetch limit that all other caches share.
+	FetchLimiter *ratelimit.Limiter
 }
 
 // Entry is a cached value. Value is shared between callers and must not be modified.
@@ -78,15 +81,19 @@ func NewInMemory[V any](store *Store, options Options[V], getSizeBytes func(V) i
 // Get returns the value of key, calling fetch when it is missing or older than the TTL.
 // Concurrent callers share one fetch. When the fetch fails or is slow, Get returns the stale
 // value, and without one an error that wraps ErrUnavailable. A failed key is retried with
-// exponential backoff. For a user over the fetch limit, that error is of kind KindRateLimited.
+// exponential backoff. For a user over the fetch limit, the error is of kind KindRateLimited.
 func (c *Cache[V]) Get(ctx context.Context, key string, fetch FetchFunc[V]) (Entry[V], error) {
 	id := recordID{Name: c.options.Name, BaseURL: c.options.BaseURL, Key: key}
 	cached, _ := c.store.memory.GetIfPresent(id)
 	if cached.needsRefresh(c.store.clock.Now()) {
 		cached = c.waitForLoad(ctx, id, c.limitFetch(ctx, fetch))
 	}
+	// The load may have been started by another user, whose limit does not apply to this caller.
+	if cached.isRateLimited() {
+		cached = c.waitForLoad(ctx, id, c.limitFetch(ctx, fetch))
+	}
 	if !cached.hasValue(c.store.clock.Now()) {
-		if apperror.KindOf(cached.failure) == apperror.KindRateLimited {
+		if cached.isRateLimited() {
 			return Entry[V]{RefreshAt: cached.refreshAt}, cached.failure
 		}
 		cause := cmp.Or(ctx.Err(), cached.failure, context.DeadlineExceeded)

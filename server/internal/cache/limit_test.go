@@ -4,6 +4,8 @@ import (
 	"context"
 	"strconv"
 	"testing"
+	"testing/synctest"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
@@ -11,6 +13,7 @@ import (
 
 	"sunslate.app/server/internal/apperror"
 	"sunslate.app/server/internal/principal"
+	"sunslate.app/server/internal/ratelimit"
 )
 
 func newUserContext(t *testing.T) context.Context {
@@ -62,6 +65,30 @@ func TestRefusedKeyIsFetchedForAnotherUser(t *testing.T) {
 	require.Error(t, err)
 
 	_, err = cache.Get(newUserContext(t), "key", fetchValue("value"))
+
+	assert.NoError(t, err)
+}
+
+func TestCallerWhoJoinsARefusedLoadStartsTheirOwn(t *testing.T) {
+	synctest.Test(t, func(t *testing.T) {
+		cache, _ := newMemoryCache(t)
+		cache.Prefetch(t.Context(), "key", func(context.Context) (string, error) {
+			time.Sleep(time.Millisecond)
+			return "", errFetchLimit
+		})
+
+		_, err := cache.Get(newUserContext(t), "key", fetchValue("value"))
+
+		assert.NoError(t, err)
+	})
+}
+
+func TestCacheWithItsOwnLimiterIgnoresTheSharedLimit(t *testing.T) {
+	cache, clock := newMemoryCache(t)
+	ctx := exhaustFetchLimit(t, cache)
+	cache.options.FetchLimiter = ratelimit.New(clock, 1, time.Hour)
+
+	_, err := cache.Get(ctx, "key", fetchValue("value"))
 
 	assert.NoError(t, err)
 }

@@ -57,7 +57,8 @@ func (c *Cache[V]) loadRecord(ctx context.Context, id recordID, fetch FetchFunc[
 func (s *Store) recordFailure(id recordID, cached record, failure error) record {
 	cached.failure = failure
 	// When a fetch reads another cache, that cache has logged the failure and has its own backoff.
-	if errors.Is(failure, ErrUnavailable) {
+	// One user's fetch limit must not delay the fetches of others.
+	if errors.Is(failure, ErrUnavailable) || cached.isRateLimited() {
 		return cached
 	}
 	s.logger.Warn("cache refresh failed", "cache", id.Name, "error", failure)

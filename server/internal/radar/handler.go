@@ -26,7 +26,7 @@ func (h handler) GetRadar(ctx context.Context, request radarapi.GetRadarRequestO
 	if err := h.plans.RequirePro(ctx, principal.UserID(ctx), "Radar"); err != nil {
 		return nil, err
 	}
-	report, err := h.service.GetReport(ctx, geo.Point{Lat: request.Params.Lat, Lon: request.Params.Lon})
+	report, err := h.service.GetReport(ctx, principal.UserID(ctx), geo.Point{Lat: request.Params.Lat, Lon: request.Params.Lon})
 	if err != nil {
 		return nil, err
 	}

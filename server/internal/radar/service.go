@@ -8,11 +8,15 @@ import (
 	"slices"
 	"time"
 
+	"github.com/google/uuid"
+
 	"sunslate.app/server/internal/apperror"
 	"sunslate.app/server/internal/cache"
 	"sunslate.app/server/internal/clock"
 	"sunslate.app/server/internal/geo"
+	"sunslate.app/server/internal/principal"
 	"sunslate.app/server/internal/provider"
+	"sunslate.app/server/internal/ratelimit"
 )
 
 const (
@@ -20,6 +24,14 @@ const (
 	rangeTolerance = 15 * time.Minute / 2
 	pastRange      = 2*time.Hour + rangeTolerance
 	forecastRange  = 4*time.Hour + rangeTolerance
+)
+
+// A user may cause tileFetchBurst tile fetches at once, then one per tileFetchRefillInterval. One
+// view is up to 37 frames of 15 tiles, so the burst covers 36 uncached views. Playing one view
+// continuously needs less than one fetch a second.
+const (
+	tileFetchBurst          = 20_000
+	tileFetchRefillInterval = 500 * time.Millisecond
 )
 
 var errTileNotFound = apperror.NotFound("This radar image has expired or does not exist.")
@@ -53,10 +65,11 @@ type Service struct {
 // NewService returns a service that uses the first of providers that covers a position.
 func NewService(store *cache.Store, clock clock.Clock, secret string, providers ...Provider) *Service {
 	service := &Service{signer: newTokenSigner(secret, clock), clock: clock}
+	tileLimiter := ratelimit.New(clock, tileFetchBurst, tileFetchRefillInterval)
 	for _, upstream := range providers {
 		name, baseURL := upstream.Name(), upstream.Source().BaseURL
 		frameOptions := cache.Options[[]Frame]{Name: name + "-frames", BaseURL: baseURL, TTL: 2 * time.Minute, MaxAge: 30 * time.Minute}
-		tileOptions := cache.Options[[]byte]{Name: name + "-tiles", BaseURL: baseURL, TTL: 30 * time.Minute, MaxAge: 3 * time.Hour}
+		tileOptions := cache.Options[[]byte]{Name: name + "-tiles", BaseURL: baseURL, TTL: 30 * time.Minute, MaxAge: 3 * time.Hour, FetchLimiter: tileLimiter}
 		service.providers = append(service.providers, cachedProvider{
 			Provider: upstream,
 			frames:   cache.New(store, frameOptions),
@@ -68,7 +81,7 @@ func NewService(store *cache.Store, clock clock.Clock, secret string, providers 
 
 // GetReport returns the frames around the current time at point. When its provider fails or has
 // no current frame, the error wraps cache.ErrUnavailable.
-func (s *Service) GetReport(ctx context.Context, point geo.Point) (Report, error) {
+func (s *Service) GetReport(ctx context.Context, userID uuid.UUID, point geo.Point) (Report, error) {
 	index := slices.IndexFunc(s.providers, func(candidate cachedProvider) bool { return candidate.Covers(point) })
 	if index < 0 {
 		return Report{}, nil
@@ -84,7 +97,7 @@ func (s *Service) GetReport(ctx context.Context, point geo.Point) (Report, error
 		if offset := frame.Time.Sub(s.clock.Now()); offset < -pastRange || offset > forecastRange {
 			continue
 		}
-		token, err := s.signer.signToken(upstream.Name(), frame)
+		token, err := s.signer.signToken(userID, upstream.Name(), frame)
 		if err != nil {
 			return Report{}, fmt.Errorf("sign tile token: %w", err)
 		}
@@ -98,15 +111,17 @@ func (s *Service) GetReport(ctx context.Context, point geo.Point) (Report, error
 
 // GetTile returns a PNG of the frame that token names. An invalid or expired token is not found.
 func (s *Service) GetTile(ctx context.Context, token string, tile Tile) ([]byte, error) {
-	providerName, frame, err := s.signer.parseToken(token)
+	claims, err := s.signer.parseToken(token)
 	if err != nil {
 		return nil, errTileNotFound
 	}
-	index := slices.IndexFunc(s.providers, func(candidate cachedProvider) bool { return candidate.Name() == providerName })
+	index := slices.IndexFunc(s.providers, func(candidate cachedProvider) bool { return candidate.Name() == claims.ProviderName })
 	if index < 0 || max(tile.X, tile.Y) >= 1<<tile.Z {
 		return nil, errTileNotFound
 	}
-	upstream := s.providers[index]
+	upstream, frame := s.providers[index], claims.getFrame()
+	// A tile request has no session, and the cache reads the user to limit from the context.
+	ctx = principal.NewContext(ctx, principal.Principal{UserID: claims.UserID})
 
 	// The forecast for one time changes with every run, so IssuedAt is part of the key.
 	key := fmt.Sprintf("%d/%d/%s", frame.IssuedAt.Unix(), frame.Time.Unix(), tile)

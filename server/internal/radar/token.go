@@ -6,6 +6,7 @@ import (
 	"time"
 
 	"github.com/golang-jwt/jwt/v5"
+	"github.com/google/uuid"
 
 	"sunslate.app/server/internal/clock"
 )
@@ -16,9 +17,15 @@ const tokenPeriod = time.Hour
 
 type tokenClaims struct {
 	jwt.RegisteredClaims
-	ProviderName  string `json:"provider"`
-	FrameTime     int64  `json:"time"`
-	FrameIssuedAt int64  `json:"issued"`
+	// UserID is the account against whose limit the tile fetches count.
+	UserID        uuid.UUID `json:"user"`
+	ProviderName  string    `json:"provider"`
+	FrameTime     int64     `json:"time"`
+	FrameIssuedAt int64     `json:"issued"`
+}
+
+func (c tokenClaims) getFrame() Frame {
+	return Frame{Time: time.Unix(c.FrameTime, 0), IssuedAt: time.Unix(c.FrameIssuedAt, 0)}
 }
 
 // tokenSigner authorizes tile requests through their address, because map views send no headers.
@@ -34,22 +41,19 @@ func newTokenSigner(secret string, clock clock.Clock) tokenSigner {
 	return tokenSigner{key: mac.Sum(nil), clock: clock}
 }
 
-func (s tokenSigner) signToken(providerName string, frame Frame) (string, error) {
+func (s tokenSigner) signToken(userID uuid.UUID, providerName string, frame Frame) (string, error) {
 	expiresAt := s.clock.Now().Truncate(tokenPeriod).Add(2 * tokenPeriod)
 	return jwt.NewWithClaims(jwt.SigningMethodHS256, tokenClaims{
 		RegisteredClaims: jwt.RegisteredClaims{ExpiresAt: jwt.NewNumericDate(expiresAt)},
+		UserID:           userID,
 		ProviderName:     providerName,
 		FrameTime:        frame.Time.Unix(),
 		FrameIssuedAt:    frame.IssuedAt.Unix(),
 	}).SignedString(s.key)
 }
 
-func (s tokenSigner) parseToken(token string) (providerName string, frame Frame, err error) {
-	var claims tokenClaims
+func (s tokenSigner) parseToken(token string) (claims tokenClaims, err error) {
 	_, err = jwt.ParseWithClaims(token, &claims, func(*jwt.Token) (any, error) { return s.key, nil },
 		jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Alg()}), jwt.WithExpirationRequired(), jwt.WithTimeFunc(s.clock.Now))
-	if err != nil {
-		return "", Frame{}, err
-	}
-	return claims.ProviderName, Frame{Time: time.Unix(claims.FrameTime, 0), IssuedAt: time.Unix(claims.FrameIssuedAt, 0)}, nil
+	return claims, err
 }

@@ -7,8 +7,6 @@ import (
 	"strconv"
 	"sync"
 	"time"
-
-	"golang.org/x/time/rate"
 )
 
 const (
@@ -18,20 +16,6 @@ const (
 	defaultRetryAfter = 5 * time.Second
 	maxRetryAfter     = 24 * time.Hour
 )
-
-// Quota limits the number of calls in any period of a given length. A request waits for room,
-// and fails at once when there will be none before its context's deadline.
-type Quota struct {
-	limiter *rate.Limiter
-}
-
-// NewQuota returns a quota of callCount calls, at least 2, in any period.
-func NewQuota(callCount int, period time.Duration) *Quota {
-	// A token bucket admits its burst plus its refill, so the two must add up to callCount.
-	burst := max(1, callCount/4)
-	refillRate := rate.Limit(float64(callCount-burst) / period.Seconds())
-	return &Quota{limiter: rate.NewLimiter(refillRate, burst)}
-}
 
 // circuitBreaker stops requests to a service that asked for a pause or that keeps failing.
 type circuitBreaker struct {

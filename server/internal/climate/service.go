@@ -11,6 +11,7 @@ import (
 	"sunslate.app/server/internal/clock"
 	"sunslate.app/server/internal/geo"
 	"sunslate.app/server/internal/provider"
+	"sunslate.app/server/internal/ratelimit"
 	"sunslate.app/server/internal/weather"
 )
 
@@ -21,9 +22,17 @@ const (
 	summaryMaxAge    = 2 * 365 * 24 * time.Hour
 )
 
+// The public archive's quota admits 10 fetches at once and 30 more a day for all users together.
+// One user may cause quotaFetchBurst of them at once, then one per quotaFetchRefillInterval.
+const (
+	quotaFetchBurst          = 5
+	quotaFetchRefillInterval = 4 * time.Hour
+)
+
 // Archive supplies recorded weather.
 type Archive interface {
 	Source() provider.Source
+	HasQuota() bool
 	FetchDays(ctx context.Context, point geo.Point, firstYear, lastYear int) ([]weather.Day, error)
 }
 
@@ -53,6 +62,9 @@ func NewService(store *cache.Store, archive Archive, clock clock.Clock) *Service
 		BaseURL:        archive.Source().BaseURL,
 		MaxAge:         summaryMaxAge,
 		GetRefreshTime: Summary.getRefreshTime,
+	}
+	if archive.HasQuota() {
+		options.FetchLimiter = ratelimit.New(clock, quotaFetchBurst, quotaFetchRefillInterval)
 	}
 	return &Service{archive: archive, cache: cache.New(store, options), clock: clock}
 }

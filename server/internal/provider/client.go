@@ -94,6 +94,11 @@ func (c *Client) Source() Source {
 	return c.source
 }
 
+// HasQuota reports whether the service limits the number of calls.
+func (c *Client) HasQuota() bool {
+	return len(c.quotas) > 0
+}
+
 // GetJSON sends request and decodes the response into target.
 func (c *Client) GetJSON(ctx context.Context, request Request, target any) error {
 	body, err := c.Get(ctx, request)

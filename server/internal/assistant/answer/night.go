@@ -2,6 +2,7 @@ package answer
 
 import (
 	"cmp"
+	"math"
 	"slices"
 	"time"
 
@@ -10,9 +11,6 @@ import (
 	"sunslate.app/server/internal/localdate"
 	"sunslate.app/server/internal/scoring"
 )
-
-// lunationDayCount is the number of nights that always includes a full and a new moon.
-const lunationDayCount = 30
 
 // Night describes the sky from noon on Date to the next noon. An absent interval is zero.
 type Night struct {
@@ -73,15 +71,20 @@ func computeNight(site Site, date localdate.Date) Night {
 	return night
 }
 
+// findMoonDate returns the first night, from today on, that is nearer to phase than both adjacent nights.
 func findMoonDate(site Site, phase question.Subject) MoonDate {
-	nights := question.NewPeriod(site.getToday(), lunationDayCount, question.Night)
-	compareIllumination := func(a, b question.Slot) int {
-		return cmp.Compare(astronomy.ComputeMoonIllumination(site.getMidnightAfter(a.Date)), astronomy.ComputeMoonIllumination(site.getMidnightAfter(b.Date)))
-	}
+	targetPercent := 0.0
 	if phase == question.SubjectFullMoon {
-		return MoonDate{phase, slices.MaxFunc(nights, compareIllumination).Date}
+		targetPercent = 100
 	}
-	return MoonDate{phase, slices.MinFunc(nights, compareIllumination).Date}
+	getDistance := func(date localdate.Date) float64 {
+		return math.Abs(targetPercent - astronomy.ComputeMoonIllumination(site.getMidnightAfter(date)))
+	}
+	date := site.getToday()
+	for getDistance(date) > min(getDistance(date-1), getDistance(date+1)) {
+		date++
+	}
+	return MoonDate{phase, date}
 }
 
 // listNights returns the nights of a.Period. A time before dawn belongs to the night before.

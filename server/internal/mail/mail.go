@@ -4,6 +4,7 @@ package mail
 import (
 	"context"
 	"fmt"
+	"math"
 
 	gomail "github.com/wneessen/go-mail"
 
@@ -27,6 +28,9 @@ type SMTPSender struct {
 func NewSMTPSender(settings config.SMTP) (*SMTPSender, error) {
 	if err := gomail.NewMsg().From(settings.From); err != nil {
 		return nil, fmt.Errorf("parse SMTP_FROM: %w", err)
+	}
+	if settings.Port < 1 || settings.Port > math.MaxUint16 {
+		return nil, fmt.Errorf("SMTP_PORT is %d; expected 1 to %d", settings.Port, math.MaxUint16)
 	}
 	options := []gomail.Option{gomail.WithPort(settings.Port)}
 	switch settings.Security {

@@ -51,6 +51,7 @@ func TestSTARTTLSDoesNotFallBackToPlainText(t *testing.T) {
 func TestInvalidSettingIsNamed(t *testing.T) {
 	for variable, settings := range map[string]config.SMTP{
 		"SMTP_FROM":     {Host: "127.0.0.1", Port: 587, Security: "tls"},
+		"SMTP_PORT":     {Host: "127.0.0.1", Port: 70_000, Security: "tls", From: "hello@sunslate.test"},
 		"SMTP_SECURITY": {Host: "127.0.0.1", Port: 587, Security: "ssl3", From: "hello@sunslate.test"},
 	} {
 		_, err := mail.NewSMTPSender(settings)

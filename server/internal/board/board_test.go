@@ -134,6 +134,15 @@ func TestEachShootOfADeletedBoardBecomesPersonal(t *testing.T) {
 	}
 }
 
+func TestTheOwnerOfADeletedBoardKeepsTheirShoots(t *testing.T) {
+	board := apptest.New(t).NewBoard()
+	shoot := board.Owner.CreateShoot(object{"boardId": board.ID})
+
+	board.Owner.Delete(board.Path).RequireStatus(http.StatusNoContent)
+
+	assert.Nil(t, board.Owner.ReloadShoot(shoot).BoardID)
+}
+
 func TestNoShootCreatedDuringARemovalStaysWithTheRemovedMember(t *testing.T) {
 	board := apptest.New(t).NewBoard()
 	member := board.AddMember(api.BoardRoleEditor)

@@ -96,7 +96,7 @@ func (s *Service) DetachUser(ctx context.Context, userID uuid.UUID) error {
 	for _, current := range memberships {
 		detach := s.Leave
 		if current.Role == api.BoardRoleOwner {
-			detach = s.Delete
+			detach = s.deleteWithOwnShoots
 		}
 		// Its owner may have deleted the board since it was listed.
 		if err := detach(ctx, userID, current.Board.ID); err != nil && !errors.Is(err, errNotFound) {
@@ -104,6 +104,17 @@ func (s *Service) DetachUser(ctx context.Context, userID uuid.UUID) error {
 		}
 	}
 	return nil
+}
+
+// deleteWithOwnShoots is Delete for an owner whose account is being deleted. Their own shoots are
+// deleted first, because making them personal costs more than the rest of the account's deletion.
+func (s *Service) deleteWithOwnShoots(ctx context.Context, userID, id uuid.UUID) error {
+	return s.modifyOwnedBoard(ctx, userID, id, func(ctx context.Context) error {
+		if err := s.store.deleteShootsOwnedBy(ctx, id, userID); err != nil {
+			return err
+		}
+		return s.store.delete(ctx, id)
+	})
 }
 
 // addMember counts after inserting, so that an existing member passes at either limit. Call it in

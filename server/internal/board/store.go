@@ -100,6 +100,13 @@ func (s store) delete(ctx context.Context, id uuid.UUID) error {
 	return nil
 }
 
+func (s store) deleteShootsOwnedBy(ctx context.Context, boardID, ownerID uuid.UUID) error {
+	if err := s.db.WithContext(ctx).Exec("DELETE FROM shoots WHERE board_id = ? AND owner_id = ?", boardID, ownerID).Error; err != nil {
+		return fmt.Errorf("delete shoots of the board's owner: %w", err)
+	}
+	return nil
+}
+
 func (s store) insertMemberIfAbsent(ctx context.Context, member boardMember) error {
 	if err := s.db.WithContext(ctx).Clauses(clause.OnConflict{DoNothing: true}).Create(&member).Error; err != nil {
 		return fmt.Errorf("insert board member: %w", err)

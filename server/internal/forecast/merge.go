@@ -62,7 +62,7 @@ func fillHour(hour, estimate weather.Hour) weather.Hour {
 	return hour
 }
 
-// selectQuantiles gives a value that the forecast has no spread.
+// selectQuantiles returns estimate for a missing forecastValue, and otherwise quantiles without spread.
 func selectQuantiles(forecastValue *float64, estimate weather.Quantiles) weather.Quantiles {
 	if forecastValue == nil {
 		return estimate

@@ -121,7 +121,7 @@ func (s *Service) Update(ctx context.Context, userID, id uuid.UUID, request api.
 	})
 }
 
-// Delete removes a shoot for good and returns it as it was.
+// Delete removes a shoot permanently and returns its last state.
 func (s *Service) Delete(ctx context.Context, userID, id uuid.UUID) (deleted api.Shoot, err error) {
 	err = s.transactor.Transaction(ctx, func(ctx context.Context) error {
 		current, userAccess, err := s.store.getForUpdate(ctx, userID, id)

@@ -16,7 +16,7 @@ import (
 
 const (
 	reportTTL = 5 * time.Minute
-	// reportMaxAge is short because an old empty report would wrongly say that all is calm.
+	// reportMaxAge is short because an old empty report would hide a newer notice.
 	reportMaxAge = time.Hour
 )
 

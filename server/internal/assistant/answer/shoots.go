@@ -112,7 +112,7 @@ func reportShoot(shoot Shoot, q question.Question) ShootReport {
 	return report
 }
 
-// reportShoots also offers that day's best window for a single shoot that is in trouble.
+// reportShoots also offers that day's best window for a single shoot with a low score or a warning.
 func reportShoots(input Input) (Finding, []Window) {
 	list := ShootList{Count: input.ShootCount}
 	for _, shoot := range input.Shoots {

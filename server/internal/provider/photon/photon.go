@@ -13,7 +13,7 @@ import (
 	"sunslate.app/server/internal/provider"
 )
 
-// reverseRadiusKm is how far from a position a place may be and still lend it its name.
+// reverseRadiusKm is the largest distance between a position and the place that names it.
 const reverseRadiusKm = "1"
 
 // Attributions is the credit that the ODbL requires.

@@ -56,12 +56,12 @@ func NewService(store *cache.Store, clock clock.Clock, model Model, agencies ...
 
 // getReport returns nil when point is too far from a coast.
 func (s *Service) getReport(ctx context.Context, point geo.Point) (*report, error) {
-	ctx, cancel := context.WithTimeout(ctx, reportTimeout)
-	defer cancel()
 	coast, isCoastal := coastline.FindNearest(point, maxCoastDistanceKm)
 	if !isCoastal {
 		return nil, nil
 	}
+	ctx, cancel := context.WithTimeout(ctx, reportTimeout)
+	defer cancel()
 	if official, err := s.findStationReport(ctx, point); official != nil || err != nil {
 		return official, err
 	}

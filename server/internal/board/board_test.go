@@ -96,6 +96,17 @@ func TestAShootNamesWhoLastChangedIt(t *testing.T) {
 	assert.Equal(t, &api.ShootAuthor{ID: editor.ID, DisplayName: "Alex Rivera"}, board.Owner.ReloadShoot(shoot).UpdatedBy)
 }
 
+func TestAnOlderEditThatArrivesLateDoesNotChangeTheNamedAuthor(t *testing.T) {
+	board := apptest.New(t).NewBoard()
+	editor := board.AddMember(api.BoardRoleEditor)
+	shoot := board.Owner.EditShoot(board.Owner.CreateShoot(object{"boardId": board.ID}), object{"title": "Sunrise session"})
+
+	merged := editor.EditShoot(shoot, object{"notes": "Permit approved", "editedAt": apptest.StartTime.Add(-time.Hour)})
+
+	require.Equal(t, "Permit approved", merged.Notes)
+	assert.Equal(t, board.Owner.ID, merged.UpdatedBy.ID)
+}
+
 func TestAFormerMembersShootsPassToTheBoardsOwner(t *testing.T) {
 	server := apptest.New(t)
 	for cause, endMembership := range map[string]func(apptest.Board, *apptest.User){

@@ -45,6 +45,10 @@ func (e Edit) getEffectiveTime(now time.Time) time.Time {
 	return e.EditedAt
 }
 
+func (e Edit) getVersion(now time.Time) version {
+	return version{EffectiveAt: e.getEffectiveTime(now).UnixMicro(), EditedAt: e.EditedAt.UnixMicro(), EditID: e.ID}
+}
+
 // version orders the writes to one field. Its times are Unix microseconds.
 type version struct {
 	EffectiveAt int64 `json:"effectiveAt"`
@@ -67,6 +71,8 @@ type syncState struct {
 	Versions map[string]version `json:"versions,omitempty"`
 	// CappedEditIDs identifies replays that would otherwise be capped at a later time and win again.
 	CappedEditIDs []uuid.UUID `json:"cappedEditIds,omitempty"`
+	// LatestChange is the version of the newest edit that changed a shared field.
+	LatestChange version `json:"latestChange,omitzero"`
 }
 
 // document is a shoot as the author of an edit sees it.
@@ -90,11 +96,7 @@ func mergeEdit(current document, edit Edit, now time.Time) document {
 		merged.sync.CappedEditIDs = append(slices.Clone(current.sync.CappedEditIDs), edit.ID)
 	}
 
-	editVersion := version{
-		EffectiveAt: edit.getEffectiveTime(now).UnixMicro(),
-		EditedAt:    edit.EditedAt.UnixMicro(),
-		EditID:      edit.ID,
-	}
+	editVersion := edit.getVersion(now)
 	merged.applyEdit(edit, func(fieldName string) bool {
 		if last, exists := merged.sync.Versions[fieldName]; exists && !editVersion.isAfter(last) {
 			return false

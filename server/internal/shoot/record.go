@@ -26,16 +26,23 @@ func (record) TableName() string {
 	return "shoots"
 }
 
-// withDocument returns r holding merged. Only a change to the shared fields counts as a revision.
-func (r record) withDocument(merged document, authorID uuid.UUID, now time.Time) record {
+// withDocument returns r holding merged, the result of edit. Only a change to the shared fields
+// counts as a revision, and an older edit that arrives late does not replace UpdatedByID.
+func (r record) withDocument(merged document, edit Edit, now time.Time) record {
 	r.SyncState = merged.sync
-	if merged.fields != r.Fields {
-		r.Fields = merged.fields
-		r.CellKey = geo.Point{Lat: r.Fields.Location.Lat, Lon: r.Fields.Location.Lon}.Cell().Key()
-		r.Revision++
-		r.UpdatedAt = now
-		r.UpdatedByID = uuid.NullUUID{UUID: authorID, Valid: true}
+	if merged.fields == r.Fields {
+		return r
 	}
+	author := uuid.NullUUID{UUID: edit.AuthorID, Valid: true}
+	if isNew := r.Revision == 0; isNew {
+		r.UpdatedByID = author
+	} else if editVersion := edit.getVersion(now); editVersion.isAfter(r.SyncState.LatestChange) {
+		r.UpdatedByID, r.SyncState.LatestChange = author, editVersion
+	}
+	r.Fields = merged.fields
+	r.CellKey = geo.Point{Lat: r.Fields.Location.Lat, Lon: r.Fields.Location.Lon}.Cell().Key()
+	r.Revision++
+	r.UpdatedAt = now
 	return r
 }
 

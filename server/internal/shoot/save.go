@@ -31,7 +31,7 @@ func (s *Service) resolveEdit(ctx context.Context, request api.ShootEdit, author
 
 // saveEdit validates and stores merged, which is the result of applying edit to current.
 func (s *Service) saveEdit(ctx context.Context, current record, merged document, edit Edit, now time.Time) error {
-	next := current.withDocument(merged, edit.AuthorID, now)
+	next := current.withDocument(merged, edit, now)
 	if err := validateStart(current.Fields.Schedule, next.Fields.Schedule, edit.getEffectiveTime(now)); err != nil {
 		return err
 	}

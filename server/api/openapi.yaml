@@ -1665,7 +1665,6 @@ components:
         - place
         - start
         - end
-        - peakScore
       properties:
         place:
           $ref: '#/components/schemas/Place'
@@ -1677,6 +1676,7 @@ components:
           format: date-time
         peakScore:
           type: integer
+          description: Absent for a window beyond the forecast.
         shootType:
           $ref: '#/components/schemas/ShootType'
     AssistantShoot:

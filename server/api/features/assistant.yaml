@@ -93,12 +93,12 @@ components:
         usage: { $ref: '#/components/schemas/AssistantUsage' }
     AssistantWindow:
       type: object
-      required: [place, start, end, peakScore]
+      required: [place, start, end]
       properties:
         place: { $ref: '../common.yaml#/components/schemas/Place' }
         start: { type: string, format: date-time }
         end: { type: string, format: date-time }
-        peakScore: { type: integer }
+        peakScore: { type: integer, description: Absent for a window beyond the forecast. }
         shootType: { $ref: '../common.yaml#/components/schemas/ShootType' }
     AssistantShoot:
       type: object

@@ -6,6 +6,7 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"sunslate.app/server/dev/fakeweather"
 	"sunslate.app/server/internal/api"
@@ -85,7 +86,7 @@ func TestUnknownPlaceIsNotPassedOffAsTheCurrentOne(t *testing.T) {
 func TestBestTimeCarriesAWindowCard(t *testing.T) {
 	reply := askQuestion(newFineServer(t).NewFreeUser(), "best time for video tomorrow")
 
-	expected := api.AssistantWindow{Place: bakerBeach, Start: newPacificTime(16, 5), End: newPacificTime(16, 7), PeakScore: 100, ShootType: new(api.ShootTypeVideo)}
+	expected := api.AssistantWindow{Place: bakerBeach, Start: newPacificTime(16, 5), End: newPacificTime(16, 7), PeakScore: new(100), ShootType: new(api.ShootTypeVideo)}
 	assert.Equal(t, []api.AssistantWindow{expected}, reply.Windows)
 }
 
@@ -151,6 +152,24 @@ func TestNextMilkyWayWindowSkipsNightsWithRain(t *testing.T) {
 	assert.Contains(t, askQuestion(server.NewFreeUser(), "When is the next Milky Way night?").Text, "There's no forecast for it yet")
 }
 
+func TestMilkyWayWindowBeyondTheForecastIsOfferedWithoutAScore(t *testing.T) {
+	server := newFineServer(t)
+	server.SetWeather(fakeweather.Override{Scenario: fakeweather.Rain})
+
+	for _, text := range []string{"When is the next Milky Way night?", "Is the Milky Way up on 20 December?"} {
+		windows := askQuestion(server.NewFreeUser(), text).Windows
+
+		require.Len(t, windows, 1, text)
+		assert.Nil(t, windows[0].PeakScore, text)
+	}
+}
+
+func TestBestTimeForADroneStatesTheWind(t *testing.T) {
+	reply := askQuestion(newFineServer(t).NewFreeUser(), "When is it calm enough to fly my drone this week?")
+
+	assert.Regexp(t, `^The best drone window .*\. Wind then is up to 7 km/h, with gusts up to \d+ km/h\.$`, reply.Text)
+}
+
 func TestNightWithoutTheMilkyWayNamesTheNextWindow(t *testing.T) {
 	reply := askQuestion(newFineServer(t).NewFreeUser(), "Is the Milky Way up on 20 December?")
 
@@ -160,7 +179,7 @@ func TestNightWithoutTheMilkyWayNamesTheNextWindow(t *testing.T) {
 func TestWindQuestionAboutADroneCarriesAWindowCard(t *testing.T) {
 	reply := askQuestion(newFineServer(t).NewFreeUser(), "calmest time to fly my drone tomorrow")
 
-	expected := api.AssistantWindow{Place: bakerBeach, Start: newPacificTime(16, 5), End: newPacificTime(16, 7), PeakScore: 100, ShootType: new(api.ShootTypeDrone)}
+	expected := api.AssistantWindow{Place: bakerBeach, Start: newPacificTime(16, 5), End: newPacificTime(16, 7), PeakScore: new(100), ShootType: new(api.ShootTypeDrone)}
 	assert.Equal(t, []api.AssistantWindow{expected}, reply.Windows)
 }
 

@@ -118,9 +118,11 @@ func buildReply(input answer.Input, style wording.Style, attributions []provider
 		shootType = input.Shoots[0].ShootType
 	}
 	for _, window := range result.Windows {
-		reply.Windows = append(reply.Windows, api.AssistantWindow{
-			Place: window.Place, Start: window.Start.UTC(), End: window.End.UTC(), PeakScore: window.Peak.Score, ShootType: shootType,
-		})
+		entry := api.AssistantWindow{Place: window.Place, Start: window.Start.UTC(), End: window.End.UTC(), ShootType: shootType}
+		if window.Peak.HasScore {
+			entry.PeakScore = &window.Peak.Score
+		}
+		reply.Windows = append(reply.Windows, entry)
 	}
 	for _, shoot := range input.Shoots {
 		reply.Shoots = append(reply.Shoots, api.AssistantShoot{ID: shoot.ID, Title: shoot.Title})

@@ -3,6 +3,7 @@ package answer
 import (
 	"time"
 
+	"sunslate.app/server/internal/api"
 	"sunslate.app/server/internal/astronomy"
 	"sunslate.app/server/internal/localdate"
 	"sunslate.app/server/internal/scoring"
@@ -38,12 +39,11 @@ func findNextMilkyWayWindow(site Site) MilkyWayWindow {
 	return MilkyWayWindow{}
 }
 
-// describeNextMilkyWay offers the window for planning when it has a score.
-func (a *Answer) describeNextMilkyWay() (Finding, []Window) {
-	window := findNextMilkyWayWindow(a.Site)
-	peak, found := scoring.FindPeakHour(window.Forecast.Hours)
-	if !found {
-		return window, nil
+// listWindows returns w for planning, if it exists. Beyond the forecast, its peak has no score.
+func (w MilkyWayWindow) listWindows(place api.Place) []Window {
+	if w.Duration() == 0 {
+		return nil
 	}
-	return window, []Window{{scoring.Window{Interval: window.Interval, Peak: peak}, a.Site.Place}}
+	peak, _ := scoring.FindPeakHour(w.Forecast.Hours)
+	return []Window{{scoring.Window{Interval: w.Interval, Peak: peak}, place}}
 }

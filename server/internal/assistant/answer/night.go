@@ -109,7 +109,8 @@ func (a *Answer) describeNight() (Finding, []Window) {
 	}
 	isAboutMilkyWay := a.Question.Mentions(question.SubjectMilkyWay)
 	if isAboutMilkyWay && len(a.Question.Period) == 0 {
-		return a.describeNextMilkyWay()
+		window := findNextMilkyWayWindow(a.Site)
+		return window, window.listWindows(a.Site.Place)
 	}
 
 	a.Period = a.listNights()
@@ -133,7 +134,7 @@ func (a *Answer) describeNight() (Finding, []Window) {
 	}
 	if isAboutMilkyWay && night.MilkyWayCore.Duration() == 0 {
 		night.NextMilkyWay = new(findNextMilkyWayWindow(a.Site))
-		return night, nil
+		return night, night.NextMilkyWay.listWindows(a.Site.Place)
 	}
 	return night, listWindows(outlooks)
 }

@@ -29,6 +29,8 @@ type BestTime struct {
 	Enclosing *scoring.Window
 	// Alternative is the nearest best window, when the period has none.
 	Alternative *scoring.Window
+	// Wind and Gust cover the best window of a question about a drone. They are otherwise nil.
+	Wind, Gust *Measurement
 }
 
 // Ranking compares places or days by score, best first.
@@ -113,6 +115,10 @@ func (a *Answer) findBestTime(hours []scoring.Hour) (Finding, []Window) {
 			if window.Overlap(best.Interval) > 0 && window.Duration() > best.Duration() {
 				finding.Enclosing = &window
 			}
+		}
+		if a.Question.ShootType == string(api.ShootTypeDrone) {
+			windowHours := a.Site.ScoreHours(best.Start, best.End)
+			finding.Wind, finding.Gust = measureQuantity(WindSpeed, windowHours), measureQuantity(GustSpeed, windowHours)
 		}
 		return finding, listWindows(outlooks)
 	}

@@ -67,7 +67,9 @@ func (w *writer) formatWindow(window scoring.Window) string {
 
 func (w *writer) writeBestTime(finding answer.BestTime) (first, second string) {
 	if window := finding.Best.Window; window != nil {
-		if finding.Enclosing != nil {
+		if finding.Wind != nil {
+			second = "Wind then is up to " + w.formatValue(answer.WindSpeed, finding.Wind.High.Value) + w.formatGusts(finding.Gust)
+		} else if finding.Enclosing != nil {
 			second = "It's part of a longer window, " + w.formatSpan(finding.Enclosing.Interval)
 		}
 		return fmt.Sprintf("The best %swindow %s is %s", w.formatShootType(), w.formatScope(), w.formatWindow(*window)), second

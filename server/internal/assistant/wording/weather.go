@@ -132,11 +132,16 @@ func (w *writer) writeRainfall(rainfall answer.Rainfall) (first, second string) 
 	return fmt.Sprintf("Rain is likely %s: %s", w.formatScope(), w.formatIntervals(rainfall.RainIntervals)), second
 }
 
-func (w *writer) writeWind(wind answer.Wind) (first, second string) {
-	first = w.writeMeasurement(wind.Speed)
-	if wind.Gust != nil {
-		first += ", with gusts up to " + w.formatValue(answer.GustSpeed, wind.Gust.High.Value)
+// formatGusts returns ", with gusts up to 20 km/h", or "" when gust is nil.
+func (s Style) formatGusts(gust *answer.Measurement) string {
+	if gust == nil {
+		return ""
 	}
+	return ", with gusts up to " + s.formatValue(answer.GustSpeed, gust.High.Value)
+}
+
+func (w *writer) writeWind(wind answer.Wind) (first, second string) {
+	first = w.writeMeasurement(wind.Speed) + w.formatGusts(wind.Gust)
 	limit := fmt.Sprintf("your %slimit of %s", w.formatShootType(), w.formatValue(answer.WindSpeed, w.Site.Profile.MaxWind))
 	if len(wind.WarningIntervals) == 0 {
 		second = "That raises no warning against " + limit

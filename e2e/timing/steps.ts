@@ -40,7 +40,7 @@ export const SIGNED_OUT_STEPS: Step[] = [
 
 /** Starts on Hourly, with the account of `seedAccount`. */
 export const SIGNED_IN_STEPS: Step[] = [
-  { screen: 'Hour', tap: ['button', /^Now, score/], content: 'UV index', exit: ['Dismiss'] },
+  { screen: 'Hour', tap: ['button', /^Now, score/], content: 'Gusts', exit: ['Dismiss'] },
   { screen: '7-day', tap: ['tab', '7-day'], content: 'out of 100' },
   buildPushStep('Day', 'Sun and moon', /^Tomorrow, /),
   { screen: '30-day', tap: ['tab', '30-day'], content: 'See hours' },

@@ -36,3 +36,12 @@ input:focus,
 textarea:focus {
   outline: none;
 }
+
+/*
+ * A covered screen keeps its layout on a phone. The navigators collapse it in a browser, where a
+ * virtualised list then measures its rows as zero high and mounts them all.
+ */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -20,7 +20,6 @@ import {
 import type { LoadState } from '../../../hooks/useLoadState';
 import { ShootCardsSkeleton } from '../components/list/ShootCardsSkeleton';
 import { ShootFilters, type ShootFiltersProps } from '../components/list/ShootFilters';
-import { useBoundedListData } from '../hooks/useBoundedListData';
 import type { ColumnName } from '../shootColumns';
 import type { LocalShoot } from '../sync/applyEdits';
 import { CardCell, HeaderSurface, ListHeader, listStyles } from './MyShootsScreen.styles';
@@ -134,7 +133,6 @@ function EmptyColumn(props: MyShootsViewProps) {
 
 export function MyShootsView(props: MyShootsViewProps) {
   const { columns, columnName, refusalCards, renderCard } = props;
-  const listData = useBoundedListData(columns[columnName]);
   if (!props.hasShoots) {
     return (
       <Screen
@@ -161,7 +159,7 @@ export function MyShootsView(props: MyShootsViewProps) {
     <Screen header={<Header {...props} />} scroll={false} padded={false}>
       <FlashList
         key={columnName}
-        {...listData}
+        data={columns[columnName]}
         keyExtractor={shoot => shoot.id}
         renderItem={({ item }) => <CardCell>{renderCard(item)}</CardCell>}
         ListHeaderComponent={

@@ -1,8 +1,8 @@
 import {
+  createMoonUpLookup,
   findLightIntervals,
   getMoonPhase,
   getSunDepression,
-  isMoonUp,
   type LightInterval,
   type LightPhase,
 } from '../astronomy';
@@ -56,6 +56,7 @@ function createNightSkyLookup(coordinates: Coordinates): Timeline['getNightSky']
   const getDailyIllumination = memoize(
     (epochDay: number) => getMoonPhase(epochDay * DAY_MS).illumination,
   );
+  const isMoonUpAt = createMoonUpLookup(coordinates);
   return memoize((start: number) => {
     const midpoint = start + HOUR_MS / 2;
     // Interpolation between UTC midnights stays within 0.4 points of the exact illumination.
@@ -64,7 +65,7 @@ function createNightSkyLookup(coordinates: Coordinates): Timeline['getNightSky']
     const after = getDailyIllumination(epochDay + 1);
     return {
       darkness: Math.min(1, Math.max(0, (getSunDepression(coordinates, midpoint) - 6) / 12)),
-      isMoonUp: isMoonUp(coordinates, midpoint),
+      isMoonUp: isMoonUpAt(midpoint),
       moonIllumination: before + (after - before) * (midpoint / DAY_MS - epochDay),
     };
   });

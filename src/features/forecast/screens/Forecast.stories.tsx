@@ -2,6 +2,7 @@ import type { Meta, StoryObj } from '@storybook/react-native';
 import { ASTRO_PROFILE, FORECAST_NOW } from '../../../../dev/fixtures/forecast';
 import { noop } from '../../../../dev/fixtures/noop';
 import { buildPlaceForecast, HIGH_SURF_NOTICES } from '../../../../dev/fixtures/placeForecast';
+import { PROFILES } from '../../../../dev/fixtures/scoringProfiles';
 import { Column } from '../../../components/ui';
 import { HOUR_MS } from '../../../domain/time';
 import { FORECAST_TABS, ForecastTabBar } from '../components/ForecastTabBar';
@@ -57,6 +58,10 @@ export const GoldenHour: Story = {
 
 export const Week: Story = {
   args: { tab: 'Week', state: buildPlaceForecast({ now: Date.parse('2027-10-12T12:30:00Z') }) },
+};
+
+export const DroneWeek: Story = {
+  args: { tab: 'Week', state: buildPlaceForecast({ profile: PROFILES.drone }) },
 };
 
 export const Month: Story = { args: { tab: 'Month' } };

@@ -317,7 +317,9 @@ describe('7-day', () => {
 
     renderHome({ profile: PROFILES.drone, getWeather }, { tab: 'Week' });
 
-    expect(screen.getByLabelText(/^Tomorrow, .*, Gusts to 11\smph$/)).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText(/^Tomorrow, .*, Gusts to 11\smph, \d+ out of 100$/),
+    ).toBeOnTheScreen();
   });
 
   it("plans a day's best window", () => {

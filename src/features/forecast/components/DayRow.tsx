@@ -58,12 +58,11 @@ export function DayRow({
   // Every wind within the limit scores the same, so the score cannot show the calmest day.
   const gustText =
     bestWindow && scored.profile.shootType === 'drone' ? describeGusts(bestWindow, units) : null;
-  const summary = summarizeDay(name, day, clock);
 
   return (
     <Row>
       <DayButton
-        aria-label={gustText ? `${summary}, ${gustText}` : summary}
+        aria-label={summarizeDay(name, day, clock, gustText)}
         onPress={() => onOpenDay(day.localDate)}
       >
         {!isStacked && <Icon icon={peakHour ? getWeatherIcon(peakHour) : Minus} size={22} />}

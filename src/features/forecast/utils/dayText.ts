@@ -93,9 +93,14 @@ export function describeGusts(window: ShootingWindow, units: Units): string | nu
 }
 
 /** What a screen reader says for the day called `name`, in the order of its row. */
-export function summarizeDay(name: string, day: DaySummary, clock: ClockFormat): string {
+export function summarizeDay(
+  name: string,
+  day: DaySummary,
+  clock: ClockFormat,
+  gustText?: string | null,
+): string {
   const score = day.score === null ? 'no data' : `${day.score} out of 100`;
-  return `${name}, ${describeDay(day, clock)}, ${score}`;
+  return [name, describeDay(day, clock), gustText, score].filter(Boolean).join(', ');
 }
 
 export function getDayHeadline(day: DaySummary, clock: ClockFormat): Headline {

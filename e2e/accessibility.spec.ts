@@ -10,6 +10,9 @@ const TIMEOUT_PER_THEME_MS = 15 * 60 * 1000;
 /** A story mostly waits to settle, so several pages check stories concurrently. */
 const PAGE_COUNT = 4;
 
+// axe reads only what is inside the window, and takes a row that its edge cuts for a mislabelled one.
+test.use({ viewport: { width: 390, height: 3600 } });
+
 declare global {
   interface Window {
     axe: typeof axe;

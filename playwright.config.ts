@@ -20,7 +20,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e' },
-    { name: 'timing', testDir: 'e2e', testMatch: '*.timing.ts' },
+    { name: 'timing', testDir: 'e2e/timing', testMatch: '*.timing.ts' },
     { name: 'conformance', testDir: 'conformance' },
   ],
 });

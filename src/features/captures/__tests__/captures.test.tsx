@@ -1,4 +1,4 @@
-import { screen, userEvent, within } from '@testing-library/react-native';
+import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import { fakeViewCapture } from '../../../../dev/fakes/viewCapture';
 import { buildCapture } from '../../../../dev/fixtures/captures';
 import { buildShoot } from '../../../../dev/fixtures/shoots';
@@ -94,6 +94,7 @@ test('a failed upload is not shown again in the next attempt', async () => {
     withinLastSheet('Baker Beach').getByRole('button', { name: 'Attach to a shoot' }),
   );
 
+  await waitFor(() => expect(screen.getAllByLabelText('Attach to a shoot')).toHaveLength(2));
   expect(withinLastSheet('Attach to a shoot').queryByText('Not attached')).toBeNull();
 });
 

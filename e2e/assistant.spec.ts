@@ -1,6 +1,14 @@
 import type { Page } from '@playwright/test';
 import { createLocation, sendAssistantMessage, type Place } from '../src/api/generated';
-import { createAccount, expect, launchApp, setControl, setWeather, test } from './support';
+import {
+  createAccount,
+  expect,
+  launchApp,
+  restartApp,
+  setControl,
+  setWeather,
+  test,
+} from './support';
 
 /** Returns a place where it is now about 9 AM, so that today's best window and sunset lie ahead. */
 function getMorningPlace(): Place {
@@ -79,7 +87,7 @@ test('the history survives a restart and stays readable offline', async ({ page 
   const answer = page.getByText(/^Rain is unlikely at Heron Flats tomorrow/);
   await expect(answer).toBeVisible();
 
-  await page.reload();
+  await restartApp(page);
   await openAssistant(page);
   await setControl(page, 'Network', 'offline');
 

@@ -1,7 +1,16 @@
 import type { Page } from '@playwright/test';
 import { createLocation } from '../src/api/generated';
 import { HOUR_MS } from '../src/domain/time';
-import { createAccount, expect, launchApp, openTab, setControl, setWeather, test } from './support';
+import {
+  createAccount,
+  expect,
+  launchApp,
+  openTab,
+  restartApp,
+  setControl,
+  setWeather,
+  test,
+} from './support';
 
 // No other flow uses this region, so fixing its weather affects no other test.
 const PLACE = { name: 'Cannon Beach', lat: 45.89, lon: -123.96, timezone: 'America/Los_Angeles' };
@@ -26,7 +35,7 @@ async function openHome(page: Page) {
 
 async function restartAppAfterHours(page: Page, hourCount: number) {
   await page.clock.setSystemTime(Date.now() + hourCount * HOUR_MS);
-  await page.reload();
+  await restartApp(page);
 }
 
 test.beforeAll(() => setWeather({ scenario: 'fine', near: PLACE }));

@@ -1,7 +1,15 @@
 import type { Page } from '@playwright/test';
 import { savedLocations } from '../dev/fixtures/locations';
 import { createAccountWithLocations, getSavedNames } from './support/locations';
-import { createAccount, expect, getActivityTexts, launchApp, setControl, test } from './support';
+import {
+  createAccount,
+  expect,
+  getActivityTexts,
+  launchApp,
+  restartApp,
+  setControl,
+  test,
+} from './support';
 
 function getPlaceButton(page: Page, placeName = '') {
   return page.getByRole('button', { name: `${placeName}, change location` });
@@ -21,7 +29,7 @@ test('shows a place without saving it, and again after a restart', async ({ page
   await page.getByRole('textbox', { name: 'Search for a place' }).fill('detroit michigan');
   await page.getByRole('button', { name: 'Detroit Michigan, United States' }).click();
   await expect(getPlaceButton(page, 'Detroit')).toBeVisible();
-  await page.reload();
+  await restartApp(page);
 
   await expect(getPlaceButton(page, 'Detroit')).toBeVisible();
   expect(await getSavedNames(account)).toEqual([]);

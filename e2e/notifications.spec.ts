@@ -16,6 +16,7 @@ import {
   launchApp,
   openTab,
   pressActivity,
+  restartApp,
   runAction,
   setControl,
   setWeather,
@@ -80,7 +81,7 @@ test('a change while the app is closed arrives on the next launch only', async (
   await page.goto(appUrl);
   await pollActivities(page, 'Notification').toHaveLength(1);
 
-  await page.reload();
+  await restartApp(page);
   await runAction(page, 'Run a background fetch');
   expect(await getActivityTexts(page, 'Notification')).toEqual([]);
 });

@@ -5,7 +5,15 @@ import {
   revokeSession,
   signInWithPassword,
 } from '../src/api/generated';
-import { createAccount, expect, launchApp, openTab, test, type TestAccount } from './support';
+import {
+  createAccount,
+  expect,
+  launchApp,
+  openTab,
+  restartApp,
+  test,
+  type TestAccount,
+} from './support';
 import { getHeading, pressButton } from './support/forms';
 
 function invalidateAccessToken(account: TestAccount): TestAccount {
@@ -29,7 +37,7 @@ test('a lost refresh response keeps the session', async ({ page }) => {
   await launchApp(page, { account: invalidateAccessToken(account) });
   await lostResponse;
 
-  await page.reload();
+  await restartApp(page);
 
   await expect(page.getByRole('button', { name: /^Now, score \d+/ })).toBeVisible();
 });
@@ -62,7 +70,7 @@ test('signing out ends the session on the phone and on the server', async ({ pag
   const revocation = page.waitForResponse('**/auth/logout');
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await revocation;
-  await page.reload();
+  await restartApp(page);
 
   await expect(getHeading(page, 'Sunslate')).toBeVisible();
   await expect(refreshSession({ refreshToken }, account.requestOptions)).rejects.toThrow('401');

@@ -9,7 +9,7 @@ import {
   seedShoot,
   SMITH_ROCK,
 } from './support/shoots';
-import { createAccount, expect, openTab, setControl, test } from './support';
+import { createAccount, expect, openTab, restartApp, setControl, test } from './support';
 
 test('edits made offline survive a restart and sync on reconnection', async ({ page }) => {
   const account = await createAccount();
@@ -33,7 +33,7 @@ test('edits made offline survive a restart and sync on reconnection', async ({ p
   await getButton(page, 'Save').click();
   await expect(page.getByRole('heading', { name: 'Hour by hour' })).toBeVisible();
 
-  await page.reload();
+  await restartApp(page);
   await openTab(page, 'My Shoots');
   await expect(getButton(page, /Waiting to sync/)).toHaveText([/Trail run/, /Proposal/]);
   await expect(getButton(page, /Lookbook/)).toHaveCount(0);

@@ -10,7 +10,6 @@ interface LaunchOptions {
   controls?: Record<string, string>;
 }
 
-/** Opens the app. `page.reload()` then restarts it with its storage kept. */
 export async function launchApp(page: Page, { account, controls = {} }: LaunchOptions = {}) {
   const apiUrl = account?.requestOptions.baseURL ?? getApiUrl();
   const storageItems = {
@@ -28,6 +27,27 @@ export async function launchApp(page: Page, { account, controls = {} }: LaunchOp
     { apiUrl, storageItems },
   );
   await page.goto(`${process.env.E2E_PREVIEW_URL}/phone.html`);
+}
+
+/** Runs in the page. IndexedDB answers a read only after the earlier writes to its store. */
+async function waitForStorageWrites(): Promise<void> {
+  const waitForSuccess = (request: IDBRequest) =>
+    new Promise(resolve => request.addEventListener('success', resolve));
+  for (const { name } of await indexedDB.databases()) {
+    const connection = indexedDB.open(name!);
+    await waitForSuccess(connection);
+    const database = connection.result;
+    for (const storeName of Array.from(database.objectStoreNames)) {
+      await waitForSuccess(database.transaction(storeName).objectStore(storeName).count());
+    }
+    database.close();
+  }
+}
+
+/** Restarts the app with its storage kept. A bare reload would abort the writes in progress. */
+export async function restartApp(page: Page): Promise<void> {
+  await page.evaluate(waitForStorageWrites);
+  await page.reload();
 }
 
 /** Chooses an option of a fake's control, for example ("Network", "offline"). */

@@ -1,4 +1,4 @@
-import { createAccount, launchApp, test } from '../support';
+import { createAccount, launchApp, restartApp, test } from '../support';
 import { measureLaunch, measureSteps, recordTaps, type Timing } from './measure';
 import { seedAccount, type AccountSize } from './seedAccount';
 import { HOURLY_CONTENT, SIGNED_IN_STEPS, SIGNED_OUT_STEPS } from './steps';
@@ -45,7 +45,7 @@ for (const [sizeName, size] of Object.entries(ACCOUNT_SIZES)) {
     await launchApp(page, { account });
     const launch = await measureLaunch(page, 'Hourly, first launch', HOURLY_CONTENT);
     const screens = await measureSteps(page, SIGNED_IN_STEPS);
-    await page.reload();
+    await restartApp(page);
     const restart = await measureLaunch(page, 'Hourly, restart', HOURLY_CONTENT);
 
     printTimings(`at ${sizeName}`, [launch, restart, ...screens]);
